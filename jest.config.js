@@ -1,0 +1,56 @@
+const ESM_PACKAGES = ['birpc', 'foliate-js', '@noble', '@sqlite.org', '@zip.js', 'jose', 'cookie'];
+const REACT_NATIVE_PACKAGES = [
+  '@?react-native.*',
+  '@?expo.*',
+  '@react-navigation',
+  '@reduxjs',
+  '@shopify',
+  'immer',
+  'lucide-react-native',
+  'react-redux',
+  'standard-navigation',
+  'uuid',
+];
+
+function createIgnorePatterns(transformedPackages) {
+  return [
+    `/node_modules/(?!(.*/node_modules/)?(${transformedPackages.join('|')})/)`,
+    '/engine/dist/',
+  ];
+}
+
+const roots = ['contracts', 'engine/src', 'frontend/src', 'server', 'dev', 'test'].map(
+  (directory) => `<rootDir>/${directory}`,
+);
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'unit',
+      roots,
+      testMatch: ['**/*.tests.ts'],
+      transform: {
+        '\\.(tsx?|m?js)$': [
+          '@swc/jest',
+          { jsc: { target: 'es2022', transform: { react: { runtime: 'automatic' } } } },
+        ],
+      },
+      transformIgnorePatterns: createIgnorePatterns(ESM_PACKAGES),
+      setupFiles: ['<rootDir>/test/support/configure-property-tests.ts'],
+    },
+    {
+      displayName: 'component',
+      preset: 'jest-expo',
+      roots,
+      testMatch: ['**/*.tests.tsx'],
+      resolver: 'react-native-worklets/jest/resolver',
+      transform: {
+        '\\.[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'] }],
+        '\\.mjs$': '@swc/jest',
+      },
+      transformIgnorePatterns: createIgnorePatterns([...ESM_PACKAGES, ...REACT_NATIVE_PACKAGES]),
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+    },
+  ],
+};
