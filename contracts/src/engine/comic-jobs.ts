@@ -1,0 +1,3 @@
+import type { MethodContracts } from './rpc';
+
+export const comicJobs = {} satisfies MethodContracts;

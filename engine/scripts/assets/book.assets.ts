@@ -1,0 +1,3 @@
+import type { AssetManifest } from '../asset-manifest';
+
+export const bookAssets: AssetManifest = {};

@@ -1,0 +1,84 @@
+import { EngineError } from '@endleaf/contracts/engine/engine-error';
+import { LIMITS } from '@endleaf/contracts/limits';
+import {
+  configure,
+  type FileEntry,
+  Reader,
+  Uint8ArrayWriter,
+  ZipReader,
+} from '@zip.js/zip.js/lib/zip-core-native.js';
+import type { RangeReader } from '../host/range-reader';
+
+/** zip.js reads an entry's header and data separately. Reading ahead saves a round trip. */
+const READ_AHEAD_BYTES = 16 * 1024;
+
+configure({ useWebWorkers: false, chunkSize: 1024 * 1024 });
+
+export type ZipEntry = FileEntry;
+
+class BufferedRangeReader extends Reader<RangeReader> {
+  private readonly file: RangeReader;
+  private buffer = { offset: 0, bytes: new Uint8Array(0) };
+
+  constructor(file: RangeReader) {
+    super(file);
+    this.file = file;
+    this.size = file.sizeBytes;
+  }
+
+  override async readUint8Array(offset: number, length: number): Promise<Uint8Array> {
+    let { buffer } = this;
+    const end = Math.min(offset + length, this.size);
+    if (offset < buffer.offset || end > buffer.offset + buffer.bytes.length) {
+      // Near the end of the file, the buffer extends backwards over the central directory.
+      const start = Math.max(0, Math.min(offset, this.size - READ_AHEAD_BYTES));
+      buffer = {
+        offset: start,
+        bytes: await this.file.readBytes(start, Math.max(end - start, READ_AHEAD_BYTES)),
+      };
+      this.buffer = buffer;
+    }
+    return buffer.bytes.slice(offset - buffer.offset, end - buffer.offset);
+  }
+}
+
+/** Reads the central directory. Rejects with `corruptFile` or `tooManyEntries`. */
+export async function listZipEntries(file: RangeReader): Promise<ZipEntry[]> {
+  const entries: ZipEntry[] = [];
+  let entryCount = 0;
+  try {
+    for await (const entry of new ZipReader(new BufferedRangeReader(file)).getEntriesGenerator()) {
+      if (++entryCount > LIMITS.archiveEntryCount) break;
+      if (!entry.directory) entries.push(entry);
+    }
+  } catch (error) {
+    throw new EngineError('corruptFile', `Invalid ZIP central directory: ${String(error)}`);
+  }
+  if (entryCount > LIMITS.archiveEntryCount) {
+    throw new EngineError(
+      'tooManyEntries',
+      `ZIP entry count exceeds limit=${LIMITS.archiveEntryCount}`,
+    );
+  }
+  return entries;
+}
+
+/** Rejects with `encryptedArchive`, `entryTooLarge` or `corruptFile`. */
+export async function readZipEntry(entry: ZipEntry): Promise<Uint8Array<ArrayBuffer>> {
+  if (entry.encrypted)
+    throw new EngineError('encryptedArchive', `ZIP entry is encrypted: offset=${entry.offset}`);
+  if (entry.uncompressedSize > LIMITS.archiveEntryBytes) {
+    throw new EngineError(
+      'entryTooLarge',
+      `ZIP entry too large: sizeBytes=${entry.uncompressedSize}, limit=${LIMITS.archiveEntryBytes}`,
+    );
+  }
+  try {
+    return await entry.getData(new Uint8ArrayWriter());
+  } catch (error) {
+    throw new EngineError(
+      'corruptFile',
+      `Invalid ZIP entry: offset=${entry.offset}, cause=${String(error)}`,
+    );
+  }
+}

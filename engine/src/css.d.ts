@@ -1,0 +1,4 @@
+declare module '*.css' {
+  const styleSheetText: string;
+  export default styleSheetText;
+}
