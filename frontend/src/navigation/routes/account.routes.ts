@@ -1,0 +1,7 @@
+import { PlansScreen } from '../../screens/plans/plans.screen';
+import { SignInScreen } from '../../screens/sign-in/sign-in.screen';
+
+export const accountRoutes = {
+  Plans: PlansScreen,
+  SignIn: SignInScreen,
+};

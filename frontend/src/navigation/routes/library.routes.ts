@@ -1,0 +1,5 @@
+import { ItemDetailsScreen } from '../../screens/item-details/item-details.screen';
+
+export const libraryRoutes = {
+  ItemDetails: ItemDetailsScreen,
+};

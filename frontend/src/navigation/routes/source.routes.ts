@@ -1,0 +1,5 @@
+import { SourcesScreen } from '../../screens/sources/sources.screen';
+
+export const sourceRoutes = {
+  Sources: SourcesScreen,
+};

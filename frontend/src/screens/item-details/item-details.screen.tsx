@@ -1,0 +1,7 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { ScreenLayout } from '../../shared/components/screen-layout/screen-layout.component';
+
+export function ItemDetailsScreen({ route }: StaticScreenProps<{ itemId: string }>): ReactElement {
+  return <ScreenLayout title="ItemDetails">{JSON.stringify(route.params) && null}</ScreenLayout>;
+}

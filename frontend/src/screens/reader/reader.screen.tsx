@@ -1,0 +1,9 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { ScreenLayout } from '../../shared/components/screen-layout/screen-layout.component';
+
+export function ReaderScreen({
+  route,
+}: StaticScreenProps<{ itemId: string; locator?: string }>): ReactElement {
+  return <ScreenLayout title="Reader">{JSON.stringify(route.params) && null}</ScreenLayout>;
+}

@@ -1,0 +1,56 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../app-text/app-text.component';
+import { ToolbarButton } from '../button/toolbar-button.component';
+import { ModalFrame, type ModalFrameProps } from './modal-frame.component';
+import { useModalStyles } from './modal.styles';
+
+export interface BottomSheetProps extends Omit<ModalFrameProps, 'position'> {
+  /** Gives the sheet a fixed height and no scroll view, for content that renders its own list. */
+  isTall?: boolean;
+  /** Buttons that stay visible below the content. */
+  footer?: ReactNode;
+}
+
+export function BottomSheet({
+  isTall = false,
+  footer,
+  children,
+  ...frameProps
+}: BottomSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useModalStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <ModalFrame position="bottom" {...frameProps}>
+      <View style={[styles.sheet, isTall && styles.tallSheet, { paddingBottom: insets.bottom }]}>
+        <View style={styles.sheetHeader}>
+          <AppText role="heading" variant="title" numberOfLines={1} style={styles.sheetTitle}>
+            {frameProps.title}
+          </AppText>
+          <ToolbarButton
+            icon={X}
+            label={t('close')}
+            color="textSecondary"
+            onPress={() => frameProps.onClose()}
+          />
+        </View>
+        {isTall ? (
+          children
+        ) : (
+          <ScrollView
+            contentContainerStyle={styles.sheetContent}
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {footer !== undefined && <View style={styles.sheetFooter}>{footer}</View>}
+      </View>
+    </ModalFrame>
+  );
+}

@@ -1,0 +1,14 @@
+import type { SyncEntity } from '@endleaf/contracts/sync-entity';
+import { sql } from 'kysely';
+import type { WriteContext } from '../database.types';
+
+/** Queues records for the next push, in the transaction that changed them. */
+export async function markForSync(
+  context: WriteContext,
+  { entity, keys }: { entity: SyncEntity; keys: readonly string[] },
+): Promise<void> {
+  if (keys.length === 0) return;
+  await sql`REPLACE INTO syncOutbox (entity, key)
+    SELECT ${entity}, value FROM json_each(${JSON.stringify(keys)})`.execute(context.db);
+  context.reportChange('sync');
+}

@@ -1,0 +1,3 @@
+export type ComicTables = object;
+
+export const COMIC_SCHEMA_V1: readonly string[] = [];

@@ -1,0 +1,3 @@
+export type ImportTables = object;
+
+export const IMPORT_SCHEMA_V1: readonly string[] = [];

@@ -1,0 +1,3 @@
+export type RadarTables = object;
+
+export const RADAR_SCHEMA_V1: readonly string[] = [];

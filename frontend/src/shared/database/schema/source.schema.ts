@@ -1,0 +1,3 @@
+export type SourceTables = object;
+
+export const SOURCE_SCHEMA_V1: readonly string[] = [];

@@ -1,0 +1,6 @@
+import type { SagaIterator } from 'redux-saga';
+import { all } from 'typed-redux-saga';
+
+export function* runSourcesSaga(): SagaIterator {
+  yield* all([]);
+}
