@@ -1,0 +1,5 @@
+import type { DocumentPicker } from '@endleaf/frontend/src/shared/bridge/document-picker';
+
+export function createBrowserDocumentPicker(): DocumentPicker {
+  return {};
+}

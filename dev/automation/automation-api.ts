@@ -1,0 +1,53 @@
+import type { AppRuntime } from '@endleaf/frontend/src/shared/store/start-runtime';
+import { CompiledQuery } from 'kysely';
+import { terminateEngineViews } from '../adapters/engine-view/iframe-engine-view.component';
+import { setForeground } from '../adapters/lifecycle-monitor';
+import { storageWorker } from '../adapters/storage/storage-clients';
+import { deviceControls } from '../controls/device.controls';
+import { createSpeechAutomation } from './speech.automation';
+import { createOrganizerAutomation } from './organizer.automation';
+import { createLibraryAutomation } from './library.automation';
+import { createImportAutomation } from './import.automation';
+import { createBackendAutomation } from './backend.automation';
+
+/** What tests, benchmarks and scripts reach as `window.endleaf`. */
+export interface AutomationApi extends AppRuntime {
+  deviceControls: typeof deviceControls;
+  setForeground: typeof setForeground;
+  /** Simulates the system ending the process of every WebView. */
+  terminateEngineViews: typeof terminateEngineViews;
+  querySql<Row>(sql: string, parameters?: unknown[]): Promise<Row[]>;
+  /** Writes a blob to a `FileStorage` path. */
+  writeBlob(options: { path: string; blob: Blob }): Promise<void>;
+  backend: ReturnType<typeof createBackendAutomation>;
+  importing: ReturnType<typeof createImportAutomation>;
+  library: ReturnType<typeof createLibraryAutomation>;
+  organizer: ReturnType<typeof createOrganizerAutomation>;
+  speech: ReturnType<typeof createSpeechAutomation>;
+}
+
+declare global {
+  interface Window {
+    endleaf: AutomationApi;
+  }
+}
+
+export function createAutomationApi(runtime: AppRuntime): AutomationApi {
+  return {
+    ...runtime,
+    deviceControls,
+    setForeground,
+    terminateEngineViews,
+    async querySql<Row>(sql: string, parameters: unknown[] = []) {
+      return (
+        await runtime.services.database.db.executeQuery<Row>(CompiledQuery.raw(sql, parameters))
+      ).rows;
+    },
+    writeBlob: (options) => storageWorker.writeBlob(options),
+    backend: createBackendAutomation(runtime),
+    importing: createImportAutomation(runtime),
+    library: createLibraryAutomation(runtime),
+    organizer: createOrganizerAutomation(runtime),
+    speech: createSpeechAutomation(runtime),
+  };
+}

@@ -1,0 +1,1 @@
+export async function registerBackendRoutes(): Promise<void> {}

@@ -1,0 +1,3 @@
+export function BackendSection(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DocumentProviderSection(): null {
+  return null;
+}

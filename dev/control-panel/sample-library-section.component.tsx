@@ -1,0 +1,3 @@
+export function SampleLibrarySection(): null {
+  return null;
+}

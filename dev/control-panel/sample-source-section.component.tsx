@@ -1,0 +1,3 @@
+export function SampleSourceSection(): null {
+  return null;
+}

@@ -1,0 +1,34 @@
+import { App } from '@endleaf/frontend/src/app/app.component';
+import type { AppRuntime } from '@endleaf/frontend/src/shared/store/start-runtime';
+import { registerRootComponent } from 'expo';
+import { createPreviewAdapters } from './adapters/create-preview-adapters';
+import { createAutomationApi } from './automation/automation-api';
+
+/** Resolves once no other tab holds the SQLite files, which OPFS locks exclusively. */
+function acquireTabLock(): Promise<void> {
+  const root = document.getElementById('root') as HTMLElement;
+  const messageTimer = setTimeout(() => {
+    root.textContent = 'Endleaf is open in another tab. Close that tab to continue here.';
+  }, 1500);
+  return new Promise((resolve) => {
+    void navigator.locks.request('endleaf-preview', () => {
+      clearTimeout(messageTimer);
+      root.textContent = '';
+      resolve();
+      return new Promise(() => undefined);
+    });
+  });
+}
+
+function exposeRuntime(runtime: AppRuntime): void {
+  window.endleaf = createAutomationApi(runtime);
+}
+
+export async function mountApp(): Promise<void> {
+  await acquireTabLock();
+  const adapters = createPreviewAdapters();
+  const configuration = { backendUrl: `${location.origin}/backend` };
+  registerRootComponent(() => (
+    <App adapters={adapters} configuration={configuration} onRuntimeStart={exposeRuntime} />
+  ));
+}

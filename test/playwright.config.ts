@@ -1,0 +1,26 @@
+import { availableParallelism } from 'node:os';
+import { defineConfig } from '@playwright/test';
+import { getLaunchOptions, PHONE_CONTEXT_OPTIONS } from '../dev/scripts/chromium';
+
+export default defineConfig({
+  globalSetup: './support/global-setup.ts',
+  outputDir: '../test-results',
+  testMatch: '*.spec.ts',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: Math.max(2, Math.min(3, availableParallelism() - 1)),
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    ...PHONE_CONTEXT_OPTIONS,
+    launchOptions: getLaunchOptions(),
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    { name: 'e2e', testDir: './e2e' },
+    { name: 'corpus', testDir: './corpus', timeout: 600_000 },
+    { name: 'interop', testDir: './interop', timeout: 300_000 },
+  ],
+});
