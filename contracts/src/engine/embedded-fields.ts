@@ -3,6 +3,8 @@ import { z } from 'zod';
 /** Metadata as a file or sidecar states it. `domain/` decides which values are usable. */
 export const embeddedFieldsSchema = z.object({
   title: z.string().optional(),
+  /** A second title, such as the XMP title of a PDF. It applies when `title` is unusable. */
+  alternateTitle: z.string().optional(),
   authors: z.array(z.string()).optional(),
   series: z.string().optional(),
   seriesIndex: z.number().optional(),
