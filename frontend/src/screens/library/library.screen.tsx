@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../shared/components/app-text/app-text.component';
 import { Button } from '../../shared/components/button/button.component';
 import { ToolbarButton } from '../../shared/components/button/toolbar-button.component';
+import { ScreenLayout } from '../../shared/components/screen-layout/screen-layout.component';
 import { StatusView } from '../../shared/components/status-view/status-view.component';
 import { SearchField } from '../../shared/components/text-field/search-field.component';
 import { Touchable } from '../../shared/components/touchable/touchable.component';
