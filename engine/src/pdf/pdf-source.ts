@@ -1,0 +1,140 @@
+import { EngineError } from '@endleaf/contracts/engine/engine-error';
+import {
+  getDocument,
+  PasswordException,
+  PasswordResponses,
+  PDFDataRangeTransport,
+  type PDFDocumentLoadingTask,
+  type PDFDocumentProxy,
+  type PDFPageProxy,
+  VerbosityLevel,
+} from 'pdfjs-dist/legacy/build/pdf.mjs';
+import type { RangeReader } from '../host/range-reader';
+
+/** pdf.js never releases the bytes that it has read, so the document is reloaded past this count. */
+const MAX_RETAINED_BYTES = 48 * 1024 * 1024;
+/** Up to this size, one read of the whole file is faster than a round trip per range. */
+const WHOLE_FILE_MAX_BYTES = 256 * 1024;
+const ALLOCATION_FAILURE_PATTERN = /allocation failed|out of memory|invalid typed array length/i;
+
+export type DocumentParameters = NonNullable<Parameters<typeof getDocument>[0]>;
+
+export interface PdfSourceOptions {
+  file: RangeReader;
+  password: string | undefined;
+  readBinaryAsset: (name: string) => Promise<Uint8Array>;
+  /** The parameters that differ between a document and a worker. */
+  environment: DocumentParameters;
+}
+
+function convertLoadError(error: unknown): EngineError {
+  if (error instanceof EngineError) return error;
+  if (error instanceof PasswordException) {
+    const isIncorrect = error.code === PasswordResponses.INCORRECT_PASSWORD;
+    return new EngineError(isIncorrect ? 'incorrectPassword' : 'passwordRequired', error.message);
+  }
+  // pdf.js allocates one buffer of the file's size.
+  const code = ALLOCATION_FAILURE_PATTERN.test(String(error)) ? 'entryTooLarge' : 'corruptFile';
+  return new EngineError(code, `PDF failed to load: cause=${String(error)}`);
+}
+
+/** One pdf.js document. Once retired, it is destroyed when its last task ends. */
+class DocumentLoad {
+  isRetired = false;
+  private loadingTask: PDFDocumentLoadingTask | undefined;
+  private readonly document: Promise<PDFDocumentProxy>;
+  /** A range transport cannot report an error to pdf.js, so a failed read rejects the tasks. */
+  private readonly taskRejecters = new Set<(error: unknown) => void>();
+  private retainedByteCount = 0;
+
+  constructor(options: PdfSourceOptions) {
+    this.document = this.loadDocument(options);
+    this.document.catch(() => this.retire());
+  }
+
+  async runTask<Result>(task: (document: PDFDocumentProxy) => Promise<Result>): Promise<Result> {
+    const { promise, resolve, reject } = Promise.withResolvers<Result>();
+    this.taskRejecters.add(reject);
+    this.document.then(task).then(resolve, reject);
+    try {
+      return await promise;
+    } finally {
+      this.taskRejecters.delete(reject);
+      if (this.isRetired || this.retainedByteCount > MAX_RETAINED_BYTES) this.retire();
+    }
+  }
+
+  retire(): void {
+    this.isRetired = true;
+    if (this.taskRejecters.size === 0) void this.loadingTask?.destroy();
+  }
+
+  private async loadDocument(options: PdfSourceOptions): Promise<PDFDocumentProxy> {
+    const { file, password, readBinaryAsset, environment } = options;
+    this.loadingTask = getDocument({
+      ...environment,
+      ...(file.sizeBytes <= WHOLE_FILE_MAX_BYTES
+        ? { data: await file.readBytes(0, file.sizeBytes) }
+        : { range: this.createTransport(file), disableAutoFetch: true, disableStream: true }),
+      password,
+      verbosity: VerbosityLevel.ERRORS,
+      BinaryDataFactory: class {
+        fetch({ kind, filename }: { kind: string; filename: string }): Promise<Uint8Array> {
+          return readBinaryAsset(`pdf/${kind}/${filename}`);
+        }
+      },
+    });
+    const document = await this.loadingTask.promise.catch((error: unknown) => {
+      throw convertLoadError(error);
+    });
+    // A reload would read these bytes again, so they do not count.
+    this.retainedByteCount = 0;
+    return document;
+  }
+
+  private createTransport(file: RangeReader): PDFDataRangeTransport {
+    const transport = new PDFDataRangeTransport(file.sizeBytes, null);
+    transport.requestDataRange = (begin, end) => {
+      this.retainedByteCount += end - begin;
+      file
+        .readBytes(begin, end - begin)
+        .then((bytes) => transport.onDataRange(begin, bytes))
+        .catch((error: unknown) => {
+          this.taskRejecters.forEach((reject) => reject(error));
+          this.retire();
+        });
+    };
+    return transport;
+  }
+}
+
+/** A PDF that is read in ranges, in memory that does not grow with the number of pages visited. */
+export class PdfSource {
+  private readonly options: PdfSourceOptions;
+  private load: DocumentLoad | undefined;
+
+  constructor(options: PdfSourceOptions) {
+    this.options = options;
+  }
+
+  /**
+   * `document` is valid until `task` settles. Rejects with `passwordRequired`, `incorrectPassword`,
+   * `entryTooLarge` or `corruptFile` when the file does not load.
+   */
+  readDocument<Result>(task: (document: PDFDocumentProxy) => Promise<Result>): Promise<Result> {
+    if (!this.load || this.load.isRetired) this.load = new DocumentLoad(this.options);
+    return this.load.runTask(task);
+  }
+
+  readPage<Result>(
+    pageIndex: number,
+    task: (page: PDFPageProxy) => Result | Promise<Result>,
+  ): Promise<Result> {
+    return this.readDocument(async (document) => task(await document.getPage(pageIndex + 1)));
+  }
+
+  /** Releases the document once its tasks end. A later read loads it again. */
+  release(): void {
+    this.load?.retire();
+  }
+}
