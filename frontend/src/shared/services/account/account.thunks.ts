@@ -1,0 +1,87 @@
+import { type Account, accountSchema } from '@endleaf/contracts/api/account';
+import {
+  type RequestCodeRequest,
+  sessionSchema,
+  type VerifyCodeRequest,
+} from '@endleaf/contracts/api/auth';
+import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
+import type { RootState } from '../../store/root-reducer';
+import type { AppServices } from '../app-services';
+import { accountUpdated, sessionEnded, sessionRejected, sessionStarted } from './account.slice';
+import { hasErrorCode } from './backend-error';
+import { type BackendRequest, requestBackend } from './backend-request';
+import { getBackendSession } from './backend-session';
+
+export type AccountThunk<Result = void> = ThunkAction<
+  Promise<Result>,
+  RootState,
+  AppServices,
+  UnknownAction
+>;
+
+/** Sends a request with the session token. A 401 ends the session and opens sign-in. */
+export function requestWithSession<Result>(request: BackendRequest<Result>): AccountThunk<Result> {
+  return (dispatch, _getState, services) =>
+    getBackendSession(services)
+      .request(request)
+      .catch((error: unknown) => {
+        if (hasErrorCode(error, 'unauthorized')) dispatch(sessionRejected());
+        throw error;
+      });
+}
+
+export function requestSignInCode(body: RequestCodeRequest): AccountThunk {
+  return (_dispatch, _getState, services) =>
+    requestBackend(services, {
+      method: 'POST',
+      path: '/auth/request-code',
+      body,
+      responseSchema: z.undefined(),
+    });
+}
+
+export function signIn(body: VerifyCodeRequest): AccountThunk<Account> {
+  return async (dispatch, _getState, services) => {
+    const session = await requestBackend(services, {
+      method: 'POST',
+      path: '/auth/verify-code',
+      body,
+      responseSchema: sessionSchema,
+    });
+    await getBackendSession(services).saveSession(session);
+    dispatch(sessionStarted(session.account));
+    return session.account;
+  };
+}
+
+/** Stops sync and deletes the token. Sync starts no request and no write after this is dispatched. */
+export function signOut(): AccountThunk {
+  return (dispatch, _getState, services) => {
+    dispatch(sessionEnded());
+    return getBackendSession(services).clearSession({ shouldRevoke: true });
+  };
+}
+
+/** Deletes the account and its cloud data. The library on this device stays. */
+export function deleteAccount(): AccountThunk {
+  return async (dispatch, _getState, services) => {
+    await dispatch(
+      requestWithSession({ method: 'DELETE', path: '/account', responseSchema: z.undefined() }),
+    );
+    dispatch(sessionEnded());
+    await getBackendSession(services).clearSession({ shouldRevoke: false });
+  };
+}
+
+export function refreshAccount(): AccountThunk {
+  return async (dispatch) => {
+    dispatch(
+      accountUpdated(
+        await dispatch(
+          requestWithSession({ method: 'GET', path: '/account', responseSchema: accountSchema }),
+        ),
+      ),
+    );
+  };
+}
