@@ -1,7 +1,8 @@
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
-import { useAppTheme } from '../../theme/theme';
+import { memo, type ReactElement, useState } from 'react';
 import { COVER_ASPECT_RATIO } from '../../theme/tokens';
+import { useCoverImageStyles } from './cover-image.styles';
+import { GeneratedCover } from './generated-cover.component';
 
 export interface CoverImageProps {
   /** A loadable URI, or null for a cover generated from the title and author. */
@@ -11,18 +12,27 @@ export interface CoverImageProps {
   width: number;
 }
 
-export function CoverImage({ uri, width }: CoverImageProps): ReactElement {
-  const { colors, radii } = useAppTheme();
+export const CoverImage = memo(function CoverImage({
+  uri,
+  title,
+  author,
+  width,
+}: CoverImageProps): ReactElement {
+  const styles = useCoverImageStyles();
+  // Lists recycle this component, so the failure belongs to a URI and not to the instance.
+  const [failedUri, setFailedUri] = useState<string | null>(null);
+  const height = Math.round(width / COVER_ASPECT_RATIO);
+  if (uri === null || uri === failedUri) {
+    return <GeneratedCover title={title} author={author} width={width} height={height} />;
+  }
   return (
     <Image
       source={uri}
+      recyclingKey={uri}
       alt=""
-      style={{
-        width,
-        aspectRatio: COVER_ASPECT_RATIO,
-        borderRadius: radii.sm,
-        backgroundColor: colors.control,
-      }}
+      cachePolicy="memory"
+      onError={() => setFailedUri(uri)}
+      style={[styles.cover, { width, height }]}
     />
   );
-}
+});

@@ -20,6 +20,7 @@ export interface ItemTables {
     authorSortKey: string;
     series: string | null;
     seriesKey: string | null;
+    seriesSortKey: Generated<string>;
     seriesIndex: number | null;
     coverUri: string | null;
     fileHash: string;
@@ -34,7 +35,14 @@ export interface ItemTables {
     record: string;
   };
   /** One row per author, series, genre and tag of each item that is not deleted. */
-  itemFacets: { itemId: string; facet: Facet; key: string; label: string };
+  itemFacets: {
+    itemId: string;
+    facet: Facet;
+    key: string;
+    label: string;
+    foldedLabel?: string;
+    sortKey?: string;
+  };
   itemOrigins: { originKey: string; itemId: string };
   /** FTS5 index. `rowid` equals `items.rowId`. */
   itemSearch: { rowid: number; text: string };
@@ -55,6 +63,7 @@ export const ITEM_SCHEMA_V1: readonly string[] = [
     authorSortKey TEXT NOT NULL,
     series TEXT,
     seriesKey TEXT,
+    seriesSortKey TEXT NOT NULL DEFAULT '',
     seriesIndex REAL,
     coverUri TEXT,
     fileHash TEXT NOT NULL,
@@ -66,10 +75,16 @@ export const ITEM_SCHEMA_V1: readonly string[] = [
     inferredValues TEXT NOT NULL,
     record TEXT NOT NULL
   )`,
-  'CREATE INDEX itemsByTitle ON items (deleted, titleSortKey)',
-  'CREATE INDEX itemsByAuthor ON items (deleted, authorSortKey, titleSortKey)',
-  'CREATE INDEX itemsByAddedAt ON items (deleted, addedAt)',
-  'CREATE INDEX itemsByActivity ON items (deleted, coalesce(lastOpenedAt, addedAt))',
+  'CREATE INDEX itemsByKind ON items (deleted, kind)',
+  // The trailing columns make each index cover the library's filters, because table rows are large.
+  'CREATE INDEX itemsByTitle ON items (deleted, titleSortKey, id, kind)',
+  'CREATE INDEX itemsByAddedAt ON items (deleted, addedAt, id, kind)',
+  `CREATE INDEX itemsByActivity
+    ON items (deleted, coalesce(lastOpenedAt, addedAt), id, kind, lastOpenedAt, addedAt)`,
+  `CREATE INDEX itemsByAuthor ON items (
+    deleted, authorSortKey, seriesSortKey, seriesIndex, titleSortKey,
+    id, kind, seriesKey, lastOpenedAt, addedAt
+  )`,
   'CREATE INDEX itemsBySeries ON items (seriesKey, seriesIndex) WHERE seriesKey IS NOT NULL',
   'CREATE INDEX itemsByCover ON items (coverUri) WHERE coverUri IS NOT NULL',
   `CREATE TABLE itemFacets (
@@ -77,9 +92,11 @@ export const ITEM_SCHEMA_V1: readonly string[] = [
     facet TEXT NOT NULL,
     key TEXT NOT NULL,
     label TEXT NOT NULL,
+    foldedLabel TEXT NOT NULL DEFAULT '',
+    sortKey TEXT NOT NULL DEFAULT '',
     PRIMARY KEY (itemId, facet, key)
   ) WITHOUT ROWID`,
-  'CREATE INDEX itemFacetsByKey ON itemFacets (facet, key, label)',
+  'CREATE INDEX itemFacetsByKey ON itemFacets (facet, key, label, foldedLabel, sortKey)',
   `CREATE TABLE itemOrigins (
     originKey TEXT NOT NULL,
     itemId TEXT NOT NULL,
