@@ -1,5 +1,5 @@
-import { decodeHTMLStrict } from 'entities';
 import { XMLParser } from 'fast-xml-parser';
+import { decode } from 'html-entities';
 
 /** Element and attribute names are lower case and have no namespace prefix. */
 export interface XmlElement {
@@ -41,7 +41,7 @@ function convertNodes(nodes: OrderedNode[]): Pick<XmlElement, 'children' | 'text
   for (const { ':@': attributes = {}, ...content } of nodes) {
     const [name, value] = Object.entries(content)[0] ?? ['#text', ''];
     if (name === '#text') {
-      text += decodeHTMLStrict(value as string);
+      text += decode(value as string, { scope: 'strict' });
     } else if (name === '#cdata') {
       text += (value as OrderedNode[])[0]?.['#text'] ?? '';
     } else {
@@ -52,7 +52,7 @@ function convertNodes(nodes: OrderedNode[]): Pick<XmlElement, 'children' | 'text
         attributes: Object.fromEntries(
           Object.entries(attributes as Record<string, string>).map(([key, attribute]) => [
             key.toLowerCase(),
-            decodeHTMLStrict(attribute).trim(),
+            decode(attribute, { scope: 'strict' }).trim(),
           ]),
         ),
         children: inner.children,
