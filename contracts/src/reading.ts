@@ -48,5 +48,8 @@ export const annotationSchema = anchoredRecordSchema.extend({
   kind: z.enum(['highlight', 'note']),
   noteText: z.string().nullable(),
   colour: z.enum(ANNOTATION_COLOURS),
+  /** The note and the colour merge separately, so that a recolouring cannot erase a note. */
+  noteUpdatedAt: timestampSchema,
+  colourUpdatedAt: timestampSchema,
 });
 export type Annotation = z.infer<typeof annotationSchema>;

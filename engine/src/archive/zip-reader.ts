@@ -2,6 +2,7 @@ import { EngineError } from '@endleaf/contracts/engine/engine-error';
 import { LIMITS } from '@endleaf/contracts/limits';
 import {
   configure,
+  ERR_EOCDR_NOT_FOUND,
   type FileEntry,
   Reader,
   Uint8ArrayWriter,
@@ -42,17 +43,24 @@ class BufferedRangeReader extends Reader<RangeReader> {
   }
 }
 
-/** Reads the central directory. Rejects with `corruptFile` or `tooManyEntries`. */
-export async function listZipEntries(file: RangeReader): Promise<ZipEntry[]> {
+/** Rejects with `truncatedFile`, `corruptFile` or `tooManyEntries`. */
+export async function readZipDirectory(
+  file: RangeReader,
+): Promise<{ entries: ZipEntry[]; comment: Uint8Array }> {
+  const zipReader = new ZipReader(new BufferedRangeReader(file));
   const entries: ZipEntry[] = [];
   let entryCount = 0;
   try {
-    for await (const entry of new ZipReader(new BufferedRangeReader(file)).getEntriesGenerator()) {
+    for await (const entry of zipReader.getEntriesGenerator()) {
       if (++entryCount > LIMITS.archiveEntryCount) break;
       if (!entry.directory) entries.push(entry);
     }
   } catch (error) {
-    throw new EngineError('corruptFile', `Invalid ZIP central directory: ${String(error)}`);
+    const isTruncated = error instanceof Error && error.message === ERR_EOCDR_NOT_FOUND;
+    throw new EngineError(
+      isTruncated ? 'truncatedFile' : 'corruptFile',
+      `Invalid ZIP central directory: ${String(error)}`,
+    );
   }
   if (entryCount > LIMITS.archiveEntryCount) {
     throw new EngineError(
@@ -60,7 +68,11 @@ export async function listZipEntries(file: RangeReader): Promise<ZipEntry[]> {
       `ZIP entry count exceeds limit=${LIMITS.archiveEntryCount}`,
     );
   }
-  return entries;
+  return { entries, comment: zipReader.comment };
+}
+
+export async function listZipEntries(file: RangeReader): Promise<ZipEntry[]> {
+  return (await readZipDirectory(file)).entries;
 }
 
 /** Rejects with `encryptedArchive`, `entryTooLarge` or `corruptFile`. */

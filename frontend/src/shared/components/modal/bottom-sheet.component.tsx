@@ -26,7 +26,14 @@ export function BottomSheet({
   const insets = useSafeAreaInsets();
   return (
     <ModalFrame position="bottom" {...frameProps}>
-      <View style={[styles.sheet, isTall && styles.tallSheet, { paddingBottom: insets.bottom }]}>
+      <View
+        style={[
+          styles.sheet,
+          isTall && styles.tallSheet,
+          frameProps.isBackdropTransparent && styles.previewSheet,
+          { paddingBottom: insets.bottom },
+        ]}
+      >
         <View style={styles.sheetHeader}>
           <AppText role="heading" variant="title" numberOfLines={1} style={styles.sheetTitle}>
             {frameProps.title}

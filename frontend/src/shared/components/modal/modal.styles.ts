@@ -13,6 +13,12 @@ export const useModalStyles = defineThemedStyles(({ colors, radii, sizes, spacin
     backgroundColor: colors.card,
     overflow: 'hidden',
   },
+  previewSheet: {
+    maxHeight: '60%',
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.divider,
+  },
   tallSheet: { height: '85%' },
   sheetHeader: {
     minHeight: 56,

@@ -41,7 +41,7 @@ export function ScreenLayout({
       <View style={styles.header}>
         {onBack && <ToolbarButton icon={ChevronLeft} label={t('back')} onPress={() => onBack()} />}
         <AppText
-          role="heading"
+          role={title === '' ? undefined : 'heading'}
           variant={onBack ? 'title' : 'display'}
           numberOfLines={1}
           style={onBack ? styles.title : styles.tabTitle}

@@ -1,4 +1,5 @@
-import type { Annotation } from '@endleaf/contracts/reading';
+import { type Annotation, annotationSchema } from '@endleaf/contracts/reading';
+import { sql } from 'kysely';
 import { createSearchText } from '../../domain/text/search-text';
 import { getNextTimestamp } from '../../domain/timestamps';
 import { encodeBoolean } from '../column-types';
@@ -12,53 +13,71 @@ export type AnnotationContent = Pick<
   'id' | 'itemId' | 'locator' | 'percent' | 'sectionLabel' | 'quote' | 'colour' | 'noteText'
 >;
 
-/** Stores a record as given and indexes it, without marking it for sync. */
-export async function storeAnnotation(
+const REPLACED_COLUMNS = Object.fromEntries(
+  Object.keys(annotationSchema.shape).map((name) => [name, sql.ref(`excluded.${name}`)]),
+);
+
+/** Stores and indexes up to 500 records as given, without marking them for sync. */
+export async function storeAnnotations(
   context: WriteContext,
-  annotation: Annotation,
+  annotations: readonly Annotation[],
 ): Promise<void> {
+  if (annotations.length === 0) return;
   const { db } = context;
-  const row = { ...annotation, deleted: encodeBoolean(annotation.deleted) };
-  const { rowId } = await db
+  const rows = await db
     .insertInto('annotations')
-    .values(row)
-    .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
-    .returning('rowId')
-    .executeTakeFirstOrThrow();
-  if (annotation.deleted) {
-    await db.deleteFrom('annotationSearch').where('rowid', '=', rowId).execute();
-  } else {
-    await db
-      .replaceInto('annotationSearch')
-      .values({
-        rowid: rowId,
-        noteText: createSearchText(annotation.noteText ?? ''),
-        quote: createSearchText(annotation.quote),
-      })
-      .execute();
-  }
+    .values(
+      annotations.map((annotation) => ({
+        ...annotation,
+        deleted: encodeBoolean(annotation.deleted),
+      })),
+    )
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(REPLACED_COLUMNS))
+    .returning(['rowId', 'id'])
+    .execute();
+  const rowIds = new Map(rows.map(({ id, rowId }) => [id, rowId]));
+  // A tombstone has no text, so its entry replaces the indexed words with none.
+  await db
+    .replaceInto('annotationSearch')
+    .values(
+      annotations.map(({ id, noteText, quote }) => ({
+        rowid: rowIds.get(id) as number,
+        noteText: createSearchText(noteText ?? ''),
+        quote: createSearchText(quote),
+      })),
+    )
+    .execute();
   context.reportChange('annotations');
 }
 
-/** Creates or updates an annotation. It is a note when it has note text, otherwise a highlight. */
+/** Creates or updates an annotation and returns its id. With note text, its kind is `note`. */
 export async function saveAnnotation(
   context: WriteContext,
   content: AnnotationContent,
-): Promise<void> {
+): Promise<string> {
   const stored = await getAnnotation(context.db, { annotationId: content.id });
   // A tombstone is final. Text saved after another device deleted the annotation gets a new id.
   const id = stored?.deleted ? context.generateUuid() : content.id;
   const noteText = content.noteText?.trim() ? content.noteText : null;
-  await storeAnnotation(context, {
-    ...content,
-    id,
-    noteText,
-    kind: noteText === null ? 'highlight' : 'note',
-    createdAt: stored?.createdAt ?? context.now,
-    updatedAt: getNextTimestamp(context.now, stored?.updatedAt),
-    deleted: false,
-  });
+  // Saving without a change must not outdate an edit from another device.
+  if (stored?.id === id && stored.noteText === noteText && stored.colour === content.colour)
+    return id;
+  const updatedAt = getNextTimestamp(context.now, stored?.updatedAt);
+  await storeAnnotations(context, [
+    {
+      ...content,
+      id,
+      noteText,
+      kind: noteText === null ? 'highlight' : 'note',
+      createdAt: stored?.createdAt ?? context.now,
+      updatedAt,
+      noteUpdatedAt: stored?.noteText === noteText ? stored.noteUpdatedAt : updatedAt,
+      colourUpdatedAt: stored?.colour === content.colour ? stored.colourUpdatedAt : updatedAt,
+      deleted: false,
+    },
+  ]);
   await markForSync(context, { entity: 'annotation', keys: [id] });
+  return id;
 }
 
 export async function deleteAnnotations(

@@ -44,6 +44,8 @@ export const READING_SCHEMA_V1: readonly string[] = [
     id TEXT NOT NULL UNIQUE,
     kind TEXT NOT NULL,
     colour TEXT NOT NULL,${ANCHORED_RECORD_COLUMNS},
+    colourUpdatedAt INTEGER NOT NULL DEFAULT 0,
+    noteUpdatedAt INTEGER NOT NULL DEFAULT 0,
     noteText TEXT
   )`,
   'CREATE INDEX annotationsByItem ON annotations (itemId, deleted, percent)',

@@ -1,0 +1,97 @@
+import { StyleSheet } from 'react-native';
+import { defineThemedStyles } from '../../shared/theme/theme';
+import { STATUS_LINE_HEIGHT } from './modes/reading-mode';
+
+export const useReaderStyles = defineThemedStyles(
+  ({ colors, radii, sizes, spacing, typography }) => ({
+    screen: { flex: 1, overflow: 'hidden' },
+    overlay: {
+      position: 'absolute',
+      top: 0,
+      right: 0,
+      bottom: 0,
+      left: 0,
+      pointerEvents: 'box-none',
+    },
+    spacer: { flex: 1, pointerEvents: 'none' },
+    header: {
+      backgroundColor: colors.card,
+      borderBottomWidth: StyleSheet.hairlineWidth,
+      borderColor: colors.divider,
+    },
+    headerRow: {
+      minHeight: 56,
+      flexDirection: 'row',
+      alignItems: 'center',
+      paddingHorizontal: spacing.xs,
+    },
+    headerTitles: { flex: 1, paddingHorizontal: spacing.xs },
+    footer: {
+      backgroundColor: colors.card,
+      borderTopWidth: StyleSheet.hairlineWidth,
+      borderColor: colors.divider,
+    },
+    footerContent: { width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
+    scrubberLabels: {
+      flexDirection: 'row',
+      justifyContent: 'space-between',
+      gap: spacing.md,
+      paddingHorizontal: sizes.screenInset,
+      paddingTop: spacing.md,
+    },
+    scrubberRow: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.xs,
+      paddingHorizontal: spacing.xs,
+    },
+    scrubber: { flex: 1 },
+    actions: { flexDirection: 'row', paddingBottom: spacing.xs },
+    actionColumn: { flex: 1 },
+    disabledReason: { textAlign: 'center', fontWeight: typography.caption.fontWeight },
+    action: {
+      minHeight: sizes.control,
+      alignItems: 'center',
+      gap: spacing.xxs,
+      paddingVertical: spacing.xs,
+    },
+    centeredText: { textAlign: 'center' },
+    shrinkingText: { flexShrink: 1 },
+    statusLine: {
+      height: STATUS_LINE_HEIGHT,
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      gap: spacing.lg,
+      paddingHorizontal: spacing.xl,
+    },
+    bookmarkRibbon: { position: 'absolute', pointerEvents: 'none' },
+    pill: {
+      alignSelf: 'center',
+      flexDirection: 'row',
+      alignItems: 'center',
+      maxWidth: '92%',
+      marginBottom: spacing.sm,
+      borderRadius: radii.pill,
+      borderWidth: 1,
+      borderColor: colors.divider,
+      backgroundColor: colors.control,
+    },
+    hint: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, pointerEvents: 'none' },
+    menu: {
+      position: 'absolute',
+      borderRadius: radii.lg,
+      borderWidth: 1,
+      borderColor: colors.divider,
+      backgroundColor: colors.control,
+    },
+    menuRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+    menuNote: {
+      height: sizes.touchTarget,
+      justifyContent: 'center',
+      paddingHorizontal: spacing.md,
+      borderTopWidth: 1,
+      borderColor: colors.divider,
+    },
+  }),
+);

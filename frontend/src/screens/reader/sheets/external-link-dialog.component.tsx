@@ -1,0 +1,45 @@
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PromptDialog } from '../../../shared/components/modal/prompt-dialog.component';
+import { useServices } from '../../../shared/context/services.context';
+import { useAppDispatch } from '../../../shared/context/store.hooks';
+import { noticeShown } from '../../../shared/services/notices/notices.slice';
+
+/** Other schemes would let a file start arbitrary apps. */
+const SUPPORTED_URL = /^(https?:\/\/|mailto:)/i;
+
+export function ExternalLinkDialog({
+  url,
+  onDismiss,
+}: {
+  url: string;
+  onDismiss: () => void;
+}): ReactElement {
+  const { t } = useTranslation(['reader', 'common']);
+  const { shareSheet } = useServices().adapters;
+  const dispatch = useAppDispatch();
+  const isSupported = SUPPORTED_URL.test(url);
+  const failureMessage = t('link.unsupported');
+
+  useEffect(() => {
+    if (isSupported) return;
+    dispatch(noticeShown({ message: failureMessage }));
+    onDismiss();
+  }, [dispatch, failureMessage, isSupported, onDismiss]);
+
+  function openLink(): void {
+    onDismiss();
+    shareSheet.openUrl({ url }).catch(() => dispatch(noticeShown({ message: failureMessage })));
+  }
+
+  return (
+    <PromptDialog
+      isVisible={isSupported}
+      title={t('link.title')}
+      message={url}
+      confirmLabel={t('common:open')}
+      onConfirm={openLink}
+      onCancel={onDismiss}
+    />
+  );
+}

@@ -1,0 +1,5 @@
+import type { Item } from '../item';
+
+export function isListenable({ contentInfo }: Pick<Item, 'contentInfo'>): boolean {
+  return contentInfo.parser === 'epub' || contentInfo.parser === 'txt';
+}
