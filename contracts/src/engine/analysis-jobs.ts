@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { contentInfoSchema, ITEM_FORMATS } from '../item';
+import { comicIndexSchema } from './comic-jobs';
 import { embeddedFieldsSchema } from './embedded-fields';
 import type { MethodContracts } from './rpc';
 
@@ -19,6 +20,8 @@ export const fileFactsSchema = z.object({
   firstPages: z.array(z.array(textLineSchema)),
   /** A JPEG thumbnail. */
   coverBase64: z.string().nullable(),
+  /** Comics: the page list, stored so that the first opening need not read it again. */
+  comicIndex: comicIndexSchema.optional(),
 });
 export type FileFacts = z.infer<typeof fileFactsSchema>;
 

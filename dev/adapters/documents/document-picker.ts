@@ -1,5 +1,93 @@
-import type { DocumentPicker } from '@endleaf/frontend/src/shared/bridge/document-picker';
+import type {
+  DocumentEntry,
+  DocumentPicker,
+} from '@endleaf/frontend/src/shared/bridge/document-picker';
+import { putDocuments, removeDocument } from './document-store';
+import { assertAccess, describeDocument, fakeProvider } from './fake-provider';
 
+function showFileInput({ isDirectory }: { isDirectory: boolean }): Promise<File[]> {
+  const input = Object.assign(document.createElement('input'), {
+    type: 'file',
+    multiple: true,
+    hidden: true,
+    webkitdirectory: isDirectory,
+  });
+  document.body.append(input);
+  return new Promise<File[]>((resolve) => {
+    input.addEventListener('change', () => resolve([...(input.files ?? [])]));
+    input.addEventListener('cancel', () => resolve([]));
+    input.click();
+  }).finally(() => input.remove());
+}
+
+/** Each file gets its own root, because two picked files may share a name. */
+async function storeFiles(files: File[]): Promise<DocumentEntry[]> {
+  const rows = files.map((file): [string, File] => [`${crypto.randomUUID()}/${file.name}`, file]);
+  await putDocuments(rows);
+  return rows.map(([path, file]) => describeDocument(path, file));
+}
+
+/** Replaces the snapshot of the directory with that name, which a rescan then sees as changed. */
+async function storeDirectory(name: string, rows: [string, File][]): Promise<DocumentEntry> {
+  await removeDocument(name);
+  await putDocuments(rows);
+  return describeDocument(name, null);
+}
+
+async function readDroppedTree(entry: FileSystemEntry): Promise<[string, File][]> {
+  if (entry.isFile) {
+    const file = await new Promise<File>((resolve, reject) =>
+      (entry as FileSystemFileEntry).file(resolve, reject),
+    );
+    return [[entry.fullPath.slice(1), file]];
+  }
+  const reader = (entry as FileSystemDirectoryEntry).createReader();
+  const rows: [string, File][][] = [];
+  for (;;) {
+    const children = await new Promise<FileSystemEntry[]>((resolve, reject) =>
+      reader.readEntries(resolve, reject),
+    );
+    if (children.length === 0) return rows.flat();
+    rows.push(...(await Promise.all(children.map(readDroppedTree))));
+  }
+}
+
+async function storeDroppedItem(item: DataTransferItem): Promise<DocumentEntry[]> {
+  const entry = item.webkitGetAsEntry();
+  if (entry?.isDirectory) return [await storeDirectory(entry.name, await readDroppedTree(entry))];
+  const file = item.getAsFile();
+  return storeFiles(file ? [file] : []);
+}
+
+/** Opens the browser's own dialogs. Dropping files on the app stands in for "Open with". */
 export function createBrowserDocumentPicker(): DocumentPicker {
-  return {};
+  return {
+    ...fakeProvider,
+    pickFiles: async () => storeFiles(await showFileInput({ isDirectory: false })),
+    async pickDirectory() {
+      assertAccess();
+      const files = await showFileInput({ isDirectory: true });
+      const name = files[0]?.webkitRelativePath.split('/')[0];
+      if (name === undefined) return null;
+      return storeDirectory(
+        name,
+        files.map((file) => [file.webkitRelativePath, file]),
+      );
+    },
+    subscribeToIncomingDocuments(listener) {
+      const controller = new AbortController();
+      const options = { signal: controller.signal };
+      window.addEventListener('dragover', (event) => event.preventDefault(), options);
+      window.addEventListener(
+        'drop',
+        (event) => {
+          event.preventDefault();
+          const items = [...(event.dataTransfer?.items ?? [])];
+          void Promise.all(items.map(storeDroppedItem)).then((entries) => listener(entries.flat()));
+        },
+        options,
+      );
+      return () => controller.abort();
+    },
+  };
 }

@@ -1,4 +1,5 @@
 import { encodeBase64 } from '../host/base64';
+import { decodeImage } from './decode-image';
 
 export const COVER_MAX_WIDTH = 400;
 export const COVER_MAX_HEIGHT = 600;
@@ -21,4 +22,10 @@ export async function encodeCoverThumbnail(image: ImageBitmap | OffscreenCanvas)
   return encodeBase64(
     await canvas.convertToBlob({ type: 'image/jpeg', quality: COVER_JPEG_QUALITY }),
   );
+}
+
+/** Decodes an image file and returns its cover thumbnail. Rejects as `decodeImage` does. */
+export async function createCoverThumbnail(bytes: Uint8Array<ArrayBuffer>): Promise<string> {
+  const image = await decodeImage(bytes);
+  return encodeCoverThumbnail(image).finally(() => image.close());
 }

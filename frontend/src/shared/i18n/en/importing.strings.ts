@@ -1,1 +1,1 @@
-export const importing = {} as const;
+export const importing = { title: 'Import', chooseFiles: 'Choose files' } as const;

@@ -1,6 +1,31 @@
 import { createAction } from '@reduxjs/toolkit';
+import type { DocumentEntry } from '../../bridge/document-picker';
+import type { ImportOrigin } from '../../domain/import/import-job';
 
 export const importSheetOpened = createAction('import/sheetOpened');
 
 /** Rescans every watched directory. */
 export const rescanRequested = createAction('import/rescanRequested');
+
+export const pickerRequested = createAction<'files' | 'directory'>('import/pickerRequested');
+
+export interface EntrySelection {
+  entries: DocumentEntry[];
+  /** Combined with an entry's `uri`, it addresses that entry. */
+  originBase: Omit<ImportOrigin, 'uri'>;
+  /** Opens the reader when the selection is a single file. */
+  shouldOpenItem?: boolean;
+}
+
+/** Opens the sheet, scans the directories among the entries, and queues the files. */
+export const entriesSelected = createAction<EntrySelection>('import/entriesSelected');
+
+export interface DirectoryOptions {
+  hasDirectoryTags: boolean;
+  isWatched: boolean;
+}
+
+export const selectionConfirmed = createAction<DirectoryOptions>('import/selectionConfirmed');
+export const selectionCancelled = createAction('import/selectionCancelled');
+
+export const queueCancelled = createAction('import/queueCancelled');

@@ -1,0 +1,114 @@
+import { computeItemId, type ItemFormat } from '@endleaf/contracts/item';
+import { sql } from 'kysely';
+import {
+  type ImportGroup,
+  type ImportJob,
+  type ImportOrigin,
+  type ImportSummary,
+  RETRYABLE_ERROR_CODES,
+} from '../../domain/import/import-job';
+import type { WatchedDirectory } from '../../domain/import/watched-directory';
+import { decodeDeletedFlag } from '../column-types';
+import type { QueryBuilder } from '../database.types';
+
+export async function getImportSummary(db: QueryBuilder): Promise<ImportSummary> {
+  const rows = await db
+    .selectFrom('importJobs')
+    .select([
+      'groupName',
+      'error',
+      sql<number>`count(*)`.as('jobCount'),
+      sql<number>`total(sizeBytes)`.as('sizeBytes'),
+    ])
+    .groupBy(['groupName', 'error'])
+    .execute();
+  const summary: ImportSummary = {
+    counts: { pending: 0, added: 0, duplicate: 0, failed: 0, unsupported: 0, cancelled: 0 },
+    waitingCount: 0,
+    retryableCount: 0,
+    pendingBytes: 0,
+  };
+  for (const { groupName, error, jobCount, sizeBytes } of rows) {
+    summary.counts[groupName] += jobCount;
+    if (groupName === 'pending') summary.pendingBytes += sizeBytes;
+    if (error === 'waitingForNetwork') summary.waitingCount += jobCount;
+    if (error && RETRYABLE_ERROR_CODES.includes(error)) summary.retryableCount += jobCount;
+  }
+  return summary;
+}
+
+export interface ImportJobRange {
+  /** Null selects every group except `unsupported`, whose rows would bury the others. */
+  group: ImportGroup | null;
+  offset: number;
+  limit: number;
+}
+
+export function listImportJobs(
+  db: QueryBuilder,
+  { group, offset, limit }: ImportJobRange,
+): Promise<ImportJob[]> {
+  const range = db
+    .selectFrom('importJobs')
+    .select(['rowId', 'batchIndex', 'id', 'fileName', 'sizeBytes', 'state', 'error', 'itemId'])
+    .where('groupName', group ? '=' : '<>', group ?? 'unsupported')
+    .orderBy('batchIndex', 'desc')
+    .orderBy('rowId')
+    .limit(limit)
+    .offset(offset);
+  return db
+    .selectFrom(range.as('job'))
+    .leftJoin('items', (join) =>
+      join.onRef('items.id', '=', 'job.itemId').on('items.deleted', '=', 0),
+    )
+    .select([
+      'job.id',
+      'job.fileName',
+      'job.sizeBytes',
+      'job.state',
+      'job.error',
+      'items.id as itemId',
+      'items.title as itemTitle',
+    ])
+    .orderBy('job.batchIndex', 'desc')
+    .orderBy('job.rowId')
+    .execute();
+}
+
+export interface MatchingItem {
+  id: string;
+  fileHash: string;
+  format: ItemFormat;
+  deleted: boolean;
+}
+
+/** Finds the item with `fileHash` or one of `originKeys`. A deleted one is returned only last. */
+export async function findMatchingItem(
+  db: QueryBuilder,
+  { fileHash, originKeys }: { fileHash: string | null; originKeys: readonly string[] },
+): Promise<MatchingItem | undefined> {
+  const itemId = fileHash === null ? null : computeItemId(fileHash);
+  const row = await db
+    .selectFrom('items')
+    .select(['id', 'fileHash', 'format', 'deleted'])
+    .where(
+      sql<boolean>`id IN (SELECT ${itemId} UNION ALL SELECT itemId FROM itemOrigins
+        WHERE originKey IN (SELECT value FROM json_each(${JSON.stringify(originKeys)})))`,
+    )
+    .orderBy(sql`+deleted`)
+    .executeTakeFirst();
+  return row && decodeDeletedFlag(row);
+}
+
+export async function listWatchedDirectories(db: QueryBuilder): Promise<WatchedDirectory[]> {
+  const rows = await db
+    .selectFrom('watchedDirectories')
+    .selectAll()
+    .orderBy(sql`name COLLATE NOCASE`)
+    .execute();
+  return rows.map((row) => ({
+    ...row,
+    origin: JSON.parse(row.origin) as ImportOrigin,
+    hasDirectoryTags: row.hasDirectoryTags === 1,
+  }));
+}

@@ -1,0 +1,185 @@
+import { buffers, channel, type Channel, type SagaIterator } from 'redux-saga';
+import { call, fork, put, select, take, takeEvery } from 'typed-redux-saga';
+import {
+  cancelQueuedJobs,
+  type ClaimedJob,
+  claimImportJobs,
+  type JobUpdate,
+  releaseWaitingJobs,
+  updateImportJob,
+} from '../../database/repositories/import-job.repository';
+import {
+  ImportError,
+  type ImportErrorCode,
+  RETRYABLE_ERROR_CODES,
+} from '../../domain/import/import-job';
+import { appBackgrounded, appForegrounded } from '../../store/app.actions';
+import { networkChanged, selectNetworkState } from '../../store/network.slice';
+import type { AppServices } from '../app-services';
+import { generalPreferences } from '../preferences/general.preferences';
+import { queueCancelled } from './import.actions';
+import {
+  copyEnded,
+  copyProgressed,
+  queuePaused,
+  queueResumed,
+  queueStarted,
+  queueStopped,
+  selectPauseReason,
+} from './import.slice';
+import { getImportErrorCode } from './pipeline/import-errors';
+import { importFile } from './pipeline/import-file';
+import { getJobPaths, recoverInterruptedJobs } from './pipeline/job-files';
+import { createSpaceCheck, type SpaceCheck } from './pipeline/space-check';
+
+const MAX_ACTIVE_JOB_COUNT = 6;
+const PROGRESS_INTERVAL_MS = 500;
+
+interface ActiveJob {
+  controller: AbortController;
+  /** The job's state after its abort. */
+  abortUpdate?: JobUpdate;
+  /** The system may have suspended the app during this attempt. */
+  wasBackgrounded?: boolean;
+}
+
+interface ImportQueue {
+  services: AppServices;
+  activeJobs: Set<ActiveJob>;
+  /** Receives a message whenever a job may have become runnable. */
+  wakeChannel: Channel<true>;
+  progressChannel: Channel<ReturnType<typeof copyProgressed>>;
+  hasSpace: SpaceCheck;
+}
+
+function getFailureUpdate(job: ActiveJob, error: ImportErrorCode): JobUpdate {
+  if (job.abortUpdate) return job.abortUpdate;
+  if (error === 'waitingForNetwork') return { state: 'queued', error };
+  const isInterrupted =
+    error === 'storageFull' || (job.wasBackgrounded && RETRYABLE_ERROR_CODES.includes(error));
+  return isInterrupted ? { state: 'queued' } : { state: 'failed', error };
+}
+
+function* runJob(queue: ImportQueue, job: ClaimedJob): SagaIterator {
+  const { services } = queue;
+  const { clock, crashReporter } = services.adapters;
+  const activeJob: ActiveJob = { controller: new AbortController() };
+  const startedAt = clock.getTime();
+  let reportedAt = startedAt;
+  queue.activeJobs.add(activeJob);
+  try {
+    const { isOrganizingEnabled } = yield* select(generalPreferences.selectValues);
+    if (!(yield* call(queue.hasSpace, job.request.sizeBytes ?? 0))) {
+      throw new ImportError(
+        'storageFull',
+        `Insufficient space: sizeBytes=${job.request.sizeBytes}`,
+      );
+    }
+    yield* call(importFile, {
+      ...job,
+      services,
+      isOrganizingEnabled,
+      paths: getJobPaths(job.id),
+      signal: activeJob.controller.signal,
+      onProgress(copiedBytes: number): void {
+        if (clock.getTime() - reportedAt < PROGRESS_INTERVAL_MS) return;
+        reportedAt = clock.getTime();
+        queue.progressChannel.put(copyProgressed({ jobId: job.id, copiedBytes }));
+      },
+    });
+  } catch (error) {
+    const code = getImportErrorCode(error);
+    if (code === 'storageFull' && !activeJob.abortUpdate) yield* put(queuePaused('storageFull'));
+    if (code === 'internal' && !activeJob.abortUpdate) crashReporter.reportError(error);
+    yield* call(() =>
+      services.database.write((context) =>
+        updateImportJob(context, { jobId: job.id, ...getFailureUpdate(activeJob, code) }),
+      ),
+    );
+  } finally {
+    activeJob.controller.abort();
+    queue.activeJobs.delete(activeJob);
+    if (reportedAt !== startedAt) yield* put(copyEnded({ jobId: job.id }));
+    queue.wakeChannel.put(true);
+  }
+}
+
+function abortActiveJobs({ activeJobs }: ImportQueue, abortUpdate: JobUpdate): void {
+  for (const job of activeJobs) {
+    job.abortUpdate = abortUpdate;
+    job.controller.abort();
+  }
+}
+
+function* scheduleJobs(queue: ImportQueue): SagaIterator {
+  const { adapters, database } = queue.services;
+  let releaseWakeLock: (() => void) | undefined;
+  try {
+    for (;;) {
+      const limit = (yield* select(selectPauseReason))
+        ? 0
+        : MAX_ACTIVE_JOB_COUNT - queue.activeJobs.size;
+      const jobs =
+        limit > 0
+          ? yield* call(() => database.write((context) => claimImportJobs(context, { limit })))
+          : [];
+      for (const job of jobs) yield* fork(runJob, queue, job);
+      if (queue.activeJobs.size > 0 && !releaseWakeLock) {
+        releaseWakeLock = adapters.displayController.acquireWakeLock();
+        yield* put(queueStarted());
+      } else if (queue.activeJobs.size === 0 && releaseWakeLock) {
+        releaseWakeLock();
+        releaseWakeLock = undefined;
+        yield* put(queueStopped());
+      }
+      yield* take(queue.wakeChannel);
+    }
+  } finally {
+    releaseWakeLock?.();
+  }
+}
+
+function* watchQueueActions(queue: ImportQueue): SagaIterator {
+  const { database } = queue.services;
+  yield* takeEvery(queue.progressChannel, function* (action) {
+    yield* put(action);
+  });
+  yield* takeEvery(queuePaused.match, () => abortActiveJobs(queue, { state: 'queued' }));
+  yield* takeEvery(queueCancelled.match, function* () {
+    abortActiveJobs(queue, { state: 'failed', error: 'cancelled' });
+    yield* call(() => database.write(cancelQueuedJobs));
+    // A claim that was in flight during the first abort has started its jobs by now.
+    abortActiveJobs(queue, { state: 'failed', error: 'cancelled' });
+    yield* put(queueResumed());
+  });
+  yield* takeEvery(appBackgrounded.match, () => {
+    for (const job of queue.activeJobs) job.wasBackgrounded = true;
+  });
+  yield* takeEvery([queueResumed.match, appForegrounded.match, networkChanged.match], function* () {
+    if ((yield* select(selectNetworkState)).isOnline)
+      yield* call(() => database.write(releaseWaitingJobs));
+    queue.wakeChannel.put(true);
+  });
+}
+
+/** Runs the persisted jobs with bounded concurrency. Any write to `importJobs` wakes it. */
+export function* runImportQueue(services: AppServices): SagaIterator {
+  const queue: ImportQueue = {
+    services,
+    activeJobs: new Set(),
+    wakeChannel: channel(buffers.sliding(1)),
+    progressChannel: channel(),
+    hasSpace: createSpaceCheck(services.adapters.fileStorage),
+  };
+  const unsubscribe = services.database.subscribe((topics) => {
+    if (topics.includes('importJobs')) queue.wakeChannel.put(true);
+  });
+  try {
+    yield* fork(watchQueueActions, queue);
+    yield* call(recoverInterruptedJobs, services);
+    yield* call(() => services.database.write(releaseWaitingJobs));
+    yield* call(scheduleJobs, queue);
+  } finally {
+    unsubscribe();
+  }
+}

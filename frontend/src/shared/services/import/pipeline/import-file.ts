@@ -1,0 +1,125 @@
+import type { ItemFormat } from '@endleaf/contracts/item';
+import { findMatchingItem, type MatchingItem } from '../../../database/queries/import.queries';
+import {
+  deleteImportJob,
+  updateImportJob,
+} from '../../../database/repositories/import-job.repository';
+import { updateItemRecord } from '../../../database/repositories/item.repository';
+import { getFormatByFileName, getSizeLimit } from '../../../domain/import/file-format';
+import { ImportError } from '../../../domain/import/import-job';
+import { getItemFilePath } from '../../../domain/storage-paths';
+import { runWithItemFileLock } from '../../items/item-file-lock';
+import { ORIGIN_PROVIDERS } from '../origins/origin-providers';
+import { addItem, type CopiedFile } from './add-item';
+import { getImportErrorCode } from './import-errors';
+import type { JobContext } from './job-context';
+import { removeUnusedTargets } from './job-files';
+import { readSourceMetadata } from './read-sidecars';
+
+/** Returns the size of the copy. */
+async function copyFile(job: JobContext, format: ItemFormat): Promise<number> {
+  const { services, paths, signal, onProgress } = job;
+  const { origin } = job.request;
+  const { maxBytes, errorCode } = getSizeLimit(format);
+  try {
+    await ORIGIN_PROVIDERS[origin.type].fetchFile(services, {
+      origin,
+      targetPath: paths.file,
+      maxBytes,
+      signal,
+      onProgress,
+    });
+  } catch (error) {
+    if (getImportErrorCode(error) !== 'fileTooLarge') throw error;
+    throw new ImportError(errorCode, `File too large: format=${format}, maxBytes=${maxBytes}`);
+  }
+  const sizeBytes = await services.adapters.fileStorage.getFileSize({ path: paths.file });
+  if (!sizeBytes) throw new ImportError('emptyFile', `Copy is empty: jobId=${job.id}`);
+  return sizeBytes;
+}
+
+/**
+ * Ends the job if the library has the file, or if a rescan found a file whose item was deleted,
+ * and returns that item. Otherwise a job whose `fileHash` is known moves to `analysing`.
+ */
+function resolveExistingItem(
+  { id: jobId, request, services }: JobContext,
+  identity: { fileHash: string | null; originKeys: string[] },
+): Promise<MatchingItem | undefined> {
+  return services.database.write(async (context) => {
+    const item = await findMatchingItem(context.db, identity);
+    if (item && !item.deleted) {
+      await updateItemRecord(context, {
+        itemId: item.id,
+        getChanges: ({ originKeys }) => ({
+          originKeys: [...new Set([...originKeys, ...identity.originKeys])],
+        }),
+      });
+      await updateImportJob(context, { jobId, state: 'duplicate', itemId: item.id });
+      return item;
+    }
+    if (item && request.isRescan) {
+      await deleteImportJob(context, { jobId });
+      return item;
+    }
+    if (identity.fileHash !== null) await updateImportJob(context, { jobId, state: 'analysing' });
+    return undefined;
+  });
+}
+
+/** Keeps the copy for an item that came from another device and has not been downloaded. */
+async function discardDuplicateCopy(
+  { services, paths }: JobContext,
+  file: CopiedFile,
+  item: MatchingItem,
+): Promise<void> {
+  const { fileStorage } = services.adapters;
+  const targetPath = getItemFilePath(item);
+  const isFileNeeded =
+    !item.deleted &&
+    item.fileHash === file.fileHash &&
+    (await fileStorage.getFileSize({ path: targetPath })) === null;
+  if (isFileNeeded) await fileStorage.moveFile({ sourcePath: paths.file, targetPath });
+  else await fileStorage.removePath({ path: paths.file });
+}
+
+/** Of two jobs that share a hash or an origin key, the second sees the first one's item. */
+function runWithLocks(
+  [key, ...otherKeys]: string[],
+  operation: () => Promise<void>,
+): Promise<void> {
+  return key === undefined
+    ? operation()
+    : runWithItemFileLock(key, () => runWithLocks(otherKeys, operation));
+}
+
+async function runStages(job: JobContext): Promise<void> {
+  const format = getFormatByFileName(job.request.fileName);
+  if (!format) throw new ImportError('unsupportedFormat', `Unsupported extension: jobId=${job.id}`);
+  const metadata = await readSourceMetadata(job, format);
+  const { originKeys } = metadata;
+  if (originKeys.length > 0 && (await resolveExistingItem(job, { fileHash: null, originKeys })))
+    return;
+
+  const sizeBytes = await copyFile(job, format);
+  const fileHash = await job.services.adapters.fileStorage.computeFileHash({
+    path: job.paths.file,
+  });
+  const file = { ...metadata, format, fileHash, sizeBytes };
+  await runWithLocks([fileHash, ...new Set(originKeys)].sort(), async () => {
+    const item = await resolveExistingItem(job, file);
+    await (item ? discardDuplicateCopy(job, file, item) : addItem(job, file));
+  });
+}
+
+/** Runs a claimed job to `done` or `duplicate`. When it rejects, none of the job's files remain. */
+export async function importFile(job: JobContext): Promise<void> {
+  try {
+    await runStages(job);
+  } catch (error) {
+    const { fileStorage } = job.services.adapters;
+    await Promise.all(Object.values(job.paths).map((path) => fileStorage.removePath({ path })));
+    if (job.targets) await removeUnusedTargets(job.services, job.targets);
+    throw error;
+  }
+}
