@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import type { MethodContracts } from './rpc';
 
+/** Increment when the detector's results change, so that cached results are discarded. */
+export const PANEL_DETECTOR_VERSION = 1;
+
 /** A rectangle in fractions of the page width and height. */
 const panelSchema = z.object({
   x: z.number(),

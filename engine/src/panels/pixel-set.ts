@@ -1,0 +1,86 @@
+import type { Box } from './box';
+
+/** Consecutive pixels of one row. `right` is exclusive. */
+export interface Run {
+  y: number;
+  left: number;
+  right: number;
+}
+
+export interface PixelSet {
+  /** Sorted by row, then by column. */
+  runs: Run[];
+  box: Box;
+  pixelCount: number;
+}
+
+export function createPixelSet(runs: Run[]): PixelSet {
+  let left = runs[0]?.left ?? 0;
+  let right = left;
+  let pixelCount = 0;
+  for (const run of runs) {
+    if (run.left < left) left = run.left;
+    if (run.right > right) right = run.right;
+    pixelCount += run.right - run.left;
+  }
+  return {
+    runs,
+    pixelCount,
+    box: { left, top: runs[0]?.y ?? 0, right, bottom: (runs.at(-1)?.y ?? -1) + 1 },
+  };
+}
+
+export function listRuns(mask: Uint8Array, width: number, value: number): Run[] {
+  const runs: Run[] = [];
+  for (let y = 0, rowStart = 0; rowStart < mask.length; y += 1, rowStart += width) {
+    for (let x = 0; x < width; x += 1) {
+      if (mask[rowStart + x] !== value) continue;
+      const left = x;
+      while (x < width && mask[rowStart + x] === value) x += 1;
+      runs.push({ y, left, right: x });
+    }
+  }
+  return runs;
+}
+
+export function fillRuns(mask: Uint8Array, width: number, runs: Run[]): void {
+  for (const { y, left, right } of runs) mask.fill(1, y * width + left, y * width + right);
+}
+
+/** Groups sorted runs into connected components with a union-find structure. */
+export function findComponents(runs: Run[], connectivity: 4 | 8): PixelSet[] {
+  const reach = connectivity === 8 ? 1 : 0;
+  const parents = new Int32Array(runs.length);
+  function findRoot(runIndex: number): number {
+    let index = runIndex;
+    while (parents[index] !== index) index = parents[index] = parents[parents[index]!]!;
+    return index;
+  }
+
+  let firstAbove = 0;
+  for (let index = 0; index < runs.length; index += 1) {
+    const { y, left, right } = runs[index]!;
+    parents[index] = index;
+    while (
+      runs[firstAbove]!.y < y - 1 ||
+      (runs[firstAbove]!.y < y && runs[firstAbove]!.right + reach <= left)
+    ) {
+      firstAbove += 1;
+    }
+    for (
+      let above = firstAbove;
+      runs[above]!.y < y && runs[above]!.left < right + reach;
+      above += 1
+    ) {
+      parents[findRoot(index)] = findRoot(above);
+    }
+  }
+
+  const groups: Run[][] = [];
+  const groupNumbers = new Int32Array(runs.length);
+  for (let index = 0; index < runs.length; index += 1) {
+    const groupNumber = (groupNumbers[findRoot(index)] ||= groups.push([]));
+    groups[groupNumber - 1]!.push(runs[index]!);
+  }
+  return groups.map(createPixelSet);
+}

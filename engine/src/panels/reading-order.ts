@@ -1,0 +1,44 @@
+import type { Box } from './box';
+
+type GetInterval = (box: Box) => [start: number, end: number];
+
+interface Partition {
+  groups: Box[][];
+  /** The largest overlap across the two groups, as a fraction of the shorter box of the pair. */
+  overlap: number;
+}
+
+/** The boxes of slanted panels overlap although the panels do not. */
+const MAX_ROW_OVERLAP = 0.4;
+
+function findPartition(boxes: Box[], getInterval: GetInterval): Partition {
+  const getCenter = (box: Box): number => (getInterval(box)[0] + getInterval(box)[1]) / 2;
+  const sortedBoxes = [...boxes].sort((first, second) => getCenter(first) - getCenter(second));
+  const intervals = sortedBoxes.map(getInterval);
+  let best: Partition = { groups: [], overlap: Infinity };
+  for (let index = 1; index < boxes.length && best.overlap > 0; index += 1) {
+    let overlap = 0;
+    for (const [firstStart, firstEnd] of intervals.slice(0, index)) {
+      for (const [start, end] of intervals.slice(index)) {
+        overlap = Math.max(
+          overlap,
+          (firstEnd - start) / Math.min(firstEnd - firstStart, end - start),
+        );
+      }
+    }
+    if (overlap < best.overlap)
+      best = { groups: [sortedBoxes.slice(0, index), sortedBoxes.slice(index)], overlap };
+  }
+  return best;
+}
+
+/** Orders rows from the top, and the columns inside a row in the reading direction. */
+export function sortInReadingOrder(boxes: Box[], isRightToLeft: boolean): Box[] {
+  if (boxes.length <= 1) return boxes;
+  const rows = findPartition(boxes, (box) => [box.top, box.bottom]);
+  const columns = findPartition(boxes, (box) =>
+    isRightToLeft ? [-box.right, -box.left] : [box.left, box.right],
+  );
+  const { groups } = rows.overlap <= Math.max(MAX_ROW_OVERLAP, columns.overlap) ? rows : columns;
+  return groups.flatMap((group) => sortInReadingOrder(group, isRightToLeft));
+}
