@@ -1,5 +1,6 @@
 import { XMLParser } from 'fast-xml-parser';
 import { decode } from 'html-entities';
+import { decodeXml } from './decode-xml';
 
 /** Element and attribute names are lower case and have no namespace prefix. */
 export interface XmlElement {
@@ -25,15 +26,6 @@ const parser = new XMLParser({
   // Entities that a DOCTYPE defines are never expanded. `convertNodes` decodes the standard ones.
   processEntities: false,
 });
-
-/** Returns the encoding that the byte order mark or the declaration states (XML 1.0, 4.3.3). */
-function getDeclaredEncoding(bytes: Uint8Array): string {
-  if (bytes[0] === 0xff || bytes[1] === 0) return bytes[0] === 0xfe ? 'utf-16be' : 'utf-16le';
-  if (bytes[0] === 0xfe || bytes[0] === 0) return 'utf-16be';
-  const prolog = String.fromCharCode(...bytes.subarray(0, 100));
-  // .NET writes `encoding="utf-16"` into UTF-8 files. A declaration readable as ASCII is not UTF-16.
-  return /^\s*<\?xml[^>]*encoding=["'](?!utf)([\w-]+)/i.exec(prolog)?.[1] ?? 'utf-8';
-}
 
 function convertNodes(nodes: OrderedNode[]): Pick<XmlElement, 'children' | 'text'> {
   const children: XmlElement[] = [];
@@ -65,10 +57,7 @@ function convertNodes(nodes: OrderedNode[]): Pick<XmlElement, 'children' | 'text
 
 /** Returns the document node, whose child is the root element. Throws for malformed markup. */
 export function parseXml(source: Uint8Array | string): XmlElement {
-  const text =
-    typeof source === 'string'
-      ? source
-      : new TextDecoder(getDeclaredEncoding(source)).decode(source);
+  const text = typeof source === 'string' ? source : decodeXml(source);
   const nodes = parser.parse(text) as OrderedNode[];
   return { name: '#document', attributes: {}, ...convertNodes(nodes) };
 }

@@ -1,11 +1,18 @@
 import { computeItemId, type ItemRecord } from '@endleaf/contracts/item';
-import { applyMetadataPatches, type MetadataPatch } from '../../domain/metadata/metadata-patch';
+import type { MetadataRecord } from '@endleaf/contracts/metadata';
+import {
+  applyMetadataPatches,
+  type MetadataPatch,
+  overwriteValues,
+  retainInferredValues,
+} from '../../domain/metadata/metadata-patch';
 import { getNextTimestamp } from '../../domain/timestamps';
 import type { WriteContext } from '../database.types';
 import { getItemState, type ItemState } from '../queries/item.queries';
 import { deleteAnnotations } from './annotation.repository';
 import { deleteBookmarks } from './bookmark.repository';
-import { storeItemState } from './item-projection';
+import { storeItemProjections, storeItemRows } from './item-projection';
+import { deferOrganizing, queueForOrganizing } from './organizer-queue.repository';
 import { clearProgress } from './progress.repository';
 import { markForSync } from './sync-outbox.repository';
 
@@ -18,10 +25,52 @@ export interface NewItem extends Pick<
   sourceId?: string | null;
 }
 
-async function storeLocalChange(context: WriteContext, state: ItemState): Promise<void> {
-  const updatedAt = getNextTimestamp(context.now, state.record.updatedAt);
-  await storeItemState(context, { ...state, record: { ...state.record, updatedAt } });
-  await markForSync(context, { entity: 'item', keys: [state.record.id] });
+async function storeLocalChange(
+  context: WriteContext,
+  state: ItemState,
+  previous: ItemState | null,
+): Promise<void> {
+  const record = {
+    ...state.record,
+    updatedAt: getNextTimestamp(context.now, state.record.updatedAt),
+  };
+  const itemIds = [record.id];
+  const isMetadataUnchanged =
+    previous?.deleted === state.deleted &&
+    previous.record.metadata === record.metadata &&
+    previous.record.metadataLock === record.metadataLock &&
+    previous.record.originKeys === record.originKeys;
+  if (isMetadataUnchanged) {
+    await storeItemRows(context, [{ ...state, record }]);
+  } else {
+    await storeItemProjections(context, [{ ...state, record }], { areNew: previous === null });
+    await queueForOrganizing(context, { itemIds, needsLookup: true });
+  }
+  await markForSync(context, { entity: 'item', keys: itemIds });
+}
+
+/**
+ * A restored item keeps its edited fields, because other devices would merge them back in. Its
+ * cover file was removed with it, so the imported cover replaces even an edited or locked one.
+ */
+function createImportedMetadata(
+  patches: readonly MetadataPatch[],
+  { previous, now }: { previous: ItemRecord | undefined; now: number },
+): MetadataRecord {
+  const imported = applyMetadataPatches({ metadata: {}, patches, isLocked: false, now });
+  if (!previous) return imported;
+  const { metadata, metadataLock } = previous;
+  const restored = applyMetadataPatches({
+    metadata,
+    patches,
+    isLocked: metadataLock.isLocked,
+    now,
+  });
+  if (!metadata.coverHash) return restored;
+  return overwriteValues(restored, {
+    values: { coverHash: imported.coverHash?.value ?? null },
+    now,
+  });
 }
 
 /** Adds an item, or restores a deleted one. Changes nothing when the library has the file already. */
@@ -34,17 +83,14 @@ export async function insertItem(
   const previous = await getItemState(context.db, { itemId });
   if (previous && !previous.deleted) return { itemId, isDuplicate: true };
 
-  // A restored item keeps its edited fields, because other devices would merge them back in.
   const metadataLock = previous?.record.metadataLock ?? { isLocked: false, updatedAt: 0 };
   const record: ItemRecord = {
     ...file,
     id: itemId,
-    metadata: applyMetadataPatches({
-      metadata: previous?.record.metadata ?? {},
-      patches,
-      isLocked: metadataLock.isLocked,
-      now,
-    }),
+    metadata: createImportedMetadata(
+      patches.filter((patch) => !patch.isDeferred),
+      { previous: previous?.record, now },
+    ),
     metadataLock,
     originKeys: [...new Set([...(previous?.record.originKeys ?? []), ...originKeys])],
     importIds: [...(previous?.record.importIds ?? []), context.generateUuid()],
@@ -53,7 +99,11 @@ export async function insertItem(
     lastOpenedAt: null,
     updatedAt: previous?.record.updatedAt ?? 0,
   };
-  await storeLocalChange(context, { record, inferredValues: {}, deleted: false });
+  await storeLocalChange(context, { record, inferredValues: {}, deleted: false }, previous);
+  const deferredPatches = patches.filter((patch) => patch.isDeferred);
+  if (deferredPatches.length > 0) {
+    await deferOrganizing(context, { itemIds: [itemId], patches: deferredPatches });
+  }
   if (previous || sourceId) {
     await context.db
       .updateTable('items')
@@ -70,13 +120,17 @@ export async function updateItemRecord(
   {
     itemId,
     getChanges,
-  }: { itemId: string; getChanges: (record: ItemRecord) => Partial<ItemRecord> },
+  }: { itemId: string; getChanges: (record: ItemRecord, state: ItemState) => Partial<ItemRecord> },
 ): Promise<void> {
   const state = await getItemState(context.db, { itemId });
   if (!state || state.deleted) return;
-  const record = { ...state.record, ...getChanges(state.record) };
+  const record = { ...state.record, ...getChanges(state.record, state) };
   if (JSON.stringify(record) === JSON.stringify(state.record)) return;
-  await storeLocalChange(context, { ...state, record });
+  const inferredValues = retainInferredValues(state.inferredValues, {
+    previous: state.record.metadata,
+    current: record.metadata,
+  });
+  await storeLocalChange(context, { record, inferredValues, deleted: false }, state);
 }
 
 export function patchItemMetadata(
@@ -96,13 +150,18 @@ export function patchItemMetadata(
   });
 }
 
+/** Locking stores the displayed values, so that they no longer depend on other items. */
 export function setMetadataLock(
   context: WriteContext,
   { itemId, isLocked }: { itemId: string; isLocked: boolean },
 ): Promise<void> {
   return updateItemRecord(context, {
     itemId,
-    getChanges: ({ metadataLock }) => ({
+    getChanges: ({ metadata, metadataLock }, { inferredValues }) => ({
+      metadata: overwriteValues(metadata, {
+        values: isLocked ? inferredValues : {},
+        now: context.now,
+      }),
       metadataLock: { isLocked, updatedAt: getNextTimestamp(context.now, metadataLock.updatedAt) },
     }),
   });
@@ -126,5 +185,5 @@ export async function deleteItem(
   await deleteBookmarks(context, { column: 'itemId', value: itemId });
   await clearProgress(context, { itemId });
   const record = { ...state.record, deletedImportIds: state.record.importIds };
-  await storeLocalChange(context, { record, inferredValues: {}, deleted: true });
+  await storeLocalChange(context, { record, inferredValues: {}, deleted: true }, state);
 }

@@ -1,6 +1,7 @@
 import {
   type FieldState,
   METADATA_FIELDS,
+  type MetadataField,
   type MetadataRecord,
   type MetadataValues,
   type Provenance,
@@ -13,7 +14,12 @@ import { getNextTimestamp } from '../timestamps';
 export interface MetadataPatch {
   provenance: Provenance;
   values: Partial<MetadataValues>;
+  /** `insertItem` keeps such a patch until automatic organisation is turned on. */
+  isDeferred?: boolean;
 }
+
+/** Values derived on this device from sibling items and renames. */
+export type InferredValues = Partial<MetadataValues> & { seriesRun?: string };
 
 const EMPTY_METADATA: MetadataValues = {
   title: '',
@@ -90,4 +96,33 @@ export function getMetadataSource(metadata: MetadataRecord): MetadataSource {
   const provenances = Object.values(metadata).map((state) => state.provenance);
   if (provenances.includes('user')) return 'user';
   return provenances.includes('lookup') ? 'lookup' : 'file';
+}
+
+/** Returns the inferred values that remain valid after `previous` changed to `current`. */
+export function retainInferredValues(
+  inferredValues: InferredValues,
+  { previous, current }: { previous: MetadataRecord; current: MetadataRecord },
+): InferredValues {
+  return Object.fromEntries(
+    Object.entries(inferredValues).filter(([name]) => {
+      const field = name === 'seriesRun' ? 'series' : (name as MetadataField);
+      return previous[field]?.updatedAt === current[field]?.updatedAt;
+    }),
+  );
+}
+
+/** Sets `values` regardless of precedence and locks. Each field keeps its provenance. */
+export function overwriteValues(
+  metadata: MetadataRecord,
+  { values, now }: { values: Partial<MetadataValues>; now: number },
+): MetadataRecord {
+  const states = METADATA_FIELDS.filter((field) => values[field] !== undefined).map((field) => [
+    field,
+    {
+      value: values[field],
+      provenance: metadata[field]?.provenance ?? 'fileName',
+      updatedAt: getNextTimestamp(now, metadata[field]?.updatedAt),
+    },
+  ]);
+  return { ...metadata, ...Object.fromEntries(states) };
 }

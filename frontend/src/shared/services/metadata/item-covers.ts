@@ -1,0 +1,44 @@
+import type { WriteContext } from '../../database/database.types';
+import { getItem } from '../../database/queries/item.queries';
+import { getCoverPath } from '../../domain/storage-paths';
+import type { AppServices } from '../app-services';
+import { storeCover } from '../items/cover.service';
+
+/** Removes a cover that no item uses. The transaction keeps an item from adopting it meanwhile. */
+export async function removeUnusedCover(
+  { adapters }: AppServices,
+  { db }: WriteContext,
+  coverHash: string | null | undefined,
+): Promise<void> {
+  if (!coverHash) return;
+  const path = getCoverPath(coverHash);
+  const owner = await db
+    .selectFrom('items')
+    .select('id')
+    .where('coverUri', '=', path)
+    .limit(1)
+    .executeTakeFirst();
+  if (!owner) await adapters.fileStorage.removePath({ path });
+}
+
+/**
+ * Stores a cover and runs `operation`, which offers it to the item. Afterwards it removes
+ * whichever of the previous and the offered cover is unused.
+ */
+export async function applyCover(
+  services: AppServices,
+  { itemId, coverBase64 }: { itemId: string; coverBase64: string | null },
+  operation: (context: WriteContext, coverHash: string | undefined) => Promise<void>,
+): Promise<void> {
+  const { adapters, database } = services;
+  if (coverBase64 === null) return database.write((context) => operation(context, undefined));
+  const coverHashes = await database.write(async (context) => {
+    const previous = await getItem(context.db, { itemId });
+    const coverHash = await storeCover(adapters, { coverBase64 });
+    await operation(context, coverHash);
+    return [previous?.coverHash, coverHash];
+  });
+  await database.write(async (context) => {
+    for (const coverHash of coverHashes) await removeUnusedCover(services, context, coverHash);
+  });
+}
