@@ -82,7 +82,10 @@ export function createBrowserDocumentPicker(): DocumentPicker {
         'drop',
         (event) => {
           event.preventDefault();
-          const items = [...(event.dataTransfer?.items ?? [])];
+          const items = [...(event.dataTransfer?.items ?? [])].filter(
+            ({ kind }) => kind === 'file',
+          );
+          if (items.length === 0) return;
           void Promise.all(items.map(storeDroppedItem)).then((entries) => listener(entries.flat()));
         },
         options,

@@ -112,3 +112,24 @@ export async function listWatchedDirectories(db: QueryBuilder): Promise<WatchedD
     hasDirectoryTags: row.hasDirectoryTags === 1,
   }));
 }
+
+export function getJobResult(
+  db: QueryBuilder,
+  { jobId }: { jobId: string },
+): Promise<{ groupName: ImportGroup; itemId: string | null } | undefined> {
+  return db
+    .selectFrom('importJobs')
+    .select(['groupName', 'itemId'])
+    .where('id', '=', jobId)
+    .executeTakeFirst();
+}
+
+/** Lists the documents that a rescan, an unfinished job or a retry may still read. */
+export async function listRequiredDocumentUris(db: QueryBuilder): Promise<string[]> {
+  const { rows } = await sql<{ uri: string }>`SELECT origin ->> 'uri' AS uri FROM (
+      SELECT origin FROM watchedDirectories
+      UNION ALL SELECT request -> 'origin' FROM importJobs
+      WHERE groupName = 'pending' OR error IN (${sql.join(RETRYABLE_ERROR_CODES)})
+    ) WHERE origin ->> 'type' = 'document'`.execute(db);
+  return rows.map(({ uri }) => uri);
+}

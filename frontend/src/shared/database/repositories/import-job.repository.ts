@@ -5,6 +5,7 @@ import {
   type ImportErrorCode,
   type ImportJobState,
   type ImportRequest,
+  ORIGIN_ERROR_CODES,
   RETRYABLE_ERROR_CODES,
 } from '../../domain/import/import-job';
 import type { WriteContext } from '../database.types';
@@ -101,6 +102,10 @@ export async function updateImportJob(
     })
     .where('id', '=', jobId)
     .execute();
+  if (error && ORIGIN_ERROR_CODES.includes(error)) {
+    await sql`DELETE FROM watchedFiles
+      WHERE uri = (SELECT originUri FROM importJobs WHERE id = ${jobId})`.execute(context.db);
+  }
   context.reportChange('importJobs');
 }
 

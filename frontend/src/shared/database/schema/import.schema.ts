@@ -65,6 +65,6 @@ export const IMPORT_SCHEMA_V1: readonly string[] = [
     directoryId TEXT NOT NULL,
     uri TEXT NOT NULL,
     signature TEXT NOT NULL,
-    PRIMARY KEY (directoryId, uri)
+    PRIMARY KEY (uri, directoryId)
   ) WITHOUT ROWID`,
 ];

@@ -30,8 +30,7 @@ export interface ImportRequest {
   isRescan?: boolean;
 }
 
-export const UNFINISHED_STATES = ['queued', 'copying', 'analysing'] as const;
-export type ImportJobState = (typeof UNFINISHED_STATES)[number] | 'done' | 'failed' | 'duplicate';
+export type ImportJobState = 'queued' | 'copying' | 'analysing' | 'done' | 'failed' | 'duplicate';
 
 export type ImportErrorCode =
   | EngineErrorCode
@@ -41,6 +40,7 @@ export type ImportErrorCode =
   | 'textFileTooLarge'
   | 'directoryTooDeep'
   | 'directoryUnreadable'
+  | 'unpackedBook'
   | 'accessDenied'
   | 'notFound'
   | 'unavailable'
@@ -48,11 +48,16 @@ export type ImportErrorCode =
   /** The job stays queued until the connection returns. */
   | 'waitingForNetwork';
 
-/** Failures that the file's content did not cause, so that another attempt may succeed. */
-export const RETRYABLE_ERROR_CODES: readonly ImportErrorCode[] = [
+/** Failures to read the origin. A rescan queues such a file again. */
+export const ORIGIN_ERROR_CODES: readonly ImportErrorCode[] = [
   'accessDenied',
   'notFound',
   'unavailable',
+];
+
+/** Failures that the file's content did not cause, so that another attempt may succeed. */
+export const RETRYABLE_ERROR_CODES: readonly ImportErrorCode[] = [
+  ...ORIGIN_ERROR_CODES,
   'timeout',
   'terminated',
   'cancelled',

@@ -7,7 +7,8 @@ export const importSheetOpened = createAction('import/sheetOpened');
 /** Rescans every watched directory. */
 export const rescanRequested = createAction('import/rescanRequested');
 
-export const pickerRequested = createAction<'files' | 'directory'>('import/pickerRequested');
+export type PickerKind = 'files' | 'directory';
+export const pickerRequested = createAction<PickerKind>('import/pickerRequested');
 
 export interface EntrySelection {
   entries: DocumentEntry[];

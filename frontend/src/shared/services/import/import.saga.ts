@@ -1,22 +1,42 @@
-import type { SagaIterator } from 'redux-saga';
-import { call, fork, takeLeading } from 'typed-redux-saga';
-import { enqueueImportJobs } from '../../database/repositories/import-job.repository';
-import { completeFileName } from '../../domain/import/file-format';
+import { buffers, eventChannel, type SagaIterator } from 'redux-saga';
+import { call, fork, put, take, takeEvery } from 'typed-redux-saga';
+import type { DocumentEntry } from '../../bridge/document-picker';
+import { listRequiredDocumentUris } from '../../database/queries/import.queries';
 import type { AppServices } from '../app-services';
+import { runRescanSaga } from './directories/rescan.saga';
 import { runImportQueue } from './import-queue.saga';
-import { pickerRequested } from './import.actions';
+import { entriesSelected, pickerRequested } from './import.actions';
+import { pickDocuments, runSelectionSaga } from './selection.saga';
+
+function* receiveIncomingDocuments({ adapters }: AppServices): SagaIterator {
+  const deliveries = eventChannel<DocumentEntry[]>(
+    (emit) => adapters.documentPicker.subscribeToIncomingDocuments(emit),
+    buffers.expanding(),
+  );
+  try {
+    for (;;) {
+      const entries = yield* take(deliveries);
+      yield* put(
+        entriesSelected({ entries, originBase: { type: 'document' }, shouldOpenItem: true }),
+      );
+    }
+  } finally {
+    deliveries.close();
+  }
+}
+
+async function releaseUnusedAccess({ adapters, database }: AppServices): Promise<void> {
+  const retainedUris = await listRequiredDocumentUris(database.db);
+  await adapters.documentPicker
+    .releaseUnusedAccess({ retainedUris })
+    .catch((error: unknown) => adapters.crashReporter.reportError(error));
+}
 
 export function* runImportSaga(services: AppServices): SagaIterator {
   yield* fork(runImportQueue, services);
-  yield* takeLeading(pickerRequested.match, function* () {
-    const entries = yield* call(() => services.adapters.documentPicker.pickFiles());
-    const requests = entries.map((entry) => ({
-      fileName: completeFileName(entry),
-      sizeBytes: entry.sizeBytes,
-      origin: { type: 'document' as const, uri: entry.uri },
-    }));
-    yield* call(() =>
-      services.database.write((context) => enqueueImportJobs(context, { requests })),
-    );
-  });
+  yield* fork(runSelectionSaga, services);
+  yield* fork(runRescanSaga, services);
+  yield* fork(receiveIncomingDocuments, services);
+  yield* takeEvery(pickerRequested.match, ({ payload }) => pickDocuments(services, payload));
+  yield* call(releaseUnusedAccess, services);
 }

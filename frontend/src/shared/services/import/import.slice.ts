@@ -1,20 +1,25 @@
 import { createSlice, type PayloadAction, type WithSlice } from '@reduxjs/toolkit';
 import { appForegrounded } from '../../store/app.actions';
 import { rootReducer } from '../../store/root-reducer';
-import { importSheetOpened } from './import.actions';
+import {
+  importSheetOpened,
+  type PickerKind,
+  pickerRequested,
+  rescanRequested,
+} from './import.actions';
 
 export type PauseReason = 'user' | 'storageFull';
 
 /** What the user confirms before a directory or a large selection is imported. */
 export interface SelectionSummary {
-  /** Null for a selection of files. */
-  directoryName: string | null;
+  directoryNames: string[];
   fileCount: number;
   unsupportedCount: number;
   /** Files whose provider reports no size. `sizeBytes` excludes them. */
   unknownSizeCount: number;
   sizeBytes: number;
   freeBytes: number;
+  hasSpace: boolean;
   /** A few of the tags that subdirectory names would give. */
   sampleTags: string[];
 }
@@ -23,10 +28,14 @@ export interface SelectionSummary {
 export type SelectionStep =
   | { name: 'scanning'; fileCount: number }
   | { name: 'confirming'; summary: SelectionSummary }
-  | { name: 'failed'; reason: 'accessDenied' | 'unavailable' };
+  | { name: 'failed'; reason: 'accessDenied' | 'unavailable' | 'storageFull' };
 
 interface ImportState {
   isSheetOpen: boolean;
+  /** On iOS, a picker stays pending after it closes, until the chosen files are downloaded. */
+  pendingPicker: PickerKind | null;
+  /** True during a rescan that the user requested. */
+  isRescanning: boolean;
   selectionStep: SelectionStep | null;
   isRunning: boolean;
   pauseReason: PauseReason | null;
@@ -40,6 +49,8 @@ interface ImportState {
 
 const initialState: ImportState = {
   isSheetOpen: false,
+  pendingPicker: null,
+  isRescanning: false,
   selectionStep: null,
   isRunning: false,
   pauseReason: null,
@@ -57,6 +68,12 @@ const slice = createSlice({
     },
     selectionStepChanged(state, action: PayloadAction<SelectionStep | null>) {
       state.selectionStep = action.payload;
+    },
+    pickerClosed(state) {
+      state.pendingPicker = null;
+    },
+    rescanFinished(state) {
+      state.isRescanning = false;
     },
     queueStarted(state) {
       state.isRunning = true;
@@ -90,12 +107,20 @@ const slice = createSlice({
         state.isSheetOpen = true;
         state.hasUnseenResult = false;
       })
+      .addCase(pickerRequested, (state, action) => {
+        state.pendingPicker = action.payload;
+      })
+      .addCase(rescanRequested, (state) => {
+        state.isRescanning = true;
+      })
       // The user may have freed space in another app.
       .addCase(appForegrounded, (state) => {
         if (state.pauseReason === 'storageFull') state.pauseReason = null;
       }),
   selectors: {
     selectIsSheetOpen: (state) => state.isSheetOpen,
+    selectPendingPicker: (state) => state.pendingPicker,
+    selectIsRescanning: (state) => state.isRescanning,
     selectSelectionStep: (state) => state.selectionStep,
     selectIsQueueRunning: (state) => state.isRunning,
     selectPauseReason: (state) => state.pauseReason,
@@ -112,6 +137,8 @@ declare module '../../store/root-reducer' {
 export const {
   importSheetClosed,
   selectionStepChanged,
+  pickerClosed,
+  rescanFinished,
   queueStarted,
   queueStopped,
   queuePaused,
@@ -123,6 +150,8 @@ export const {
 } = slice.actions;
 export const {
   selectIsSheetOpen,
+  selectPendingPicker,
+  selectIsRescanning,
   selectSelectionStep,
   selectIsQueueRunning,
   selectPauseReason,
