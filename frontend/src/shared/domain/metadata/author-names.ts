@@ -109,10 +109,9 @@ export function hasNameForm(text: string): boolean {
   );
 }
 
-/** Whether `text` is a name with initials or in `Family, Given` order, which titles rarely are. */
+/** Whether `text` is a name with initials, which titles rarely are. */
 export function isEvidentName(text: string): boolean {
-  const hasInitials = /(?:^| )(?!U\.[SKN]\.|A\.I\.)(?:\p{Lu}\. ?)+(?:\p{L}+ )?\p{Lu}\p{Ll}+$/u.test(
-    text,
-  );
-  return hasNameForm(text) && (hasInitials || orderAuthorName(text) !== text);
+  const initialsAndFamilyName =
+    /(?:^| )(?!U\.[SKN]\.|A\.I\.)(?:\p{Lu}\. ?)+(?:\p{L}+ )?\p{Lu}\p{L}+$/u;
+  return hasNameForm(text) && initialsAndFamilyName.test(orderAuthorName(text));
 }

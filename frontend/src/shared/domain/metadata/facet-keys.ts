@@ -48,3 +48,15 @@ export function createSeriesKey({
   if (series === null) return null;
   return joinSeriesKey(createFacetKey({ facet: 'series', label: series }), seriesRun);
 }
+
+/** Returns a key that also ignores middle initials, under which names may denote one person. */
+export function createAuthorGroupKey(name: string): string {
+  const [first = '', ...rest] = orderAuthorName(name)
+    .split(/[\s.]+/)
+    .filter(Boolean);
+  const isMiddleInitial = (word: string, index: number): boolean =>
+    first.length > 1 && index < rest.length - 1 && /^\p{Lu}$/iu.test(word);
+  return createTextKey(
+    [first, ...rest.filter((word, index) => !isMiddleInitial(word, index))].join(' '),
+  );
+}

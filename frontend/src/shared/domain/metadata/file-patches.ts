@@ -1,27 +1,132 @@
 import type { FileFacts } from '@endleaf/contracts/engine/analysis-jobs';
 import type { EmbeddedFields } from '@endleaf/contracts/engine/embedded-fields';
-import type { ItemFormat } from '@endleaf/contracts/item';
+import type { ItemKind, MetadataValues } from '@endleaf/contracts/metadata';
+import { findCopyrightIsbn, findPageTitle, isArticlePage, parseTextHeader } from './content-fields';
+import { cleanEmbeddedFields, isTruncatedTitle } from './embedded-values';
+import { createSeriesKey } from './facet-keys';
+import { convertFullWidthForms } from './file-name-cleanup';
+import { type FileNameEvidence, parseFileName } from './file-name-fields';
 import type { MetadataPatch } from './metadata-patch';
+import { parseBookSeries } from './series/book-series';
+import { parseComicSeries } from './series/comic-series';
 
-export interface FileEvidence {
-  fileName: string;
-  /** Directories between the imported root and the file, outermost first, root included. */
-  directoryNames: readonly string[];
-  format: ItemFormat;
+const MAX_SCANNED_DOCUMENT_PAGE_COUNT = 20;
+
+type Values = Partial<MetadataValues>;
+
+export interface FileEvidence extends Pick<
+  FileNameEvidence,
+  'fileName' | 'directoryNames' | 'format'
+> {
   facts: Omit<FileFacts, 'coverBase64'>;
   /** Fields from a source server or a sidecar file. */
   sourceFields?: EmbeddedFields;
   isOrganizingEnabled: boolean;
 }
 
+function classifyKind(
+  { contentInfo, firstPages }: FileEvidence['facts'],
+  hasIsbn: boolean,
+): ItemKind {
+  const { parser, hasTextLayer, pageCount } = contentInfo;
+  if (parser === 'cbz' || parser === 'cbr') return 'comic';
+  if (parser === 'epub') return 'book';
+  if (parser === 'txt' || isArticlePage(firstPages[0] ?? [])) return 'document';
+  if (hasTextLayer === false && (pageCount ?? 0) > MAX_SCANNED_DOCUMENT_PAGE_COUNT) return 'comic';
+  return hasIsbn ? 'book' : 'document';
+}
+
+function readContentValues({ contentInfo, firstPages }: FileEvidence['facts']): Values {
+  if (firstPages.length === 0) return {};
+  const [firstPage = []] = firstPages;
+  if (contentInfo.parser !== 'pdf') return cleanEmbeddedFields(parseTextHeader(firstPage));
+  // In most PDFs, `Title:` labels a form field. It is a header only together with an author.
+  const header = cleanEmbeddedFields(parseTextHeader(firstPage));
+  const values =
+    header.title && header.authors?.length ? header : { title: findPageTitle(firstPages) };
+  return { ...values, isbn: findCopyrightIsbn(firstPages) };
+}
+
+function isSameSeries(left: Values, right: Values): boolean {
+  return (
+    createSeriesKey({ series: left.series ?? null }) ===
+    createSeriesKey({ series: right.series ?? null })
+  );
+}
+
+/** A comic's `Title` names the story, and is often absent or only a number, such as `Chapter 5`. */
+function completeComicTitle(embedded: Values, named: Values): Values {
+  const { title = '', series } = embedded;
+  const numbering = parseComicSeries(title);
+  const hasStoryTitle = numbering.series !== '' && !/^\d{1,3}$/.test(title) && title !== series;
+  if (hasStoryTitle) return embedded;
+  if (!series) return { ...embedded, title: undefined };
+  const seriesIndex =
+    embedded.seriesIndex ?? (title === series ? undefined : numbering.seriesIndex);
+  const isNameComplete =
+    isSameSeries(embedded, named) && (seriesIndex ?? named.seriesIndex) === named.seriesIndex;
+  const composedTitle = seriesIndex == null ? series : `${series} #${seriesIndex}`;
+  return { ...embedded, seriesIndex, title: isNameComplete ? undefined : composedTitle };
+}
+
+function detectTitleSeries(title: string | undefined, kind: ItemKind): Values {
+  const match =
+    title &&
+    parseBookSeries(convertFullWidthForms(title), { allowsShortVolume: kind !== 'document' });
+  return match && match.series ? { series: match.series, seriesIndex: match.seriesIndex } : {};
+}
+
+/** Removes the number and year of each series that a source of higher precedence contradicts. */
+function discardContradictedSeries(patches: MetadataPatch[]): MetadataPatch[] {
+  const winner = patches.filter(({ values }) => values.series).at(-1)?.values;
+  return patches.map((patch) => {
+    const { series, seriesIndex, seriesYear, ...values } = patch.values;
+    return winner && series && !isSameSeries(winner, patch.values) ? { ...patch, values } : patch;
+  });
+}
+
 /** Converts what is known about a file into patches for every field except the cover and tags. */
-export function createFilePatches({ fileName, format, facts }: FileEvidence): MetadataPatch[] {
-  const { title, authors, series, seriesIndex } = facts.embedded;
-  const kind = (
-    { epub: 'book', cbz: 'comic', cbr: 'comic', pdf: 'document', txt: 'document' } as const
-  )[format];
-  return [
-    { provenance: 'fileName', values: { title: fileName.replace(/\.[^.]+$/, ''), kind } },
-    { provenance: 'embedded', values: { title, authors, series, seriesIndex } },
-  ];
+export function createFilePatches({
+  facts,
+  sourceFields,
+  isOrganizingEnabled,
+  ...file
+}: FileEvidence): MetadataPatch[] {
+  const isArchive = ['cbz', 'cbr'].includes(facts.contentInfo.parser);
+  const source = sourceFields ? cleanEmbeddedFields(sourceFields) : {};
+  const stated = cleanEmbeddedFields(facts.embedded, { allowsInversion: !isArchive });
+  const { title: contentTitle, ...content } = readContentValues(facts);
+  const { values: named, isPlaceholder } = parseFileName({
+    ...file,
+    knownAuthors: [source, stated, content].flatMap(({ authors = [] }) => authors),
+    isScannedComic: classifyKind(facts, false) === 'comic',
+  });
+  const kind = classifyKind(
+    facts,
+    [source, stated, content, named].some(({ isbn }) => isbn),
+  );
+
+  const embedded = isArchive ? completeComicTitle(stated, named) : stated;
+  const embeddedTitle =
+    embedded.title && isTruncatedTitle(embedded.title, contentTitle)
+      ? contentTitle
+      : embedded.title;
+  const { title: nameTitle, ...nameValues } = named;
+  const pageTitle = isPlaceholder ? contentTitle : undefined;
+  // A numbered story title, such as `Year One, Chapter 2`, does not name a comic's series.
+  const titleSeries =
+    isArchive && named.seriesIndex !== undefined
+      ? {}
+      : detectTitleSeries(source.title ?? embeddedTitle ?? pageTitle, kind);
+  const isOneShot =
+    isArchive && named.seriesIndex === undefined && (source.title ?? embeddedTitle) !== undefined;
+  const isDeferred = !isOrganizingEnabled;
+  return discardContradictedSeries([
+    { provenance: isPlaceholder ? 'placeholder' : 'fileName', values: { title: nameTitle } },
+    { provenance: 'fileName', values: isOneShot ? {} : nameValues, isDeferred },
+    { provenance: 'content', values: { kind } },
+    { provenance: 'content', values: { ...titleSeries, ...content, title: pageTitle }, isDeferred },
+    { provenance: 'embedded', values: { ...embedded, title: embeddedTitle } },
+    { provenance: 'source', values: source },
+  ]);
 }
