@@ -4,6 +4,7 @@ const REACT_NATIVE_PACKAGES = [
   '@?expo.*',
   '@react-navigation',
   '@reduxjs',
+  '@sentry',
   '@shopify',
   'immer',
   'lucide-react-native',
@@ -25,6 +26,8 @@ const roots = ['contracts', 'engine/src', 'frontend/src', 'server', 'dev', 'test
 
 module.exports = {
   testTimeout: 60_000,
+  // Importing the Sentry SDK starts an interval that it never clears.
+  forceExit: true,
   projects: [
     {
       displayName: 'unit',

@@ -20,8 +20,8 @@ function acquireTabLock(): Promise<void> {
   });
 }
 
-function exposeRuntime(runtime: AppRuntime): void {
-  window.endleaf = createAutomationApi(runtime);
+function exposeRuntime(runtime: AppRuntime | null): void {
+  if (runtime) window.endleaf = createAutomationApi(runtime);
 }
 
 export async function mountApp(): Promise<void> {
@@ -29,6 +29,6 @@ export async function mountApp(): Promise<void> {
   const adapters = createPreviewAdapters();
   const configuration = { backendUrl: `${location.origin}/backend` };
   registerRootComponent(() => (
-    <App adapters={adapters} configuration={configuration} onRuntimeStart={exposeRuntime} />
+    <App adapters={adapters} configuration={configuration} onStartupEnd={exposeRuntime} />
   ));
 }

@@ -1,3 +1,4 @@
+import { type FileSink, saveResponseBody } from '@endleaf/frontend/src/native/http/stream-download';
 import type { FileTransfer } from '@endleaf/frontend/src/shared/bridge/file-transfer';
 import { getStoredFile } from '../storage/opfs';
 import { storageWorker } from '../storage/storage-clients';
@@ -7,40 +8,31 @@ const WRITE_BUFFER_BYTES = 4 * 1024 * 1024;
 const UPLOAD_HEARTBEAT_INTERVAL_MS = 5000;
 const MIN_LOOPBACK_BYTES_PER_MS = 5000;
 
+function openBufferedSink(path: string): FileSink {
+  const chunks: Uint8Array<ArrayBuffer>[] = [];
+  let bufferedBytes = 0;
+  let offset = 0;
+  async function flushChunks(): Promise<void> {
+    await storageWorker.writeBlob({ path, blob: new Blob(chunks.splice(0)), offset });
+    offset += bufferedBytes;
+    bufferedBytes = 0;
+  }
+  return {
+    async writeChunk(chunk) {
+      chunks.push(chunk);
+      bufferedBytes += chunk.length;
+      if (bufferedBytes >= WRITE_BUFFER_BYTES) await flushChunks();
+    },
+    closeFile: flushChunks,
+    discardFile: () => storageWorker.removePath({ path }),
+  };
+}
+
 export function createBrowserFileTransfer(): FileTransfer {
   return {
     async downloadFile({ url, headers, path, signal, onProgress }) {
       const response = await fetchThroughRelay({ url, method: 'GET', headers, signal });
-      const result = { status: response.status, headers: Object.fromEntries(response.headers) };
-      if (!response.ok) {
-        await response.body?.cancel();
-        return result;
-      }
-      const totalBytes = Number(response.headers.get('content-length')) || null;
-      const chunks: Uint8Array<ArrayBuffer>[] = [];
-      let transferredBytes = 0;
-      let writtenBytes = 0;
-      async function flushChunks(): Promise<void> {
-        await storageWorker.writeBlob({
-          path,
-          blob: new Blob(chunks.splice(0)),
-          offset: writtenBytes,
-        });
-        writtenBytes = transferredBytes;
-      }
-      try {
-        for await (const chunk of response.body ?? []) {
-          chunks.push(chunk);
-          transferredBytes += chunk.length;
-          onProgress({ transferredBytes, totalBytes });
-          if (transferredBytes - writtenBytes >= WRITE_BUFFER_BYTES) await flushChunks();
-        }
-        await flushChunks();
-      } catch (error) {
-        await storageWorker.removePath({ path });
-        throw error;
-      }
-      return result;
+      return saveResponseBody(response, { openSink: () => openBufferedSink(path), onProgress });
     },
 
     async uploadFile({ url, headers, path, signal, onProgress }) {

@@ -14,30 +14,32 @@ import { CrashFallback } from './crash-fallback.component';
 export interface AppProps {
   adapters: PlatformAdapters;
   configuration: AppConfiguration;
-  /** Called each time the database is open and the sagas are running. */
-  onRuntimeStart?: (runtime: AppRuntime) => void;
+  /** Called after each start, with null when it failed. */
+  onStartupEnd: (runtime: AppRuntime | null) => void;
 }
 
-function RuntimeProvider({
-  adapters,
-  configuration,
-  onRuntimeStart,
-}: AppProps): ReactElement | null {
+function RuntimeProvider({ adapters, configuration, onStartupEnd }: AppProps): ReactElement | null {
   const { showBoundary } = useErrorBoundary();
   const [runtime, setRuntime] = useState<AppRuntime | null>(null);
 
   useEffect(() => {
     const pendingRuntime = startRuntime({ adapters, configuration });
-    pendingRuntime.then((startedRuntime) => {
-      setRuntime(startedRuntime);
-      onRuntimeStart?.(startedRuntime);
-    }, showBoundary);
+    pendingRuntime.then(
+      (startedRuntime) => {
+        setRuntime(startedRuntime);
+        onStartupEnd(startedRuntime);
+      },
+      (error: unknown) => {
+        showBoundary(error);
+        onStartupEnd(null);
+      },
+    );
     return () =>
       void pendingRuntime.then(
         (startedRuntime) => startedRuntime.stop(),
         () => undefined,
       );
-  }, [adapters, configuration, onRuntimeStart, showBoundary]);
+  }, [adapters, configuration, onStartupEnd, showBoundary]);
 
   if (!runtime) return null;
   return (

@@ -1,10 +1,19 @@
-import { type AxiosAdapter, getAdapter, type InternalAxiosRequestConfig } from 'axios';
+import { type AxiosAdapter, getAdapter } from 'axios';
 import type { HttpAdapter } from '../../shared/bridge/http-adapter';
 
-export type FetchFunction = (
-  url: string,
-  init: RequestInit & { redirect: 'manual' },
-) => Promise<unknown>;
+/** React Native's own `Response` has no body stream. The one from `expo/fetch` does. */
+export type StreamingResponse = Pick<Response, 'ok' | 'status' | 'headers'> & {
+  body: {
+    getReader(): {
+      read(): Promise<{ done: true } | { done: false; value: Uint8Array<ArrayBuffer> }>;
+      cancel(): Promise<void>;
+    };
+  } | null;
+};
+
+export type FetchFunction = (url: string, init: RequestInit) => Promise<StreamingResponse>;
+
+export const REQUEST_POLICY = { redirect: 'manual', credentials: 'omit' } as const;
 
 /** axios reads `config.env` from this second parameter, which its type declarations omit. */
 const getConfiguredAdapter = getAdapter as (name: 'fetch', config: unknown) => AxiosAdapter;
@@ -12,12 +21,10 @@ const getConfiguredAdapter = getAdapter as (name: 'fetch', config: unknown) => A
 /** Runs axios over `fetch`, because React Native's XMLHttpRequest always follows redirects. */
 export function createFetchHttpAdapter(fetchFunction: FetchFunction): HttpAdapter {
   const env = {
-    fetch: (url: string, init: RequestInit) =>
-      fetchFunction(url, { ...init, redirect: 'manual', credentials: 'omit' }),
+    fetch: (url: string, init: RequestInit) => fetchFunction(url, { ...init, ...REQUEST_POLICY }),
     // Null makes axios pass a URL and options, instead of the global polyfill's Request object.
     Request: null,
     Response: null,
   };
-  const adapter = getConfiguredAdapter('fetch', { env });
-  return (config: InternalAxiosRequestConfig) => adapter(config);
+  return getConfiguredAdapter('fetch', { env });
 }

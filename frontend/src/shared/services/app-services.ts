@@ -14,9 +14,15 @@ export interface AppServices {
 
 const DEVICE_ID_KEY = 'deviceId';
 
-async function loadDeviceId({ settingsStorage, generateUuid }: PlatformAdapters): Promise<string> {
+async function loadDeviceId({
+  secureStorage,
+  settingsStorage,
+  generateUuid,
+}: PlatformAdapters): Promise<string> {
   const storedId = await settingsStorage.getValue({ key: DEVICE_ID_KEY });
   if (storedId !== null) return storedId;
+  // This is a fresh install. The iOS keychain still holds the entries of any earlier one.
+  await secureStorage.removeAllValues();
   const deviceId = generateUuid();
   await settingsStorage.setValue({ key: DEVICE_ID_KEY, value: deviceId });
   return deviceId;

@@ -1,0 +1,14 @@
+import { registerRootComponent } from 'expo';
+import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
+import { createElement } from 'react';
+import { App } from './src/app/app.component';
+import { createNativeAdapters } from './src/native/create-native-adapters';
+
+void preventAutoHideAsync();
+
+const adapters = createNativeAdapters({ sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN });
+const configuration = { backendUrl: process.env.EXPO_PUBLIC_BACKEND_URL || null };
+
+registerRootComponent(() =>
+  createElement(App, { adapters, configuration, onStartupEnd: () => hideSplashScreen() }),
+);
