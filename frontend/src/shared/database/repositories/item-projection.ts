@@ -30,7 +30,7 @@ function createItemRow({
     ...createSortColumns(values),
     series: values.series,
     seriesKey: deleted ? null : createSeriesKey(values),
-    seriesIndex: values.series === null ? null : values.seriesIndex,
+    seriesIndex: values.seriesIndex,
     coverUri: deleted || values.coverHash === null ? null : getCoverPath(values.coverHash),
     addedAt: record.addedAt,
     lastOpenedAt: record.lastOpenedAt,

@@ -187,3 +187,10 @@ export async function deleteItem(
   const record = { ...state.record, deletedImportIds: state.record.importIds };
   await storeLocalChange(context, { record, inferredValues: {}, deleted: true }, state);
 }
+
+export async function completeItemCleanup(
+  { db }: WriteContext,
+  { itemId }: { itemId: string },
+): Promise<void> {
+  await db.deleteFrom('itemCleanups').where('itemId', '=', itemId).execute();
+}

@@ -6,7 +6,7 @@ import { createValueList } from './bulk-statements';
 import { patchItemMetadata } from './item.repository';
 import { queueForOrganizing } from './organizer-queue.repository';
 
-/** Queues each request that differs from the item's last one. A null request cancels a queued one. */
+/** Queues each request that differs from the item's last one. A null request removes it. */
 export async function updateLookups(
   context: WriteContext,
   entries: readonly { itemId: string; request: LookupRequest | null }[],
@@ -16,8 +16,6 @@ export async function updateLookups(
     await context.db
       .deleteFrom('lookups')
       .where('itemId', 'in', createValueList(cancelledIds))
-      // The unary plus keeps the planner off the state index, which can hold every item.
-      .where(sql`+state`, '=', 'queued')
       .execute();
   }
   const rows = entries.flatMap(({ itemId, request }) =>

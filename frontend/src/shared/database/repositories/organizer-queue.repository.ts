@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { MetadataPatch } from '../../domain/metadata/metadata-patch';
 import { encodeBoolean } from '../column-types';
-import type { WriteContext } from '../database.types';
+import type { Tables, WriteContext } from '../database.types';
 import { createValueList } from './bulk-statements';
 
 /** Queues items for the organiser, in the transaction that changed them. */
@@ -26,4 +26,33 @@ export async function deferOrganizing(
     ON CONFLICT DO UPDATE SET patches = excluded.patches WHERE excluded.patches <> '[]'`.execute(
     context.db,
   );
+}
+
+/** Removes the newest entries from the queue, so that an edit does not wait for a large sync. */
+export function takeQueuedItems(
+  { db }: WriteContext,
+  { limit }: { limit: number },
+): Promise<Tables['organizerQueue'][]> {
+  const newestIds = db
+    .selectFrom('organizerQueue')
+    .select('itemId')
+    .orderBy(sql`rowid`, 'desc')
+    .limit(limit);
+  return db.deleteFrom('organizerQueue').where('itemId', 'in', newestIds).returningAll().execute();
+}
+
+export async function takeDeferredItems(
+  { db }: WriteContext,
+  { limit }: { limit: number },
+): Promise<{ itemId: string; patches: MetadataPatch[] }[]> {
+  const itemIds = db.selectFrom('deferredItems').select('itemId').limit(limit);
+  const rows = await db
+    .deleteFrom('deferredItems')
+    .where('itemId', 'in', itemIds)
+    .returningAll()
+    .execute();
+  return rows.map(({ itemId, patches }) => ({
+    itemId,
+    patches: JSON.parse(patches) as MetadataPatch[],
+  }));
 }

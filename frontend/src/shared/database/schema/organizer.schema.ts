@@ -46,5 +46,5 @@ export const ORGANIZER_SCHEMA_V1: readonly string[] = [
     state TEXT NOT NULL,
     attemptCount INTEGER NOT NULL
   )`,
-  'CREATE INDEX lookupsByState ON lookups (state, attemptCount)',
+  'CREATE INDEX lookupsByState ON lookups (state, attemptCount DESC)',
 ];

@@ -1,5 +1,6 @@
 import type { WriteContext } from '../../database/database.types';
 import { getItem } from '../../database/queries/item.queries';
+import { isCoverInUse } from '../../database/queries/organizer.queries';
 import { getCoverPath } from '../../domain/storage-paths';
 import type { AppServices } from '../app-services';
 import { storeCover } from '../items/cover.service';
@@ -10,15 +11,8 @@ export async function removeUnusedCover(
   { db }: WriteContext,
   coverHash: string | null | undefined,
 ): Promise<void> {
-  if (!coverHash) return;
-  const path = getCoverPath(coverHash);
-  const owner = await db
-    .selectFrom('items')
-    .select('id')
-    .where('coverUri', '=', path)
-    .limit(1)
-    .executeTakeFirst();
-  if (!owner) await adapters.fileStorage.removePath({ path });
+  if (!coverHash || (await isCoverInUse(db, { coverHash }))) return;
+  await adapters.fileStorage.removePath({ path: getCoverPath(coverHash) });
 }
 
 /**

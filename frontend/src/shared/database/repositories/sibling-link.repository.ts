@@ -1,0 +1,95 @@
+import type { SiblingLink } from '../../domain/metadata/siblings/item-inference';
+import { groupValues } from '../../domain/metadata/siblings/preferred-label';
+import type { QueryBuilder, Tables } from '../database.types';
+import type { GroupedFacet } from '../schema/organizer.schema';
+import { createValueList, replaceRows } from './bulk-statements';
+
+type LinkRow = Tables['siblingLinks'];
+
+/** Returns the stored links of `itemIds`, by item id. */
+export async function loadSiblingLinks(
+  db: QueryBuilder,
+  { facet, itemIds }: { facet: GroupedFacet; itemIds: Iterable<string> },
+): Promise<Map<string, LinkRow[]>> {
+  // A `facet` condition would make the planner scan the primary key instead of the item index.
+  const rows = await db
+    .selectFrom('siblingLinks')
+    .selectAll()
+    .where('itemId', 'in', createValueList(itemIds))
+    .execute();
+  return groupValues(
+    rows.filter((row) => row.facet === facet),
+    (row) => row.itemId,
+  );
+}
+
+function serializeLinks(rows: readonly LinkRow[] = []): string {
+  return rows
+    .map(({ key, evidence }) => key + evidence)
+    .sort()
+    .join();
+}
+
+/**
+ * Replaces the links of the items in `linksByItemId`, and resolves each group that gained, lost or
+ * changed a link. Returns the ids of the items whose resolution changed.
+ */
+export async function replaceSiblingLinks<Evidence>(
+  db: QueryBuilder,
+  {
+    facet,
+    linksByItemId,
+    resolveGroup,
+  }: {
+    facet: GroupedFacet;
+    linksByItemId: ReadonlyMap<string, SiblingLink<Evidence>[]>;
+    resolveGroup: (members: Evidence[], key: string) => unknown[];
+  },
+): Promise<string[]> {
+  const storedRows = await loadSiblingLinks(db, { facet, itemIds: linksByItemId.keys() });
+  const addedRows: LinkRow[] = [];
+  const removedRows: LinkRow[] = [];
+  for (const [itemId, links] of linksByItemId) {
+    const rows = links.map(({ key, evidence }) => ({
+      facet,
+      key,
+      itemId,
+      evidence: JSON.stringify(evidence),
+      resolution: '',
+    }));
+    if (serializeLinks(rows) === serializeLinks(storedRows.get(itemId))) continue;
+    addedRows.push(...rows);
+    removedRows.push(...(storedRows.get(itemId) ?? []));
+  }
+  const changedKeys = new Set([...addedRows, ...removedRows].map(({ key }) => key));
+  if (changedKeys.size === 0) return [];
+
+  if (removedRows.length > 0) {
+    await db
+      .deleteFrom('siblingLinks')
+      .where('facet', '=', facet)
+      .where('key', 'in', createValueList(new Set(removedRows.map(({ key }) => key))))
+      .where('itemId', 'in', createValueList(new Set(removedRows.map(({ itemId }) => itemId))))
+      .execute();
+  }
+  const siblingRows = await db
+    .selectFrom('siblingLinks')
+    .selectAll()
+    .where('facet', '=', facet)
+    .where('key', 'in', createValueList(changedKeys))
+    .execute();
+  const changedRows = [...groupValues([...siblingRows, ...addedRows], ({ key }) => key)].flatMap(
+    ([key, rows]) => {
+      const resolutions = resolveGroup(
+        rows.map(({ evidence }) => JSON.parse(evidence) as Evidence),
+        key,
+      );
+      return rows.flatMap((row, index) => {
+        const resolution = JSON.stringify(resolutions[index]);
+        return resolution === row.resolution ? [] : [{ ...row, resolution }];
+      });
+    },
+  );
+  await replaceRows(db, 'siblingLinks', changedRows);
+  return changedRows.map(({ itemId }) => itemId);
+}
