@@ -28,14 +28,9 @@ export const comicIndexSchema = z.object({
 });
 export type ComicIndex = z.infer<typeof comicIndexSchema>;
 
-/** A rectangle in pixels of the page image. */
-const tileRectSchema = z.object({
-  x: indexSchema,
-  y: indexSchema,
-  width: indexSchema,
-  height: indexSchema,
-});
-export type TileRect = z.infer<typeof tileRectSchema>;
+/** The rows of the page image that one full-width tile covers. */
+const tileRowsSchema = z.object({ y: indexSchema, height: indexSchema });
+export type TileRows = z.infer<typeof tileRowsSchema>;
 
 export const comicJobs = {
   indexComic: {
@@ -52,6 +47,6 @@ export const comicJobs = {
   /** The job's file is one page image. Emits one JPEG per tile. */
   tilePageImage: {
     parameters: z.object({ maxDimension: indexSchema }),
-    result: z.object({ width: indexSchema, height: indexSchema, tiles: z.array(tileRectSchema) }),
+    result: z.object({ width: indexSchema, height: indexSchema, tiles: z.array(tileRowsSchema) }),
   },
 } satisfies MethodContracts;

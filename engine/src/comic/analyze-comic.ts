@@ -3,8 +3,7 @@ import type { FileFacts } from '@endleaf/contracts/engine/analysis-jobs';
 import type { ComicIndex } from '@endleaf/contracts/engine/comic-jobs';
 import type { EmbeddedFields } from '@endleaf/contracts/engine/embedded-fields';
 import { getEngineErrorCode } from '@endleaf/contracts/engine/engine-error';
-import { encodeCoverThumbnail } from '../images/cover-thumbnail';
-import { decodeImage } from './decode-page';
+import { createCoverThumbnail } from '../images/cover-thumbnail';
 import type { JobContext } from '../jobs/job.types';
 import { parseComicBookInfo, parseComicInfo } from '../metadata/comic-fields';
 import {
@@ -39,8 +38,7 @@ async function createCover(pageEntries: ArchiveEntry[]): Promise<string | null> 
   const errors: unknown[] = [];
   for (const entry of pageEntries.slice(0, COVER_CANDIDATE_COUNT)) {
     try {
-      const image = await decodeImage(await entry.readBytes());
-      return await encodeCoverThumbnail(image).finally(() => image.close());
+      return await createCoverThumbnail(await entry.readBytes());
     } catch (error) {
       if (getEngineErrorCode(error) === 'internal') throw error;
       errors.push(error);

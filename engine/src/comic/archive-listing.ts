@@ -2,7 +2,7 @@ import { selectPageEntries } from '@endleaf/contracts/comic-pages';
 import type { ComicIndex, RarLayout } from '@endleaf/contracts/engine/comic-jobs';
 import { EngineError } from '@endleaf/contracts/engine/engine-error';
 import { LIMITS } from '@endleaf/contracts/limits';
-import { listZipEntries, readZipEntry } from '../archive/zip-reader';
+import { readZipDirectory, readZipEntry } from '../archive/zip-reader';
 import type { JobContext } from '../jobs/job.types';
 import { scanRarBlocks } from './rar-blocks';
 import { extractRarEntry } from './rar-extraction';
@@ -33,11 +33,11 @@ export interface ComicListing extends ArchiveListing {
 const UNSAFE_NAME = /(?:^|\/)\.{0,2}(?:\/|$)|[\\\p{Cc}\uFFFD]/u;
 
 async function listZipArchive({ file }: JobContext): Promise<ArchiveListing> {
-  const entries = await listZipEntries(file);
+  const { entries, comment } = await readZipDirectory(file);
   const decoder = new TextDecoder();
   const entriesByName = Map.groupBy(entries, (entry) => decoder.decode(entry.rawFilename));
   return {
-    comment: '',
+    comment: decoder.decode(comment),
     entries: entries.map((entry, entryIndex) => {
       const utf8Name = decoder.decode(entry.rawFilename);
       const isSafe = !UNSAFE_NAME.test(utf8Name) && entriesByName.get(utf8Name)?.length === 1;

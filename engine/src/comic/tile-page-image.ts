@@ -1,5 +1,5 @@
-import type { TileRect } from '@endleaf/contracts/engine/comic-jobs';
-import { decodeImage } from './decode-page';
+import type { TileRows } from '@endleaf/contracts/engine/comic-jobs';
+import { decodeImage } from '../images/decode-image';
 import type { JobContext } from '../jobs/job.types';
 
 const TILE_JPEG_QUALITY = 0.92;
@@ -7,27 +7,28 @@ const TILE_JPEG_QUALITY = 0.92;
 const TILE_OVERLAP_PIXELS = 8;
 
 /**
- * Cuts an image into full-width JPEG tiles that fit a texture of `maxDimension` pixels. A wider
- * image is scaled down first: no phone screen shows that much detail.
+ * Cuts an image into full-width JPEG tiles that fit a texture of `maxDimension` pixels. Only a strip
+ * needs several. Any other page is on screen whole, so it is scaled down to one tile to save memory.
  */
 export async function tilePageImage(
   { maxDimension }: { maxDimension: number },
   context: JobContext,
-): Promise<{ width: number; height: number; tiles: TileRect[] }> {
+): Promise<{ width: number; height: number; tiles: TileRows[] }> {
   const image = await decodeImage(await context.file.readBytes(0, context.file.sizeBytes));
   try {
-    const scale = Math.min(1, maxDimension / image.width);
+    const isStrip = image.height > image.width * 2;
+    const scale = Math.min(1, maxDimension / Math.max(image.width, isStrip ? 0 : image.height));
     const width = Math.round(image.width * scale);
     const height = Math.max(1, Math.round(image.height * scale));
     const stride = height <= maxDimension ? height : maxDimension / 2;
-    const tiles: TileRect[] = [];
+    const tiles: TileRows[] = [];
     for (let y = 0; y < height; y += stride) {
-      const tile = { x: 0, y, width, height: Math.min(stride + TILE_OVERLAP_PIXELS, height - y) };
-      const canvas = new OffscreenCanvas(tile.width, tile.height);
+      const tile = { y, height: Math.min(stride + TILE_OVERLAP_PIXELS, height - y) };
+      const canvas = new OffscreenCanvas(width, tile.height);
       const canvasContext = canvas.getContext('2d', { willReadFrequently: true });
       if (!canvasContext) throw new Error(`2D context unavailable: width=${width}`);
       canvasContext.fillStyle = 'white';
-      canvasContext.fillRect(0, 0, tile.width, tile.height);
+      canvasContext.fillRect(0, 0, width, tile.height);
       canvasContext.imageSmoothingQuality = 'medium';
       canvasContext.drawImage(image, 0, -y, width, height);
       await context.emitOutput(

@@ -1,5 +1,5 @@
 import type { ComicIndex } from '@endleaf/contracts/engine/comic-jobs';
-import type { Panel } from '@endleaf/contracts/engine/panel-jobs';
+import { type Panel, PANEL_DETECTOR_VERSION } from '@endleaf/contracts/engine/panel-jobs';
 import { encodeBoolean } from '../column-types';
 import type { QueryBuilder } from '../database.types';
 
@@ -31,6 +31,25 @@ export async function findPagePanels(
     .where('itemId', '=', itemId)
     .where('isRightToLeft', '=', encodeBoolean(isRightToLeft))
     .where('pageIndex', '=', pageIndex)
+    .where('detectorVersion', '=', PANEL_DETECTOR_VERSION)
     .executeTakeFirst();
   return row ? (JSON.parse(row.regions) as Panel[]) : null;
+}
+
+export interface PageSize {
+  width: number;
+  height: number;
+}
+
+/** Returns the known sizes by page index. */
+export async function listPageSizes(
+  db: QueryBuilder,
+  { itemId }: { itemId: string },
+): Promise<Map<number, PageSize>> {
+  const rows = await db
+    .selectFrom('comicPageSizes')
+    .select(['pageIndex', 'width', 'height'])
+    .where('itemId', '=', itemId)
+    .execute();
+  return new Map(rows.map(({ pageIndex, ...size }) => [pageIndex, size]));
 }

@@ -1,7 +1,7 @@
 import type { ComicIndex } from '@endleaf/contracts/engine/comic-jobs';
-import type { Panel } from '@endleaf/contracts/engine/panel-jobs';
+import { type Panel, PANEL_DETECTOR_VERSION } from '@endleaf/contracts/engine/panel-jobs';
 import { encodeBoolean } from '../column-types';
-import type { WriteContext } from '../database.types';
+import type { Tables, WriteContext } from '../database.types';
 import type { PagePanelsKey } from '../queries/comic.queries';
 
 export async function storeComicIndex(
@@ -24,7 +24,15 @@ export async function storePagePanels(
       itemId,
       isRightToLeft: encodeBoolean(isRightToLeft),
       pageIndex,
+      detectorVersion: PANEL_DETECTOR_VERSION,
       regions: JSON.stringify(regions),
     })
     .execute();
+}
+
+export async function storePageSize(
+  { db }: WriteContext,
+  row: Tables['comicPageSizes'],
+): Promise<void> {
+  await db.replaceInto('comicPageSizes').values(row).execute();
 }

@@ -1,1 +1,28 @@
-export const comic = {} as const;
+export const comic = {
+  viewMode: 'Reading mode',
+  viewModes: { page: 'Page', guided: 'Guided', strip: 'Vertical strip' },
+  viewModeDescriptions: {
+    page: 'Swipe or tap the edges. Double-tap to zoom.',
+    guided: 'Panel by panel. Double-tap for the whole page.',
+    strip: 'One continuous scroll, for webtoons.',
+  },
+  pageFit: 'Page size',
+  pageFits: { screen: 'Fit screen', width: 'Fit width' },
+  rightToLeft: 'Right to left',
+  rightToLeftDescription: 'For manga',
+  rightToLeftDefaultDescription: 'For comics that don’t state their direction',
+  spreads: 'Two pages in landscape',
+  savedForSeries: 'Remembered for this series',
+  savedForItem: 'Remembered for this comic',
+  resetSettings: 'Reset',
+  page: 'Page {{pageNumber}}',
+  spread: 'Pages {{firstNumber}} and {{secondNumber}}',
+  panel: 'Panel {{panelNumber}} of {{panelCount}}',
+  openFailed: 'This comic is damaged or its file is missing. Try importing it again.',
+  pageFailedTitle: 'Page {{pageNumber}} can’t be shown',
+  pageFailures: {
+    undecodable: 'Its image is damaged, or in a format that Endleaf doesn’t read.',
+    tooLarge: 'Its image is over the limit of {{megapixels}} megapixels.',
+    unreadable: 'Check that your device has free space, then open the comic again.',
+  },
+} as const;

@@ -1,0 +1,50 @@
+import {
+  type ArchiveOptions,
+  type ComicArchive,
+  getArchiveFile,
+  getPagePath,
+} from '../../comic-archive';
+import { getPageEntry, loadComicIndex } from '../../comic-index.service';
+
+export async function openZipComicArchive({
+  services,
+  item,
+}: ArchiveOptions): Promise<ComicArchive> {
+  const { fileStorage, zipArchive } = services.adapters;
+  const index = await loadComicIndex({ services, item, parser: 'cbz' });
+
+  /** Resolves to false when the platform cannot extract the entry or create a file of its name. */
+  async function extractByName(entryName: string, targetPath: string): Promise<boolean> {
+    const outputDirectory = `${targetPath}.partial`;
+    try {
+      await zipArchive.extractEntry({ archivePath: item.fileUri, entryName, outputDirectory });
+      await fileStorage.moveFile({ sourcePath: `${outputDirectory}/${entryName}`, targetPath });
+      return true;
+    } catch {
+      return false;
+    } finally {
+      await fileStorage.removePath({ path: outputDirectory });
+    }
+  }
+
+  return {
+    pageCount: index.pages.length,
+    isSequential: false,
+    async extractPages({ pageIndices, outputDirectory, signal }) {
+      for (const pageIndex of pageIndices) {
+        const { entryIndex, safeName } = getPageEntry(index, pageIndex);
+        const path = getPagePath(outputDirectory, pageIndex);
+        if (safeName !== undefined && (await extractByName(safeName, path))) continue;
+        await services.engine.runJob({
+          name: 'extractZipEntry',
+          parameters: { entryIndex },
+          file: getArchiveFile(item),
+          lane: 'interactive',
+          signal,
+          onOutput: ({ base64 }) =>
+            fileStorage.writeFile({ path, content: base64, encoding: 'base64' }),
+        });
+      }
+    },
+  };
+}
