@@ -1,0 +1,147 @@
+import type { BookLabels } from '@endleaf/contracts/engine/book';
+import type { Book, SectionContent } from '../model/book.types';
+import { BookResources } from './book-resources';
+import { FixedView } from './fixed-view';
+import type { PageLayout } from './page-layout';
+import type { ReaderFonts } from './reader-fonts';
+import { ReflowableView } from './reflowable-view';
+import { SectionResources } from './section-resources';
+import type { SectionView } from './section-view';
+
+/** A section is shown after this time even if some of its images are still loading. */
+const MEDIA_TIMEOUT_MS = 400;
+const RESIZE_DELAY_MS = 150;
+
+export interface ViewPoolOptions {
+  book: Book;
+  stage: HTMLElement;
+  fonts: ReaderFonts;
+  labels: BookLabels;
+  onViewLoad: (view: SectionView) => void;
+  /** A late image or font changed the view's content. The receiver must lay it out again. */
+  onViewResize: (view: SectionView) => void;
+}
+
+/** Owns the loaded sections. Both renderers share it, so a change of flow reloads nothing. */
+export class ViewPool {
+  layout: PageLayout;
+  readonly book: Book;
+  readonly stage: HTMLElement;
+  private readonly options: ViewPoolOptions;
+  private readonly bookResources: BookResources;
+  private readonly pendingViews = new Map<number, Promise<SectionView>>();
+  private readonly entries = new Map<number, { view: SectionView; resources: SectionResources }>();
+
+  constructor(options: ViewPoolOptions, layout: PageLayout) {
+    this.options = options;
+    this.book = options.book;
+    this.bookResources = new BookResources(options.book);
+    this.stage = options.stage;
+    this.layout = layout;
+    this.resizeStage();
+  }
+
+  listViews(): SectionView[] {
+    return Array.from(this.entries.values(), ({ view }) => view);
+  }
+
+  findView(sectionIndex: number): SectionView | undefined {
+    return this.entries.get(sectionIndex)?.view;
+  }
+
+  /** Resolves to a hidden view that is laid out. Images near `getPriorityOffset` load first. */
+  async loadView(
+    sectionIndex: number,
+    getPriorityOffset: (content: SectionContent) => number = () => 0,
+  ): Promise<SectionView> {
+    const loadedView = this.findView(sectionIndex);
+    if (loadedView) return loadedView;
+    const pendingView =
+      this.pendingViews.get(sectionIndex) ??
+      this.createView(sectionIndex, getPriorityOffset).finally(() =>
+        this.pendingViews.delete(sectionIndex),
+      );
+    this.pendingViews.set(sectionIndex, pendingView);
+    return pendingView;
+  }
+
+  /** Destroys the views outside a range of section indices, both ends included. */
+  retainViews(firstIndex: number, lastIndex: number): void {
+    for (const [index, { view, resources }] of this.entries) {
+      if (index >= firstIndex && index <= lastIndex) continue;
+      this.entries.delete(index);
+      view.frame.remove();
+      resources.dispose();
+    }
+  }
+
+  /** Call before `applyLayout`, which is synchronous so that no frame is painted half updated. */
+  async installFonts(layout: PageLayout): Promise<void> {
+    await Promise.all(this.listViews().map((view) => this.installFont(view, layout)));
+  }
+
+  applyLayout(layout: PageLayout): void {
+    this.layout = layout;
+    this.resizeStage();
+    for (const view of this.listViews()) view.applyLayout(layout);
+  }
+
+  private resizeStage(): void {
+    const { stageWidth, stageHeight, appearance } = this.layout;
+    const { top, left } = appearance.insets;
+    Object.assign(this.stage.style, {
+      top: `${top}px`,
+      left: `${left}px`,
+      width: `${stageWidth}px`,
+      height: `${stageHeight}px`,
+    });
+  }
+
+  private async installFont(view: SectionView, { appearance }: PageLayout): Promise<void> {
+    if (view instanceof ReflowableView)
+      await this.options.fonts.installFont(view.document, appearance.font, view.content.text.value);
+  }
+
+  private async createView(
+    index: number,
+    getPriorityOffset: (content: SectionContent) => number,
+  ): Promise<SectionView> {
+    const { book, stage, labels, onViewLoad, onViewResize } = this.options;
+    const content = await book.loadSection(index);
+    const isFixedLayout = Boolean(book.sections[index]?.isFixedLayout) && !content.isDamaged;
+    const resources = new SectionResources(this.bookResources, content);
+    if (content.isDamaged) content.body.textContent = labels.damagedSection;
+    if (book.language && !content.root.hasAttribute('xml:lang'))
+      content.root.lang ||= book.language;
+    await resources.loadStyles(isFixedLayout);
+
+    const view = new (isFixedLayout ? FixedView : ReflowableView)(content, stage, labels.section);
+    let isResizePending = false;
+    const scheduleResize = (): void => {
+      if (isResizePending || this.findView(index) !== view) return;
+      isResizePending = true;
+      setTimeout(() => {
+        isResizePending = false;
+        onViewResize(view);
+      }, RESIZE_DELAY_MS);
+    };
+    const timeout = new Promise((resolve) => setTimeout(resolve, MEDIA_TIMEOUT_MS));
+    const media = resources.loadMedia(getPriorityOffset(content), scheduleResize);
+    await Promise.race([media, timeout]);
+    await this.installFont(view, this.layout);
+    view.applyLayout(this.layout);
+    // The first layout starts the load of the publisher's fonts that the text uses.
+    const loadingFaces = [...view.document.fonts].filter((face) => face.status === 'loading');
+    if (loadingFaces.length > 0) {
+      await Promise.race([
+        Promise.allSettled(loadingFaces.map((face) => face.loaded)).then(scheduleResize),
+        timeout,
+      ]);
+      view.applyLayout(this.layout);
+    }
+    view.document.addEventListener('toggle', scheduleResize, { capture: true });
+    this.entries.set(index, { view, resources });
+    onViewLoad(view);
+    return view;
+  }
+}

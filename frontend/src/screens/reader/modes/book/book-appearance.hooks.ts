@@ -1,0 +1,41 @@
+import type { BookAppearance } from '@endleaf/contracts/engine/book';
+import { useMemo, useState } from 'react';
+import {
+  type EdgeInsets,
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+import { usePreferences } from '../../../../shared/context/preferences.hooks';
+import { PAGE_THEMES } from '../../../../shared/theme/palettes';
+import { bookPreferences } from '../../../../shared/widgets/book-appearance/book.preferences';
+import { STATUS_LINE_HEIGHT } from '../reading-mode';
+
+const LINE_HEIGHTS = { tight: 1.3, normal: 1.5, relaxed: 1.75, loose: 2 };
+const MARGIN_WIDTHS = { narrow: 12, normal: 24, wide: 40 };
+
+/** Keeps the largest insets of the current orientation, so that hiding the system bars reflows nothing. */
+function useStableInsets(): EdgeInsets {
+  const insets = useSafeAreaInsets();
+  const { width } = useSafeAreaFrame();
+  const [stable, setStable] = useState({ width, ...insets });
+  const edges = ['top', 'right', 'bottom', 'left'] as const;
+  const grownEdge = edges.find((edge) => insets[edge] > stable[edge]);
+  if (width !== stable.width) setStable({ width, ...insets });
+  else if (grownEdge) setStable({ ...stable, [grownEdge]: insets[grownEdge] });
+  return stable;
+}
+
+export function useBookAppearance(itemId: string): BookAppearance {
+  const { values } = usePreferences(bookPreferences, itemId);
+  const { top, right, bottom, left } = useStableInsets();
+  return useMemo(() => {
+    const { lineSpacing, margin, ...settings } = values;
+    return {
+      ...settings,
+      lineHeight: LINE_HEIGHTS[lineSpacing],
+      margin: MARGIN_WIDTHS[margin],
+      colors: PAGE_THEMES[values.theme],
+      insets: { top, right, bottom: bottom + STATUS_LINE_HEIGHT, left },
+    };
+  }, [values, top, right, bottom, left]);
+}

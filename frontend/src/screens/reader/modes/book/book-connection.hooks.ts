@@ -1,0 +1,139 @@
+import type { BookAppearance, BookContract, BookMarks } from '@endleaf/contracts/engine/book';
+import { getEngineErrorCode } from '@endleaf/contracts/engine/engine-error';
+import type { ParametersOf } from '@endleaf/contracts/engine/rpc';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
+import { useServices } from '../../../../shared/context/services.context';
+import type { EngineConnection } from '../../../../shared/services/engine/engine-connection';
+import { ANNOTATION_SWATCHES } from '../../../../shared/theme/palettes';
+import type { EngineHostProps } from '../../../../shared/widgets/engine-host/engine-host.component';
+import type { ReadingModeProps } from '../reading-mode';
+import { useBookAppearance } from './book-appearance.hooks';
+import { monitorLiveness } from './liveness-monitor';
+
+/** After this many crashes or hangs in a row, the reader stops restarting the engine. */
+const MAX_FAILURE_COUNT = 3;
+
+type BookMethods = BookContract['methods'];
+
+export interface BookConnection extends Pick<
+  EngineHostProps<BookContract>,
+  'onConnect' | 'onProcessTerminated'
+> {
+  /** Does nothing while no book is open, and never rejects. */
+  sendCommand<Name extends keyof BookMethods>(
+    name: Name,
+    parameters: ParametersOf<BookMethods[Name]>,
+  ): Promise<void>;
+}
+
+/** Opens the book whenever the engine starts, and keeps its appearance and marks current. */
+export function useBookConnection({
+  item,
+  annotations,
+  bookmarkLocators,
+  ...shell
+}: Omit<ReadingModeProps, 'ref'>): BookConnection {
+  const { t } = useTranslation('book');
+  const { crashReporter } = useServices().adapters;
+  const [isOpen, setIsOpen] = useState(false);
+  const openedRef = useRef<{
+    connection: EngineConnection<BookContract>;
+    appearance: BookAppearance;
+    marks: BookMarks;
+  } | null>(null);
+  const failureCountRef = useRef(0);
+  const appearance = useBookAppearance(item.id);
+  const marks = useMemo<BookMarks>(
+    () => ({
+      bookmarkLocators,
+      highlights: annotations.map(({ id, locator, colour, noteText }) => ({
+        id,
+        locator,
+        color: ANNOTATION_SWATCHES[colour],
+        hasNote: noteText !== null,
+      })),
+    }),
+    [annotations, bookmarkLocators],
+  );
+
+  const sendCommand = useCallback<BookConnection['sendCommand']>(
+    async (name, parameters) => {
+      await openedRef.current?.connection.callMethod(name, parameters).catch((error: unknown) => {
+        if (getEngineErrorCode(error) !== 'terminated') crashReporter.reportError(error);
+      });
+    },
+    [crashReporter],
+  );
+
+  useEffect(() => {
+    const opened = openedRef.current;
+    if (!isOpen || !opened) return;
+    if (opened.appearance !== appearance) void sendCommand('setAppearance', appearance);
+    if (opened.marks !== marks) void sendCommand('setMarks', marks);
+    Object.assign(opened, { appearance, marks });
+  }, [appearance, isOpen, marks, sendCommand]);
+
+  function countFailure(): void {
+    failureCountRef.current += 1;
+    if (failureCountRef.current >= MAX_FAILURE_COUNT) shell.onError(t('errors.unresponsive'));
+  }
+
+  async function openBook(connection: EngineConnection<BookContract>): Promise<void> {
+    const { parser, encoding } = item.contentInfo;
+    const { file } = connection.grantFile({ path: item.fileUri, sizeBytes: item.sizeBytes });
+    const { location, ...openedBook } = await connection.callMethod('openBook', {
+      source: {
+        file,
+        format: parser === 'txt' ? 'txt' : 'epub',
+        encoding,
+        language: item.language ?? undefined,
+      },
+      locator: shell.getCurrentLocator(),
+      appearance,
+      marks,
+      labels: {
+        section: t('section'),
+        damagedSection: t('damagedSection'),
+        imageViewer: t('imageViewer'),
+        closeImage: t('closeImage'),
+      },
+    });
+    openedRef.current = { connection, appearance, marks };
+    setIsOpen(true);
+    shell.onOpen({ ...openedBook, isSearchable: true });
+    shell.onLocationChange({ location, cause: 'layout' });
+  }
+
+  function reportOpenError(error: unknown): void {
+    const code = getEngineErrorCode(error);
+    if (code === 'terminated') return;
+    if (code === 'internal') crashReporter.reportError(error);
+    shell.onError(t(code === 'internal' ? 'errors.unreadable' : 'errors.damaged'));
+  }
+
+  return {
+    sendCommand,
+    onProcessTerminated: countFailure,
+    onConnect(connection, restartEngine) {
+      openBook(connection).catch(reportOpenError);
+      const stopMonitoring = monitorLiveness({
+        async sendProbe() {
+          await connection.callMethod('checkLiveness', {});
+          if (openedRef.current) failureCountRef.current = 0;
+        },
+        isSuspended: () => AppState.currentState === 'background',
+        onHang() {
+          countFailure();
+          restartEngine();
+        },
+      });
+      return () => {
+        stopMonitoring();
+        openedRef.current = null;
+        setIsOpen(false);
+      };
+    },
+  };
+}
