@@ -1,3 +1,4 @@
+import type { Box } from './box';
 import type { Size } from './page-image';
 
 /** Addresses pixels as (along, across), so that one routine serves rows and columns. */
@@ -26,6 +27,15 @@ export function listAxes({ width, height }: Size): Axis[] {
       acrossStride: 1,
     },
   ];
+}
+
+export function getBoxRanges(
+  axis: Axis,
+  { left, top, right, bottom }: Box,
+): Record<'alongStart' | 'alongEnd' | 'acrossStart' | 'acrossEnd', number> {
+  return axis.isHorizontal
+    ? { alongStart: left, alongEnd: right, acrossStart: top, acrossEnd: bottom }
+    : { alongStart: top, alongEnd: bottom, acrossStart: left, acrossEnd: right };
 }
 
 export function getPixelIndex(axis: Axis, along: number, across: number): number {

@@ -55,3 +55,21 @@ export function computeGap(first: Box, second: Box): number {
 export function computeContainedFraction(box: Box, container: Box): number {
   return getArea(intersectBoxes(box, container)) / getArea(box);
 }
+
+/** Returns the index of the candidate that contains most of `box`, or else lies nearest to it. */
+export function findNearestIndex(box: Box, candidates: Box[]): number {
+  const costs = candidates.map(
+    (candidate) => computeGap(box, candidate) - computeContainedFraction(box, candidate),
+  );
+  return costs.indexOf(Math.min(...costs));
+}
+
+/** Rounds outwards to integers. */
+export function scaleBox(box: Box, factor: number): Box {
+  return {
+    left: Math.floor(box.left * factor),
+    top: Math.floor(box.top * factor),
+    right: Math.ceil(box.right * factor),
+    bottom: Math.ceil(box.bottom * factor),
+  };
+}

@@ -1,15 +1,41 @@
 import type { Panel } from '@endleaf/contracts/engine/panel-jobs';
+import { assemblePanels } from './assemble-panels';
 import { type Box, getHeight, getWidth } from './box';
-import type { PageImage, Size } from './page-image';
-import { findLayout } from './page-layout';
-import { listPaperColors } from './paper-color';
+import { type PageImage, type Size } from './page-image';
+import { findLayout, type PageLayout } from './page-layout';
+import { listPaperColors, type PaperColor } from './paper-color';
 import { sortInReadingOrder } from './reading-order';
-import { segmentPage } from './segmentation';
+import { type Segmentation, segmentPage } from './segmentation';
 import { computeViewRegions } from './view-regions';
 
 export interface PanelDetection {
   panels: Panel[];
   viewRegions: Panel[];
+}
+
+const CONCLUSIVE_GUTTER_LENGTH = 2;
+const MIN_IMPROVEMENT_RATIO = 1.3;
+
+interface PageAnalysis {
+  page: Segmentation;
+  layout: PageLayout;
+}
+
+function analyzePage(image: PageImage, color: PaperColor): PageAnalysis {
+  const page = segmentPage(image, color);
+  return { page, layout: findLayout(page) };
+}
+
+/** Returns the layout for the paper colour that explains the most gutters. */
+function findBestLayout(image: PageImage): PageAnalysis {
+  const [firstColor, ...otherColors] = listPaperColors(image);
+  let best = analyzePage(image, firstColor!);
+  for (const color of otherColors) {
+    if (best.layout.gutterLength >= best.page.unit * CONCLUSIVE_GUTTER_LENGTH) break;
+    const other = analyzePage(image, color);
+    if (other.layout.gutterLength > best.layout.gutterLength * MIN_IMPROVEMENT_RATIO) best = other;
+  }
+  return best;
 }
 
 function normalizeBox(box: Box, { width, height }: Size): Panel {
@@ -26,15 +52,14 @@ export function detectPanels(
   image: PageImage,
   { isRightToLeft }: { isRightToLeft: boolean },
 ): PanelDetection {
-  const layout = listPaperColors(image)
-    .map((color) => findLayout(segmentPage(image, color)))
-    .reduce((best, other) => (other.gutterLength > best.gutterLength * 1.1 ? other : best));
-  if (layout.panels.length < 2) return { panels: [], viewRegions: [] };
-  const panels = sortInReadingOrder(layout.panels, isRightToLeft);
+  const { page, layout } = findBestLayout(image);
+  const panels = sortInReadingOrder(
+    assemblePanels(layout.blocks, page.unit, isRightToLeft),
+    isRightToLeft,
+  );
+  if (panels.length === 0) return { panels: [], viewRegions: [] };
   return {
     panels: panels.map((box) => normalizeBox(box, image)),
-    viewRegions: computeViewRegions(panels, layout.fragments).map((box) =>
-      normalizeBox(box, image),
-    ),
+    viewRegions: computeViewRegions(page, layout, panels).map((box) => normalizeBox(box, image)),
   };
 }

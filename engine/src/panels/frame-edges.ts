@@ -9,6 +9,8 @@ export interface FrameEdge {
   contentSide: 1 | -1;
   start: number;
   end: number;
+  /** Whether the paper beside the edge is disconnected from the margin. */
+  isEnclosed: boolean;
 }
 
 const MIN_EDGE_LENGTH = 0.05;
@@ -97,6 +99,7 @@ export function findFrameEdges(page: Segmentation): FrameEdge[] {
         contentSide: bit % 2 ? -1 : 1,
         start: start + first,
         end: start + last,
+        isEnclosed: false,
       });
     }
   }

@@ -11,6 +11,10 @@ export function getAcross(line: Line, along: number): number {
   return line.intercept + line.slope * along;
 }
 
+export function shiftLine(line: Line, distance: number): Line {
+  return { axis: line.axis, intercept: line.intercept + distance, slope: line.slope };
+}
+
 /** An incremental least-squares fit. It needs two points with different `along` values. */
 export class LineFit {
   count = 0;

@@ -1,3 +1,5 @@
+import { type Box, expandBox } from './box';
+
 export interface Size {
   width: number;
   height: number;
@@ -8,6 +10,7 @@ export interface PageImage extends Size {
   data: Uint8ClampedArray;
 }
 
+const SCAN_EDGE_WIDTH = 0.04;
 const ANALYSIS_UNIT = 600;
 const MAX_ANALYSIS_PIXEL_COUNT = 4_000_000;
 const MAX_ANALYSIS_SIDE = 16_000;
@@ -18,6 +21,15 @@ const MAX_ANALYSIS_SIDE = 16_000;
  */
 export function getPageUnit({ width, height }: Size): number {
   return Math.min(width, height * 0.75);
+}
+
+export function getPageBox({ width, height }: Size): Box {
+  return { left: 0, top: 0, right: width, bottom: height };
+}
+
+/** Returns the page without the outer band in which scans have shadows and torn edges. */
+export function getInteriorBox(size: Size): Box {
+  return expandBox(getPageBox(size), -Math.round(getPageUnit(size) * SCAN_EDGE_WIDTH));
 }
 
 /** Returns the size to scale a page to. Tolerances given in pixels assume this size. */
@@ -31,6 +43,10 @@ export function getAnalysisSize(size: Size): Size {
     width: Math.max(1, Math.round(size.width * scale)),
     height: Math.max(1, Math.round(size.height * scale)),
   };
+}
+
+export function getBrightness({ data }: PageImage, index: number): number {
+  return (data[index * 4]! + 2 * data[index * 4 + 1]! + data[index * 4 + 2]!) >> 2;
 }
 
 /** Returns the largest channel difference between the pixels at two pixel indices. */

@@ -1,59 +1,77 @@
-import { type Box, getHeight, getWidth } from './box';
-import { type Cut, findCut } from './find-cut';
-import { findFrameEdges } from './frame-edges';
-import { computeHullArea, createRegion, type Region, splitRegion } from './region';
+import { groupWords } from './balloons';
+import { type Box, getArea, getHeight, getWidth } from './box';
+import { divideRegion } from './cuts/divide-region';
+import { findEnclosedGutters } from './enclosed-gutters';
+import { findFrameEdges, type FrameEdge } from './frame-edges';
+import { createRegion, type Region } from './region';
+import { classifyRegion, isPanelSized, type RegionShape } from './region-shape';
 import type { Segmentation } from './segmentation';
 
+export interface Block {
+  box: Box;
+  /**
+   * A fragment is too small for a panel, a protrusion is a fragment that a cut took off a panel,
+   * and a paragraph is a group of words on the background, which may overlap other blocks.
+   */
+  kind: RegionShape | 'fragment' | 'protrusion' | 'paragraph';
+}
+
 export interface PageLayout {
-  panels: Box[];
-  /** All ink outside the panels: titles, loose captions and parts that protrude from a frame. */
-  fragments: Box[];
-  cuts: Cut[];
+  /** Together they cover all ink on the page. */
+  blocks: Block[];
+  /** Pixel indices of the content that cuts pass through. */
+  blockedIndices: number[];
   /** The total length in pixels of the gutters between panels that have a frame on both sides. */
   gutterLength: number;
 }
 
-const MIN_PANEL_SIDE = 0.08;
-const MIN_PANEL_AREA = 0.018;
-const MIN_MARK_PIXEL_COUNT = 6;
+const MIN_SPARSE_SIDE = 0.27;
+const MIN_DISTINCT_SIDE = 0.2;
 
-function isPanelSized(region: Region, unit: number): boolean {
-  return (
-    Math.min(getWidth(region.box), getHeight(region.box)) >= unit * MIN_PANEL_SIDE &&
-    computeHullArea(region) >= unit ** 2 * MIN_PANEL_AREA
+function hasDistinctPanel({ blocks }: PageLayout, unit: number): boolean {
+  return blocks.some(
+    ({ kind, box }) =>
+      (kind === 'sparse' && Math.min(getWidth(box), getHeight(box)) >= unit * MIN_SPARSE_SIDE) ||
+      (kind === 'framed' && getArea(box) >= (unit * MIN_DISTINCT_SIDE) ** 2) ||
+      (kind === 'borderless' &&
+        Math.min(getWidth(box), getHeight(box)) >= unit * MIN_DISTINCT_SIDE),
   );
+}
+
+function createSingleLayout({ box }: Region, kind: Block['kind']): PageLayout {
+  return { blocks: [{ box, kind }], blockedIndices: [], gutterLength: 0 };
+}
+
+function partitionRegion(page: Segmentation, edges: FrameEdge[], region: Region): PageLayout {
+  const { unit } = page;
+  const division = divideRegion(page, edges, region);
+  if (division) {
+    const layouts = division.parts.map((part) =>
+      isPanelSized(part, unit)
+        ? partitionRegion(page, edges, part)
+        : createSingleLayout(part, division.blockedIndices.length > 0 ? 'protrusion' : 'fragment'),
+    );
+    const panelSideCount = layouts.filter((layout) => hasDistinctPanel(layout, unit)).length;
+    // Without a panel on either side, the cut only separates the figures of one borderless panel.
+    if (panelSideCount > 0) {
+      return {
+        blocks: layouts.flatMap((layout) => layout.blocks),
+        blockedIndices: [division, ...layouts].flatMap(({ blockedIndices }) => blockedIndices),
+        gutterLength: layouts.reduce(
+          (sum, layout) => sum + layout.gutterLength,
+          panelSideCount === 2 ? division.pairedLength : 0,
+        ),
+      };
+    }
+  }
+  return createSingleLayout(region, classifyRegion(region, edges, unit));
 }
 
 /** Cuts the content recursively until no region has a gutter. */
 export function findLayout(page: Segmentation): PageLayout {
-  const edges = findFrameEdges(page);
-  const layout: PageLayout = {
-    panels: [],
-    fragments: page.marks
-      .filter((mark) => mark.pixelCount >= MIN_MARK_PIXEL_COUNT)
-      .map((mark) => mark.box),
-    cuts: [],
-    gutterLength: 0,
-  };
-
-  /** Returns whether the region holds a panel. */
-  function partitionRegion(region: Region): boolean {
-    if (!isPanelSized(region, page.unit)) {
-      if (region.pixelCount > 0) layout.fragments.push(region.box);
-      return false;
-    }
-    const cut = findCut(page, edges, region);
-    const parts = cut ? splitRegion(region, cut.line) : [];
-    if (!cut || parts.some((part) => part.pixelCount === 0)) {
-      layout.panels.push(region.box);
-      return true;
-    }
-    layout.cuts.push(cut);
-    const results = parts.map(partitionRegion);
-    if (results.every(Boolean)) layout.gutterLength += cut.pairedLength;
-    return results.some(Boolean);
-  }
-
-  partitionRegion(createRegion(page.contentRuns));
+  const edges = [...findFrameEdges(page), ...findEnclosedGutters(page)];
+  const layout = partitionRegion(page, edges, createRegion(page.contentRuns));
+  for (const box of groupWords(page.words, page)) layout.blocks.push({ box, kind: 'paragraph' });
+  for (const box of page.words) layout.blocks.push({ box, kind: 'fragment' });
   return layout;
 }

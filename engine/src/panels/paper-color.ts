@@ -1,5 +1,5 @@
 import { type Axis, getPixelIndex, listAxes } from './axis';
-import { computePixelDifference, type PageImage } from './page-image';
+import { computePixelDifference, getBrightness, type PageImage } from './page-image';
 
 /** The range of each RGB channel. It is wide for stained paper and a point for digital pages. */
 export type PaperColor = { low: number; high: number }[];
@@ -37,10 +37,6 @@ function sampleBlankLines(image: PageImage): number[] {
   return indices;
 }
 
-function getBrightness({ data }: PageImage, index: number): number {
-  return (data[index * 4]! + 2 * data[index * 4 + 1]! + data[index * 4 + 2]!) >> 2;
-}
-
 function computeByteQuantile(values: number[], fraction: number): number {
   const histogram = new Uint32Array(256);
   for (const value of values) histogram[value]! += 1;
@@ -69,6 +65,14 @@ function areColorsSimilar(first: PaperColor, second: PaperColor): boolean {
       Math.abs(low - second[channel]!.low) <= SIMILAR_COLOR_DIFFERENCE &&
       Math.abs(high - second[channel]!.high) <= SIMILAR_COLOR_DIFFERENCE,
   );
+}
+
+export function computeRangeDistance({ low, high }: PaperColor[number], value: number): number {
+  return Math.max(0, low - value, value - high);
+}
+
+export function isDarkColor(color: PaperColor): boolean {
+  return color.every(({ low }) => low < DARK_LEVEL);
 }
 
 /** Returns the colours that the gutters may have, the most likely first. */

@@ -1,14 +1,82 @@
-import { type Box, computeContainedFraction, computeGap, uniteBoxes } from './box';
+import { findCutBalloons } from './balloons';
+import {
+  type Box,
+  computeContainedFraction,
+  expandBox,
+  findNearestIndex,
+  intersectBoxes,
+  uniteBoxes,
+} from './box';
+import { computePixelDifference, getInteriorBox, getPageBox, type PageImage } from './page-image';
+import type { PageLayout } from './page-layout';
+import type { Segmentation } from './segmentation';
 
-/** Extends each panel over the fragments nearest to it. */
-export function computeViewRegions(panels: Box[], fragments: Box[]): Box[] {
-  const viewRegions = [...panels];
-  for (const fragment of fragments) {
-    const costs = panels.map(
-      (panel) => computeGap(fragment, panel) - computeContainedFraction(fragment, panel),
-    );
-    const index = costs.indexOf(Math.min(...costs));
-    viewRegions[index] = uniteBoxes(viewRegions[index]!, fragment);
+const VIEW_PADDING = 0.01;
+const MIN_SHARED_BALLOON_FRACTION = 0.3;
+const DETAIL_CELL_PIXELS = 12;
+const MIN_DETAIL_DIFFERENCE = 48;
+const MIN_DETAIL_PIXEL_COUNT = 10;
+
+function hasDetail({ data, width }: PageImage, cell: Box): boolean {
+  let count = 0;
+  for (let y = cell.top; y < cell.bottom - 2; y += 1) {
+    for (let index = y * width + cell.left; index < y * width + cell.right - 2; index += 1) {
+      const difference = Math.max(
+        computePixelDifference(data, index, index + 2),
+        computePixelDifference(data, index, index + 2 * width),
+      );
+      if (difference >= MIN_DETAIL_DIFFERENCE) count += 1;
+    }
   }
-  return viewRegions;
+  return count >= MIN_DETAIL_PIXEL_COUNT;
+}
+
+/** Finds drawing outside the regions by contrast alone, in case the paper colour was misjudged. */
+function findUncoveredDetail(image: PageImage, regions: Box[]): Box[] {
+  const interior = getInteriorBox(image);
+  const cells: Box[] = [];
+  for (
+    let top = interior.top;
+    top + DETAIL_CELL_PIXELS <= interior.bottom;
+    top += DETAIL_CELL_PIXELS
+  ) {
+    for (
+      let left = interior.left;
+      left + DETAIL_CELL_PIXELS <= interior.right;
+      left += DETAIL_CELL_PIXELS
+    ) {
+      const x = left + DETAIL_CELL_PIXELS / 2;
+      const y = top + DETAIL_CELL_PIXELS / 2;
+      if (regions.some((box) => x >= box.left && x <= box.right && y >= box.top && y <= box.bottom))
+        continue;
+      const cell = {
+        left,
+        top,
+        right: left + DETAIL_CELL_PIXELS,
+        bottom: top + DETAIL_CELL_PIXELS,
+      };
+      if (hasDetail(image, cell)) cells.push(cell);
+    }
+  }
+  return cells;
+}
+
+/** Extends the panels so that they cover all ink, and each balloon is whole in at least one of them. */
+export function computeViewRegions(page: Segmentation, layout: PageLayout, panels: Box[]): Box[] {
+  const padBox = (box: Box): Box => expandBox(box, page.unit * VIEW_PADDING);
+  const regions = panels.map(padBox);
+  function coverBox(box: Box, index = findNearestIndex(box, panels)): void {
+    regions[index] = uniteBoxes(regions[index]!, padBox(box));
+  }
+
+  for (const { box } of layout.blocks) coverBox(box);
+  for (const balloon of findCutBalloons(page.image, page.backgroundMask, layout.blockedIndices)) {
+    coverBox(balloon);
+    panels.forEach((panel, index) => {
+      if (computeContainedFraction(balloon, panel) >= MIN_SHARED_BALLOON_FRACTION)
+        coverBox(balloon, index);
+    });
+  }
+  for (const cell of findUncoveredDetail(page.image, regions)) coverBox(cell);
+  return regions.map((region) => intersectBoxes(region, getPageBox(page)));
 }

@@ -1,8 +1,9 @@
-import { getPixelIndex } from './axis';
-import type { FrameEdge } from './frame-edges';
-import { getAcross, type Line, LineFit } from './line';
-import type { Chord } from './region';
-import type { Segmentation } from './segmentation';
+import { getPixelIndex } from '../axis';
+import type { FrameEdge } from '../frame-edges';
+import { locateStroke } from '../frame-stroke';
+import { getAcross, type Line, LineFit, shiftLine } from '../line';
+import type { Chord } from '../region';
+import type { Segmentation } from '../segmentation';
 
 /** What lies along a frame edge when it is extended across a region. Lengths are in pixels. */
 export interface GutterProfile {
@@ -15,6 +16,8 @@ export interface GutterProfile {
   pairedLength: number;
   /** Where the frame encloses content, as opposed to being a stroke on the background. */
   solidLength: number;
+  /** Where the frame continues as a stroke between two areas of artwork. */
+  strokeLength: number;
   gutterWidth: number;
   /** Pixel indices of the content that crosses the line. */
   blockedIndices: number[];
@@ -97,13 +100,19 @@ export function measureGutter(page: Segmentation, edge: FrameEdge, chord: Chord)
   const { contentSide } = edge;
   const frameLine = refineLine(page, edge, chord);
   const { axis } = frameLine;
-  const line = { ...frameLine, intercept: frameLine.intercept - contentSide * CLEARANCE_PIXELS };
+  const line = shiftLine(frameLine, -contentSide * CLEARANCE_PIXELS);
   const positions = locateFrame(page, frameLine, contentSide, chord);
+  const strokeFlags = locateStroke(
+    page.image,
+    shiftLine(frameLine, contentSide * CLEARANCE_PIXELS),
+    chord,
+  );
   const maxWidth = Math.ceil(page.unit * MAX_GUTTER_WIDTH);
   const widthCounts = new Uint16Array(maxWidth + 1);
   const blockedIndices: number[] = [];
   let framedLength = 0;
   let solidLength = 0;
+  let strokeLength = 0;
   let isStartBlocked = false;
   let isEndBlocked = false;
 
@@ -122,17 +131,16 @@ export function measureGutter(page: Segmentation, edge: FrameEdge, chord: Chord)
         width += 1;
       widthCounts[width]! += 1;
       framedLength += 1;
-      if (
-        isSet(page.backgroundMask, along, position) &&
-        !isSet(page.backgroundMask, along, position + contentSide * SOLID_DEPTH_PIXELS)
-      ) {
+      if (!isSet(page.backgroundMask, along, position + contentSide * SOLID_DEPTH_PIXELS)) {
         solidLength += 1;
       }
       continue;
     }
     const across = Math.round(getAcross(line, along));
     if (isSet(page.backgroundMask, along, across)) continue;
-    blockedIndices.push(getPixelIndex(axis, along, across));
+    if (strokeFlags[index]) strokeLength += 1;
+    else blockedIndices.push(getPixelIndex(axis, along, across));
+    if (isSet(page.paperMask, along, across)) continue;
     isStartBlocked ||= index < END_PIXELS;
     isEndBlocked ||= index >= positions.length - END_PIXELS;
   }
@@ -140,6 +148,7 @@ export function measureGutter(page: Segmentation, edge: FrameEdge, chord: Chord)
     line,
     length: positions.length,
     framedLength,
+    strokeLength,
     solidLength,
     blockedIndices,
     blockedEndCount: Number(isStartBlocked) + Number(isEndBlocked),
