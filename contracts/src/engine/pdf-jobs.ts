@@ -1,7 +1,13 @@
 import { z } from 'zod';
+import { pdfStructureSchema } from './pdf';
 import type { MethodContracts } from './rpc';
 
 export const pdfJobs = {
+  /** Rejects with `passwordRequired` or `incorrectPassword` for a file that stays locked. */
+  readPdfStructure: {
+    parameters: z.object({ password: z.string().optional() }),
+    result: pdfStructureSchema,
+  },
   /** Renders one page as a JPEG whose longer side is `maxDimension` pixels. */
   renderPdfPage: {
     parameters: z.object({

@@ -5,8 +5,8 @@ import type { PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { COVER_MAX_HEIGHT, COVER_MAX_WIDTH, encodeCoverThumbnail } from '../images/cover-thumbnail';
 import type { JobContext } from '../jobs/job.types';
 import { readPdfFields } from '../metadata/pdf-fields';
-import { buildTextLines } from './text-lines';
-import { convertTextRuns } from './text-runs';
+import { buildTextLines } from './text/text-lines';
+import { readPageText } from './text/text-runs';
 
 /** A copyright page can follow a cover, reviews, a half title, a title page and their versos. */
 const MAX_FRONT_MATTER_PAGES = 8;
@@ -17,9 +17,8 @@ const TEXT_SAMPLE_FRACTIONS = [0.33, 0.5, 0.75];
 /** A page that fails to parse has no lines. */
 async function readPageLines(document: PDFDocumentProxy, pageIndex: number): Promise<TextLine[]> {
   try {
-    const page = await document.getPage(pageIndex + 1);
-    const runs = convertTextRuns(page, await page.getTextContent());
-    return buildTextLines(runs, page.getViewport({ scale: 1 }).height);
+    const { runs, size } = await readPageText(await document.getPage(pageIndex + 1));
+    return buildTextLines(runs, size.height);
   } catch {
     return [];
   }

@@ -1,8 +1,9 @@
 import type { pdfJobs } from '@endleaf/contracts/engine/pdf-jobs';
 import { LRUCache } from 'lru-cache';
 import { encodeBase64 } from '../host/base64';
-import type { JobHandlers } from '../jobs/job.types';
+import type { JobContext, JobHandlers } from '../jobs/job.types';
 import type { PdfSource } from './pdf-source';
+import { readPdfStructure } from './pdf-structure';
 
 const PAGE_JPEG_QUALITY = 0.88;
 
@@ -15,12 +16,20 @@ const openSources = new LRUCache<string, PdfSource>({
   dispose: (source) => source.release(),
 });
 
+async function getSource(context: JobContext, password: string | undefined): Promise<PdfSource> {
+  const { createWorkerSource } = await import('./offscreen-rendering');
+  const cacheKey = JSON.stringify([context.file.handle, password]);
+  const source = openSources.get(cacheKey) ?? createWorkerSource(context, password);
+  openSources.set(cacheKey, source);
+  return source;
+}
+
 export const pdfJobHandlers: JobHandlers<typeof pdfJobs> = {
+  readPdfStructure: async ({ password }, context) =>
+    (await getSource(context, password)).readDocument(readPdfStructure),
   async renderPdfPage({ pageIndex, maxDimension, password }, context) {
-    const { createWorkerSource, renderOffscreenPage } = await import('./offscreen-rendering');
-    const cacheKey = JSON.stringify([context.file.handle, password]);
-    const source = openSources.get(cacheKey) ?? createWorkerSource(context, password);
-    openSources.set(cacheKey, source);
+    const { renderOffscreenPage } = await import('./offscreen-rendering');
+    const source = await getSource(context, password);
     const canvas = await source.readPage(pageIndex, (page) =>
       renderOffscreenPage(page, { maxWidth: maxDimension, maxHeight: maxDimension }),
     );

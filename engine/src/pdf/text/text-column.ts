@@ -1,0 +1,20 @@
+import { measureDistance, mergeLineRects, type Point, type Rect, uniteRects } from '../geometry';
+import { getRunRect, type TextRun } from './text-runs';
+
+const SAMPLE_LINE_COUNT = 15;
+/** A line this much wider than its neighbours is a title or caption that spans several columns. */
+const MAX_WIDTH_RATIO = 1.3;
+
+/** Returns the bounds of the lines around `point` that share its column. Lengths are in points. */
+export function findTextColumn(runs: readonly TextRun[], point: Point): Rect | null {
+  const horizontalRuns = runs.filter((run) => run.text.trim() !== '' && Math.abs(run.angle) < 0.1);
+  const lines = mergeLineRects(horizontalRuns.map((run) => getRunRect(run)))
+    .filter((line) => point.x >= line.x && point.x <= line.x + line.width)
+    .sort((first, second) => measureDistance(point, first) - measureDistance(point, second))
+    .slice(0, SAMPLE_LINE_COUNT);
+  const nearestLine = lines[0];
+  if (!nearestLine || measureDistance(point, nearestLine) > 3 * nearestLine.height) return null;
+  const widths = lines.map((line) => line.width).sort((first, second) => first - second);
+  const typicalWidth = Math.max(nearestLine.width, widths[widths.length >> 1] ?? 0);
+  return lines.filter((line) => line.width <= typicalWidth * MAX_WIDTH_RATIO).reduce(uniteRects);
+}
