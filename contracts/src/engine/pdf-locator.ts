@@ -20,6 +20,9 @@ export interface PdfLocator extends PdfPosition {
   regions?: PageRegion[];
 }
 
+/** Relative to the size at which a page fits the screen. */
+export const MAX_PDF_ZOOM = 8;
+
 const REGION_SCALE = 10_000;
 
 function parseNumbers(text: string): number[] {

@@ -36,13 +36,12 @@ export const pdfStructureSchema = z.object({
 });
 export type PdfStructure = z.infer<typeof pdfStructureSchema>;
 
-/** A progress counts pages from the start of the document: 2.5 is the middle of page 3. */
 const pdfViewportChangeSchema = z.object({
   cause: locationChangeSchema.shape.cause,
   locator: z.string(),
   pageCount: z.number().int().positive(),
+  /** Pages from the start of the document: 2.5 is the middle of page 3. */
   progress: z.number(),
-  visibleProgress: z.object({ start: z.number(), end: z.number() }),
   isAtEnd: z.boolean(),
   excerpt: z.string().optional(),
 });

@@ -83,17 +83,14 @@ export function measureDistance(point: Point, rect: Rect): number {
   );
 }
 
-/** Joins consecutive rectangles that continue one horizontal line. Units must be isotropic. */
-export function mergeLineRects(rects: readonly Rect[]): Rect[] {
+/** Joins consecutive rectangles on one horizontal line. `maxGap` is in line heights. */
+export function mergeLineRects(rects: readonly Rect[], maxGap: number): Rect[] {
   const lines: Rect[] = [];
   for (const rect of rects) {
     const line = lines.at(-1);
     const height = Math.min(rect.height, line?.height ?? 0);
-    const maxGap = Math.min(height, Math.max(rect.width, line?.width ?? 0));
-    const overlap = line && intersectRects(inflateRect(line, maxGap, 0), rect);
-    const isSideways = rect.height > 5 * rect.width && line && line.height > 2 * line.width;
-    if (overlap && overlap.height > height / 2 && !isSideways)
-      lines[lines.length - 1] = uniteRects(line, rect);
+    const overlap = line && intersectRects(inflateRect(line, maxGap * height, 0), rect);
+    if (overlap && overlap.height > height / 2) lines[lines.length - 1] = uniteRects(line, rect);
     else lines.push(rect);
   }
   return lines;

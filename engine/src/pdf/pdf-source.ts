@@ -27,6 +27,15 @@ export interface PdfSourceOptions {
   environment: DocumentParameters;
 }
 
+/** Serves pdf.js's character maps, fonts and image decoders from the app's bundle. */
+export function createBinaryDataFactory(readAsset: PdfSourceOptions['readBinaryAsset']): object {
+  return class {
+    fetch({ kind, filename }: { kind: string; filename: string }): Promise<Uint8Array> {
+      return readAsset(`pdf/${kind}/${filename}`);
+    }
+  };
+}
+
 function convertLoadError(error: unknown): EngineError {
   if (error instanceof EngineError) return error;
   if (error instanceof PasswordException) {
@@ -78,11 +87,7 @@ class DocumentLoad {
         : { range: this.createTransport(file), disableAutoFetch: true, disableStream: true }),
       password,
       verbosity: VerbosityLevel.ERRORS,
-      BinaryDataFactory: class {
-        fetch({ kind, filename }: { kind: string; filename: string }): Promise<Uint8Array> {
-          return readBinaryAsset(`pdf/${kind}/${filename}`);
-        }
-      },
+      BinaryDataFactory: createBinaryDataFactory(readBinaryAsset),
     });
     const document = await this.loadingTask.promise.catch((error: unknown) => {
       throw convertLoadError(error);

@@ -1,4 +1,5 @@
 import { clampValue, inflateRect, projectRect, type Rect, UNIT_RECT } from '../geometry';
+import { computeLuminance } from './page-theme';
 
 /** RGBA pixels in rows. */
 export type Pixels = Pick<ImageData, 'data' | 'width' | 'height'>;
@@ -14,7 +15,7 @@ const PAPER_LUMINANCE = 185;
 
 function getLuminance({ data, width }: Pixels, x: number, y: number): number {
   const offset = (y * width + x) * 4;
-  return ((data[offset] ?? 0) * 5 + (data[offset + 1] ?? 0) * 9 + (data[offset + 2] ?? 0) * 2) / 16;
+  return computeLuminance(data[offset] ?? 0, data[offset + 1] ?? 0, data[offset + 2] ?? 0);
 }
 
 /** Widens a span to `minLength`, towards the middle of the page. Returns its start and length. */

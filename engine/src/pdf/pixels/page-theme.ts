@@ -1,4 +1,13 @@
 import type { PdfPageTheme } from '@endleaf/contracts/engine/pdf';
+import { clampValue } from '../geometry';
+
+export function computeLuminance(red: number, green: number, blue: number): number {
+  return (red * 5 + green * 9 + blue * 2) >> 4;
+}
+
+function readTable(table: Uint8ClampedArray, value: number): number {
+  return table[clampValue(value, 0, 255)] ?? 0;
+}
 
 /** Maps each value of one channel onto the range between two `#rrggbb` colours. */
 function buildChannelTable(black: string, white: string, channel: number): Uint8ClampedArray {
@@ -10,7 +19,7 @@ function buildChannelTable(black: string, white: string, channel: number): Uint8
 
 /**
  * Recolours opaque RGBA pixels in place: white becomes the paper and black the ink. A dark theme
- * inverts the lightness and keeps the hue, so that a red curve in a chart stays red.
+ * inverts the luminance and keeps the hue, so that a red curve in a chart stays red.
  */
 export function applyPageTheme(data: Uint8ClampedArray, theme: PdfPageTheme): void {
   const { paper, ink, isDark } = theme;
@@ -28,12 +37,12 @@ export function applyPageTheme(data: Uint8ClampedArray, theme: PdfPageTheme): vo
       const red = input & 255;
       const green = (input >> 8) & 255;
       const blue = (input >> 16) & 255;
-      const shift = isDark ? 255 - Math.max(red, green, blue) - Math.min(red, green, blue) : 0;
+      const shift = isDark ? 255 - 2 * computeLuminance(red, green, blue) : 0;
       output =
         (255 << 24) |
-        ((blues[blue + shift] ?? 0) << 16) |
-        ((greens[green + shift] ?? 0) << 8) |
-        (reds[red + shift] ?? 0);
+        (readTable(blues, blue + shift) << 16) |
+        (readTable(greens, green + shift) << 8) |
+        readTable(reds, red + shift);
     }
     pixels[index] = output;
   }

@@ -3,7 +3,8 @@ import type { PdfSource } from '../pdf-source';
 import { type PageText, readPageText } from './text-runs';
 import { findPageMatches } from './text-search';
 
-const MAX_MATCH_COUNT = 2000;
+/** The result list shows no more than this. Every match is still marked on its page. */
+const MAX_MATCH_COUNT = 500;
 /** Pages are requested in batches, so that the parser does not idle between round trips. */
 const BATCH_PAGE_COUNT = 4;
 const REPORT_INTERVAL_MS = 150;

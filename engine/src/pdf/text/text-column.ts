@@ -1,14 +1,16 @@
 import { measureDistance, mergeLineRects, type Point, type Rect, uniteRects } from '../geometry';
-import { getRunRect, type TextRun } from './text-runs';
+import { getRunRect, isSideways, type TextRun } from './text-runs';
 
+/** In font sizes. A wider gap is a gutter. */
+const MAX_WORD_GAP = 1.4;
 const SAMPLE_LINE_COUNT = 15;
 /** A line this much wider than its neighbours is a title or caption that spans several columns. */
 const MAX_WIDTH_RATIO = 1.3;
 
 /** Returns the bounds of the lines around `point` that share its column. Lengths are in points. */
 export function findTextColumn(runs: readonly TextRun[], point: Point): Rect | null {
-  const horizontalRuns = runs.filter((run) => run.text.trim() !== '' && Math.abs(run.angle) < 0.1);
-  const lines = mergeLineRects(horizontalRuns.map((run) => getRunRect(run)))
+  const horizontalRuns = runs.filter((run) => run.text.trim() !== '' && !isSideways(run));
+  const lines = mergeLineRects(horizontalRuns.map((run) => getRunRect(run)), MAX_WORD_GAP)
     .filter((line) => point.x >= line.x && point.x <= line.x + line.width)
     .sort((first, second) => measureDistance(point, first) - measureDistance(point, second))
     .slice(0, SAMPLE_LINE_COUNT);

@@ -1,25 +1,16 @@
 import type { TextLine } from '@endleaf/contracts/engine/analysis-jobs';
-import type { TextRun } from './text-runs';
+import { isSideways, type TextRun } from './text-runs';
 
 const MAX_LINES_PER_PAGE = 200;
 const MAX_LINE_LENGTH = 400;
 
 function splitLines(runs: readonly TextRun[]): TextRun[][] {
-  const lines: TextRun[][] = [];
-  let line: TextRun[] = [];
+  const lines: TextRun[][] = [[]];
   for (const run of runs) {
-    const first = line[0];
-    const isBlank = run.text.trim() === '';
-    if (first && !isBlank) {
-      const baselineDistance =
-        (run.y - first.y) * Math.cos(first.angle) - (run.x - first.x) * Math.sin(first.angle);
-      if (Math.abs(baselineDistance) > 0.7 * Math.max(run.fontSize, first.fontSize)) line = [];
-    }
-    if (line.length === 0 && !isBlank) lines.push(line);
-    if (line.length > 0 || !isBlank) line.push(run);
-    if (run.isLineEnd) line = [];
+    lines.at(-1)?.push(run);
+    if (run.isLineEnd) lines.push([]);
   }
-  return lines;
+  return lines.filter((line) => line.some((run) => run.text.trim() !== ''));
 }
 
 /** Joins runs into lines. A line has the font size of its longest run, which ignores drop caps. */
@@ -31,11 +22,10 @@ export function buildTextLines(runs: readonly TextRun[], pageHeight: number): Te
         run.text.trim().length > longest.text.trim().length ? run : longest,
       );
       const text = line.map((run) => run.text).join('');
-      const isSideways = Math.abs(Math.sin(longestRun.angle)) > 0.2;
       return {
         text: text.replace(/\s+/g, ' ').trim().slice(0, MAX_LINE_LENGTH),
         // Margin stamps and diagonal watermarks are large, and must not be taken for the title.
-        fontSize: isSideways ? 0 : Math.round(longestRun.fontSize * 10) / 10,
+        fontSize: isSideways(longestRun) ? 0 : Math.round(longestRun.fontSize * 10) / 10,
         top: Math.round(((longestRun.y - longestRun.fontSize) / pageHeight) * 1000) / 1000,
       };
     });

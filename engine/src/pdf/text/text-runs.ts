@@ -45,9 +45,30 @@ function convertTextRuns(page: PDFPageProxy, content: TextContent): TextRun[] {
     });
 }
 
+/** pdf.js misses the line end before a stamp or header that is drawn as a separate object. */
+function markLineEnds(runs: readonly TextRun[]): void {
+  let previous: TextRun | undefined;
+  for (const run of runs) {
+    if (run.text.trim() !== '') {
+      if (previous) {
+        const { x, y, angle, fontSize } = previous;
+        const baselineDistance = (run.y - y) * Math.cos(angle) - (run.x - x) * Math.sin(angle);
+        previous.isLineEnd = Math.abs(baselineDistance) > 0.7 * Math.max(run.fontSize, fontSize);
+      }
+      previous = run;
+    }
+    if (run.isLineEnd) previous = undefined;
+  }
+}
+
+export function isSideways(run: TextRun): boolean {
+  return Math.abs(Math.sin(run.angle)) > 0.2;
+}
+
 export function convertPageText(page: PDFPageProxy, content: TextContent): PageText {
   const { width, height } = page.getViewport({ scale: 1 });
   const runs = convertTextRuns(page, content);
+  markLineEnds(runs);
   return { pageIndex: page.pageNumber - 1, size: { width, height }, runs };
 }
 

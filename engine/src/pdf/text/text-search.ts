@@ -96,13 +96,15 @@ export function findPageMatches({ pageIndex, size, runs }: PageText, pattern: Re
     );
     const contextStart = Math.max(0, start - CONTEXT_LENGTH);
     const textBefore = unwrapLines(text.slice(contextStart, start));
+    const contextEnd = end + CONTEXT_LENGTH;
+    const textAfter = unwrapLines(text.slice(end, contextEnd));
     return {
       slices,
       match: {
         locator: formatPdfRegions([{ pageIndex, rects }]),
-        textBefore: contextStart > 0 ? textBefore.replace(/^\S{0,20} /, '') : textBefore,
+        textBefore: contextStart > 0 ? textBefore.replace(/^\S{0,20} /, '…') : textBefore,
         matchedText: unwrapLines(text.slice(start, end)),
-        textAfter: unwrapLines(text.slice(end, end + 2 * CONTEXT_LENGTH)),
+        textAfter: contextEnd < text.length ? textAfter.replace(/ \S{0,20}$/, '…') : textAfter,
       },
     };
   });

@@ -2,6 +2,7 @@ import type { PdfViewportChange } from '@endleaf/contracts/engine/pdf';
 import {
   formatPdfPosition,
   getPageProgress,
+  MAX_PDF_ZOOM,
   type PdfLocator,
   type PdfPosition,
 } from '@endleaf/contracts/engine/pdf-locator';
@@ -17,7 +18,6 @@ import { getHeightRatio, type PageGeometry } from './page-geometry';
 import { createContinuousLayout, createSinglePageLayout, type PageLayout } from './page-layout';
 import type { ContentTransform, ScrollArea } from './scroll-area';
 
-export const MAX_ZOOM = 8;
 /** The line on screen, as a fraction of its height, that selects the page and shows a match. */
 const READING_LINE = 0.35;
 
@@ -41,7 +41,7 @@ export class DocumentViewport {
 
   constructor(area: ScrollArea, state: ViewportState) {
     this.area = area;
-    this.state = { ...state, zoom: clampValue(state.zoom, 1, MAX_ZOOM) };
+    this.state = { ...state, zoom: clampValue(state.zoom, 1, MAX_PDF_ZOOM) };
     this.layout = this.createLayout();
     this.showTarget();
   }
@@ -106,7 +106,7 @@ export class DocumentViewport {
   zoomTo(requestedZoom: number, start: ContentTransform, screenPoint: Point): void {
     const { pageIndex, ...anchor } = this.findPagePoint(start.contentPoint);
     const previousZoom = this.state.zoom;
-    this.state.zoom = clampValue(requestedZoom, 1, MAX_ZOOM);
+    this.state.zoom = clampValue(requestedZoom, 1, MAX_PDF_ZOOM);
     this.layout = this.createLayout();
     const { x, y } = projectRect({ ...anchor, width: 0, height: 0 }, this.getSheetRect(pageIndex));
     this.area.scrollTo(this.layout.contentSize, { x: x - screenPoint.x, y: y - screenPoint.y });
@@ -132,14 +132,10 @@ export class DocumentViewport {
     // After a resize, a target that lies above its page can be on another page.
     const target: PdfLocator =
       this.state.target.y < 0 ? this.measurePosition(this.findCurrentPage()) : this.state.target;
-    const { x, y, height } = this.area.viewport;
-    const top = this.measurePosition(this.layout.findPageIndex(y + 1));
-    const bottom = this.findPagePoint({ x, y: y + height });
     return {
       locator: formatPdfPosition(target.regions ? this.measurePosition(target.pageIndex) : target),
       pageCount,
       progress: getPageProgress(target),
-      visibleProgress: { start: getPageProgress(top), end: getPageProgress(bottom) },
       isAtEnd: target.pageIndex === pageCount - 1 && !this.area.canScroll('y', 1),
     };
   }

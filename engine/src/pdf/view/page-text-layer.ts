@@ -1,12 +1,14 @@
 import { type PDFPageProxy, TextLayer } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { mergeLineRects, type Rect } from '../geometry';
-import { convertPageText, type PageText } from '../text/text-runs';
+import { convertPageText, isSideways, type PageText, type TextRun } from '../text/text-runs';
 import { joinRuns, type RunSlice, unwrapLines } from '../text/text-search';
 import { createBox } from './dom';
 
 /** Overlays are laid out once at this width and scaled, so that zooming does not reflow them. */
 export const SHEET_WIDTH = 1200;
 const EXCERPT_LENGTH = 140;
+/** In line heights. A mark continues over the wide spaces of justified text. */
+const MAX_MARK_GAP = 2.5;
 
 /** The transparent, selectable text over one page. Run indexes are also indexes of `spans`. */
 export class PageTextLayer {
@@ -61,7 +63,10 @@ export class PageTextLayer {
       const { x, y, width, height } = range.getBoundingClientRect();
       return width > 0 && height > 0 ? { x, y, width, height } : [];
     });
-    return mergeLineRects(rects);
+    const isHorizontal = slices.every(
+      ({ runIndex }) => !isSideways(this.text.runs[runIndex] as TextRun),
+    );
+    return isHorizontal ? mergeLineRects(rects, MAX_MARK_GAP) : rects;
   }
 
   /** Returns the first words below `top`, which is a fraction of the page height. */

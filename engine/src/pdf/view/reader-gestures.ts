@@ -1,6 +1,7 @@
+import { MAX_PDF_ZOOM } from '@endleaf/contracts/engine/pdf-locator';
 import { clampValue, measureDistance, normalizeRect, type Point, projectRect } from '../geometry';
 import { findTextColumn } from '../text/text-column';
-import { type DocumentViewport, MAX_ZOOM } from './document-viewport';
+import type { DocumentViewport } from './document-viewport';
 import type { DragHandler, GestureListeners } from './gesture-recognizer';
 import type { TapTarget } from './page-overlay';
 import type { PagePool } from './page-pool';
@@ -100,7 +101,7 @@ export function createGestureListeners(
       return {
         onMove(screenPoint, scale) {
           // The content follows a little past the limits, and springs back.
-          const limitedScale = clampValue(scale, 0.8 / zoom, (1.2 * MAX_ZOOM) / zoom);
+          const limitedScale = clampValue(scale, 0.8 / zoom, (1.2 * MAX_PDF_ZOOM) / zoom);
           transform = { ...transform, screenPoint, scale: limitedScale };
           area.previewTransform(transform);
         },

@@ -35,7 +35,7 @@ export function findSection(sections: readonly Section[], progress: number): Sec
 }
 
 export function describeLocation(
-  { locator, pageCount, progress, visibleProgress, isAtEnd, excerpt }: PdfViewportChange,
+  { locator, pageCount, progress, isAtEnd, excerpt }: PdfViewportChange,
   sections: readonly Section[],
   bookmarkLocators: readonly string[],
 ): ReaderLocation {
