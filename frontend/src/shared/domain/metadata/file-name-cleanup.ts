@@ -29,6 +29,8 @@ const IDENTIFIER_PATTERNS = [
   // DOI, arXiv, ISBN, ASIN, Project Gutenberg, SSRN and PubMed Central
   /^(?:doi[ _:.-]?)?10\.\d{4,9}\D|^\d{4}\.\d{4,5}(?:v\d+)?$|^[\d-]{9,12}X$|^B0[\dA-Z]{8}(?:_\w+)?$/i,
   /^(?:arxiv|isbn|pg|ssrn|pmc|nihms)[ _.-]?(?:id)?\d\S*$|^\d+-(?:pdf|h|t|txt|images)$/i,
+  // A journal's abbreviation with an article number
+  /^(?:journal\.)?(?:[A-Z]{2,6}[a-z]{0,3}|[a-z]{1,6})[\d.-]*\d{5}$/,
   // Hashes and UUIDs
   /^(?=.*\d)[\da-f-]{8,}$/i,
   // One word with a counter, or a code that alternates between letters and digits
@@ -65,11 +67,17 @@ export function restoreSpaces(stem: string): string {
     if (/^[a-z]+(?:-[a-z]+)+_[a-z\d-]+$/.test(name)) {
       return name.replaceAll('-', ' ').replace('_', ' - ');
     }
+    // Two capitalised words are often one name, such as `JavaScript`.
+    if (/^(?:[A-Z][a-z]+){3,}$/.test(name)) return name.replace(/\B[A-Z]/g, ' $&');
     if (!name.includes('_')) {
       if (/\p{L}{2}\.\S/u.test(name)) name = name.replace(/(?<!\d)\.|\.(?!\d(?!\d))/g, ' ');
       else if (/\w\+\w+\+\w/.test(name)) name = name.replaceAll('+', ' ');
       else if (name === name.toLowerCase() || /-.+-/.test(name)) {
-        name = name.replace(/(?<!\d|\b\p{Lu})-|(?<=\d)-(?!\d)|(?<=^A)-/gu, ' ');
+        const hasOneCompoundWord = /^\p{Lu}\p{L}*-\p{L}+-\d+$/u.test(name);
+        name = name.replace(
+          hasOneCompoundWord ? /-(?=\d)/ : /(?<!\d|\b\p{Lu})-|(?<=\d)-(?!\d)|(?<=^A|-[vV]\d)-/gu,
+          ' ',
+        );
       }
     }
   }

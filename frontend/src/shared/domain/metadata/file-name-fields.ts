@@ -144,7 +144,15 @@ function parseBookName(
   const directoryAuthors = /\(\d+\)$/.test(directoryNames.at(-1) ?? '')
     ? directoryNames.slice(-2, -1)
     : [];
-  const split = findAuthorSplit(cleanName, [...knownAuthors, ...directoryAuthors]);
+  // A download site's tag follows the author: `Title (Author) (site.org).epub`.
+  const taggedAuthors = parseAuthors(
+    /\(([^()\d]+)\)[ _]\((?:[\w-]+\.org|z-library)\)/i.exec(stem)?.slice(1) ?? [],
+  );
+  const split = findAuthorSplit(cleanName, [
+    ...knownAuthors,
+    ...directoryAuthors,
+    ...taggedAuthors,
+  ]);
   const name = (split?.title ?? cleanName).replace(/^(.+), (The|An?)$/, '$2 $1');
   const values = { title: name, authors: split?.authors, isbn };
   const match = parseBookSeries(name, { allowsShortVolume }) ?? parseLeadingNumber(name);

@@ -1,6 +1,7 @@
 import type { FileFacts } from '@endleaf/contracts/engine/analysis-jobs';
 import type { EmbeddedFields } from '@endleaf/contracts/engine/embedded-fields';
 import type { ItemKind, MetadataValues } from '@endleaf/contracts/metadata';
+import { MAX_LABEL_LENGTH, truncateText } from './clean-text';
 import { findCopyrightIsbn, findPageTitle, isArticlePage, parseTextHeader } from './content-fields';
 import { cleanEmbeddedFields, isTruncatedTitle } from './embedded-values';
 import { createSeriesKey } from './facet-keys';
@@ -55,14 +56,14 @@ function isSameSeries(left: Values, right: Values): boolean {
 }
 
 /** A comic's `Title` names the story, and is often absent or only a number, such as `Chapter 5`. */
-function completeComicTitle(embedded: Values, named: Values): Values {
-  const { title = '', series } = embedded;
+function completeComicTitle(embedded: Values, named: Values, statedTitle = ''): Values {
+  const { title = truncateText(statedTitle, MAX_LABEL_LENGTH), series } = embedded;
   const numbering = parseComicSeries(title);
   const hasStoryTitle = numbering.series !== '' && !/^\d{1,3}$/.test(title) && title !== series;
-  if (hasStoryTitle) return embedded;
+  if (embedded.title && hasStoryTitle) return embedded;
   if (!series) return { ...embedded, title: undefined };
   const seriesIndex =
-    embedded.seriesIndex ?? (title === series ? undefined : numbering.seriesIndex);
+    embedded.seriesIndex ?? (numbering.series ? undefined : numbering.seriesIndex);
   const isNameComplete =
     isSameSeries(embedded, named) && (seriesIndex ?? named.seriesIndex) === named.seriesIndex;
   const composedTitle = seriesIndex == null ? series : `${series} #${seriesIndex}`;
@@ -106,7 +107,7 @@ export function createFilePatches({
     [source, stated, content, named].some(({ isbn }) => isbn),
   );
 
-  const embedded = isArchive ? completeComicTitle(stated, named) : stated;
+  const embedded = isArchive ? completeComicTitle(stated, named, facts.embedded.title) : stated;
   const embeddedTitle =
     embedded.title && isTruncatedTitle(embedded.title, contentTitle)
       ? contentTitle

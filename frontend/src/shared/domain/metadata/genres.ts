@@ -131,6 +131,9 @@ function mapHeading(text: string): string[] {
       .filter(([, pattern]) => pattern.test(term))
       .map(([genre]) => genre),
   );
+  // In `Biography / Literary`, the later term qualifies the factual genre.
+  if ((genres[0] ?? '') in FACTUAL_GENRES)
+    return genres.filter((genre) => !(genre in NARRATIVE_GENRES));
   if (isFiction && terms.includes('history')) genres.push('Historical Fiction');
   return /(?<!non-?)\bfiction\b/.test(heading) ? [...genres, 'Fiction'] : genres;
 }

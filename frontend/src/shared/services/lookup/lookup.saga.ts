@@ -1,5 +1,13 @@
-import { buffers, type SagaIterator } from 'redux-saga';
-import { actionChannel, call, delay, race, select, take } from 'typed-redux-saga';
+import { buffers } from 'redux-saga';
+import {
+  actionChannel,
+  call,
+  delay,
+  race,
+  type SagaGenerator,
+  select,
+  take,
+} from 'typed-redux-saga';
 import { appForegrounded, matchDatabaseChange } from '../../store/app.actions';
 import { networkChanged, selectNetworkState } from '../../store/network.slice';
 import type { RootState } from '../../store/root-reducer';
@@ -10,7 +18,7 @@ import { runNextLookup } from './lookup.service';
 import type { MetadataProvider } from './metadata-provider';
 
 /** Keeps a large queue from competing with imports and page turns, and from flooding the server. */
-export const REQUEST_INTERVAL_MS = 500;
+const REQUEST_INTERVAL_MS = 500;
 export const MIN_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 15 * 60_000;
 
@@ -19,7 +27,10 @@ function selectCanLookUp(state: RootState): boolean {
 }
 
 /** Works through the lookup queue while the device is online and automatic organisation is on. */
-export function* runLookupSaga(services: AppServices, provider: MetadataProvider): SagaIterator {
+export function* runLookupSaga(
+  services: AppServices,
+  provider: MetadataProvider,
+): SagaGenerator<void> {
   const triggers = yield* actionChannel(
     [matchDatabaseChange('lookups', 'items'), networkChanged.type, preferencesChanged.type],
     buffers.sliding(1),

@@ -25,7 +25,7 @@ function isDecisiveMarker(marker: SeriesMarker, text: string, allowsShortVolume:
   if (marker.type === 'shortChapter' || isYear(marker.value)) return false;
   if (marker.type === 'part') return marker.isPadded;
   if (marker.type === 'shortVolume') {
-    return allowsShortVolume && /^(?:v\d\d|t0\d)$/i.test(text.slice(marker.start, marker.end));
+    return allowsShortVolume && /^(?:v\d\d|[VTt]0\d)$/.test(text.slice(marker.start, marker.end));
   }
   return (
     marker.type === 'volume' ||
@@ -81,6 +81,7 @@ export function parseBookSeries(
     if (match.series === '' || isSeriesName(match.series)) return match;
   }
   const match = matchBareNumber(text);
+  if (match && text.includes(`[${match.series} ${match.numeral}]`)) return match;
   // Zero and `007` are far more often part of a name than a volume.
   return match?.seriesIndex && /^0(?!07)\d{1,2}(?!\d)/.test(match.numeral) ? match : null;
 }

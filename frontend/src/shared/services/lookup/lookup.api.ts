@@ -1,0 +1,11 @@
+import { getLookupState } from '../../database/queries/organizer.queries';
+import { databaseApi, wrapDatabaseQuery } from '../../store/database-api';
+
+export const { useGetLookupStateQuery } = databaseApi.injectEndpoints({
+  endpoints: (build) => ({
+    getLookupState: build.query({
+      queryFn: wrapDatabaseQuery(getLookupState),
+      providesTags: ['lookups'],
+    }),
+  }),
+});
