@@ -6,7 +6,7 @@ export type PanelBox = [number, number, number, number];
 
 interface PageVariant {
   transformImage(image: Buffer): Promise<Buffer>;
-  transformBox?(box: PanelBox, aspectRatio: number): PanelBox;
+  transformBoxes?(boxes: PanelBox[], image: Buffer): Promise<PanelBox[]>;
 }
 
 const ROTATION_DEGREES = 1.5;
@@ -52,6 +52,9 @@ export const PAGE_VARIANTS: Record<string, PageVariant> = {
   rotated: {
     transformImage: (image) =>
       sharp(image).rotate(ROTATION_DEGREES, { background: 'white' }).jpeg().toBuffer(),
-    transformBox: rotateBox,
+    async transformBoxes(boxes, image) {
+      const { width, height } = await sharp(image).metadata();
+      return boxes.map((box) => rotateBox(box, width / height));
+    },
   },
 };

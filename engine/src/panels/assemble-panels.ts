@@ -15,7 +15,7 @@ const MAX_CAPTION_THICKNESS = 0.16;
 const MAX_INNER_CAPTION_GAP = 0.05;
 const MAX_OUTER_CAPTION_GAP = 0.012;
 const MIN_CAPTION_DENSITY = 0.15;
-const MIN_CREDIBLE_SIDE = 0.15;
+const MIN_CREDIBLE_SIDE = 0.2;
 const MIN_BANNER_HEIGHT = 0.08;
 const BORDERLESS_MARGIN = 0.012;
 const MIN_CAPTION_SPAN = 0.75;
@@ -71,7 +71,8 @@ function canExtendPanel(panel: Box, caption: Box, panels: Box[]): boolean {
 function isLayoutCredible(panelBlocks: Block[], unit: number): boolean {
   const largeBlocks = panelBlocks.filter(
     ({ box, kind }) =>
-      kind !== 'lettering' && Math.min(getWidth(box), getHeight(box)) >= unit * MIN_CREDIBLE_SIDE,
+      (kind === 'framed' || kind === 'borderless') &&
+      Math.min(getWidth(box), getHeight(box)) >= unit * MIN_CREDIBLE_SIDE,
   );
   return largeBlocks.length >= 3 || largeBlocks.filter(({ kind }) => kind === 'framed').length >= 2;
 }

@@ -13,7 +13,7 @@ export interface PanelDetection {
   viewRegions: Panel[];
 }
 
-const CONCLUSIVE_GUTTER_LENGTH = 2;
+const CONCLUSIVE_FRAME_LENGTH = 5;
 const MIN_IMPROVEMENT_RATIO = 1.3;
 
 interface PageAnalysis {
@@ -26,14 +26,14 @@ function analyzePage(image: PageImage, color: PaperColor): PageAnalysis {
   return { page, layout: findLayout(page) };
 }
 
-/** Returns the layout for the paper colour that explains the most gutters. */
+/** Returns the layout for the paper colour that explains the most frames. */
 function findBestLayout(image: PageImage): PageAnalysis {
   const [firstColor, ...otherColors] = listPaperColors(image);
   let best = analyzePage(image, firstColor!);
   for (const color of otherColors) {
-    if (best.layout.gutterLength >= best.page.unit * CONCLUSIVE_GUTTER_LENGTH) break;
+    if (best.layout.frameLength >= best.page.unit * CONCLUSIVE_FRAME_LENGTH) break;
     const other = analyzePage(image, color);
-    if (other.layout.gutterLength > best.layout.gutterLength * MIN_IMPROVEMENT_RATIO) best = other;
+    if (other.layout.frameLength > best.layout.frameLength * MIN_IMPROVEMENT_RATIO) best = other;
   }
   return best;
 }
@@ -55,6 +55,7 @@ export function detectPanels(
   const { page, layout } = findBestLayout(image);
   const panels = sortInReadingOrder(
     assemblePanels(layout.blocks, page.unit, isRightToLeft),
+    image,
     isRightToLeft,
   );
   if (panels.length === 0) return { panels: [], viewRegions: [] };

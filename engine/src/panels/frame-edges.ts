@@ -1,4 +1,4 @@
-import { type Axis, getPixelIndex, listAxes } from './axis';
+import { listAxes } from './axis';
 import { type Line, LineFit } from './line';
 import type { Segmentation } from './segmentation';
 
@@ -15,7 +15,6 @@ export interface FrameEdge {
 
 const MIN_EDGE_LENGTH = 0.05;
 const MAX_DEVIATION_PIXELS = 2;
-const TRACE_STEPS = [0, -1, 1];
 
 /** Returns the index ranges in which `values` is straight (Douglas-Peucker). */
 function findStraightRanges(
@@ -42,81 +41,74 @@ function findStraightRanges(
   ];
 }
 
-/** Follows a boundary from (start, startAcross), clears its `flag` and returns its across values. */
-function traceBoundary(
-  flags: Uint8Array,
-  flag: number,
-  axis: Axis,
-  start: number,
-  startAcross: number,
-): number[] {
+/** Follows a boundary from the pixel `startKey`, clears it in `flags` and returns its across values. */
+function traceBoundary(flags: Uint8Array, acrossCount: number, startKey: number): number[] {
   const values: number[] = [];
-  let across = startAcross;
-  for (let along = start; along < axis.alongCount && values.length === along - start; along += 1) {
-    for (const step of TRACE_STEPS) {
-      const index = getPixelIndex(axis, along, across + step);
-      if (across + step < 0 || across + step >= axis.acrossCount || !(flags[index]! & flag))
-        continue;
-      flags[index]! &= ~flag;
-      across += step;
-      values.push(across);
-      break;
-    }
+  let key = startKey;
+  while (key < flags.length && flags[key]) {
+    const across = key % acrossCount;
+    values.push(across);
+    flags[key] = 0;
+    key += acrossCount;
+    if (key >= flags.length || flags[key]) continue;
+    if (across > 0 && flags[key - 1]) key -= 1;
+    else if (across < acrossCount - 1) key += 1;
   }
   return values;
 }
 
-/** Sets bits 0 to 3 of a background pixel that has content below, above, right or left of it. */
-function markBoundaries({ backgroundMask, contentRuns, width, height }: Segmentation): Uint8Array {
-  const flags = new Uint8Array(backgroundMask.length);
+/**
+ * Returns the background pixels that have content below, above, right and left of them. Each pixel
+ * is encoded as `along * acrossCount + across`, so that numeric order is the order of tracing.
+ */
+function listBoundaryPixels({
+  backgroundMask,
+  contentRuns,
+  width,
+  height,
+}: Segmentation): number[][] {
+  const below: number[] = [];
+  const above: number[] = [];
+  const rightward: number[] = [];
+  const leftward: number[] = [];
   for (const { y, left, right } of contentRuns) {
-    const rowStart = y * width;
-    for (let index = rowStart + left; index < rowStart + right; index += 1) {
-      if (y > 0 && backgroundMask[index - width]) flags[index - width]! |= 1;
-      if (y < height - 1 && backgroundMask[index + width]) flags[index + width]! |= 2;
+    for (let x = left; x < right; x += 1) {
+      if (y > 0 && backgroundMask[(y - 1) * width + x]) below.push(x * height + y - 1);
+      if (y < height - 1 && backgroundMask[(y + 1) * width + x]) above.push(x * height + y + 1);
     }
-    if (left > 0) flags[rowStart + left - 1]! |= 4;
-    if (right < width) flags[rowStart + right]! |= 8;
+    if (left > 0) rightward.push(y * width + left - 1);
+    if (right < width) leftward.push(y * width + right);
   }
-  return flags;
+  return [below, above, rightward, leftward];
 }
 
+/** Returns the longest edges first. */
 export function findFrameEdges(page: Segmentation): FrameEdge[] {
-  const flags = markBoundaries(page);
+  const flags = new Uint8Array(page.backgroundMask.length);
   const axes = listAxes(page);
   const minLength = Math.max(2, page.unit * MIN_EDGE_LENGTH);
   const edges: FrameEdge[] = [];
-
-  function addEdges(bit: number, start: number, startAcross: number): void {
-    const axis = axes[bit >> 1]!;
-    const values = traceBoundary(flags, 1 << bit, axis, start, startAcross);
-    for (const [first, last] of findStraightRanges(values, 0, values.length - 1, minLength)) {
-      const fit = new LineFit();
-      for (let index = first; index <= last; index += 1)
-        fit.addPoint(start + index, values[index]!);
-      edges.push({
-        line: fit.getLine(axis),
-        contentSide: bit % 2 ? -1 : 1,
-        start: start + first,
-        end: start + last,
-        isEnclosed: false,
-      });
-    }
-  }
-
-  axes.forEach(({ alongCount, acrossCount, alongStride, acrossStride }, axisIndex) => {
-    const firstBit = axisIndex * 2;
-    for (let along = 0; along < alongCount; along += 1) {
-      for (
-        let across = 0, index = along * alongStride;
-        across < acrossCount;
-        across += 1, index += acrossStride
-      ) {
-        const axisFlags = flags[index]! >> firstBit;
-        if (axisFlags & 1) addEdges(firstBit, along, across);
-        if (axisFlags & 2) addEdges(firstBit + 1, along, across);
+  listBoundaryPixels(page).forEach((keys, sideIndex) => {
+    const axis = axes[sideIndex >> 1]!;
+    const contentSide = sideIndex % 2 ? -1 : 1;
+    for (const key of keys) flags[key] = 1;
+    for (const key of new Int32Array(keys).sort()) {
+      if (!flags[key]) continue;
+      const start = Math.floor(key / axis.acrossCount);
+      const values = traceBoundary(flags, axis.acrossCount, key);
+      for (const [first, last] of findStraightRanges(values, 0, values.length - 1, minLength)) {
+        const fit = new LineFit();
+        for (let index = first; index <= last; index += 1)
+          fit.addPoint(start + index, values[index]!);
+        edges.push({
+          line: fit.getLine(axis),
+          contentSide,
+          start: start + first,
+          end: start + last,
+          isEnclosed: false,
+        });
       }
     }
   });
-  return edges;
+  return edges.sort((first, second) => second.end - second.start - (first.end - first.start));
 }

@@ -4,7 +4,7 @@ import { divideRegion } from './cuts/divide-region';
 import { findEnclosedGutters } from './enclosed-gutters';
 import { findFrameEdges, type FrameEdge } from './frame-edges';
 import { createRegion, type Region } from './region';
-import { classifyRegion, isPanelSized, type RegionShape } from './region-shape';
+import { classifyRegion, isPanelSized, measureFrame, type RegionShape } from './region-shape';
 import type { Segmentation } from './segmentation';
 
 export interface Block {
@@ -21,8 +21,8 @@ export interface PageLayout {
   blocks: Block[];
   /** Pixel indices of the content that cuts pass through. */
   blockedIndices: number[];
-  /** The total length in pixels of the gutters between panels that have a frame on both sides. */
-  gutterLength: number;
+  /** The total length in pixels of the frames around the blocks. */
+  frameLength: number;
 }
 
 const MIN_SPARSE_SIDE = 0.27;
@@ -39,7 +39,7 @@ function hasDistinctPanel({ blocks }: PageLayout, unit: number): boolean {
 }
 
 function createSingleLayout({ box }: Region, kind: Block['kind']): PageLayout {
-  return { blocks: [{ box, kind }], blockedIndices: [], gutterLength: 0 };
+  return { blocks: [{ box, kind }], blockedIndices: [], frameLength: 0 };
 }
 
 function partitionRegion(page: Segmentation, edges: FrameEdge[], region: Region): PageLayout {
@@ -51,20 +51,18 @@ function partitionRegion(page: Segmentation, edges: FrameEdge[], region: Region)
         ? partitionRegion(page, edges, part)
         : createSingleLayout(part, division.blockedIndices.length > 0 ? 'protrusion' : 'fragment'),
     );
-    const panelSideCount = layouts.filter((layout) => hasDistinctPanel(layout, unit)).length;
+
     // Without a panel on either side, the cut only separates the figures of one borderless panel.
-    if (panelSideCount > 0) {
+    if (layouts.some((layout) => hasDistinctPanel(layout, unit))) {
       return {
         blocks: layouts.flatMap((layout) => layout.blocks),
         blockedIndices: [division, ...layouts].flatMap(({ blockedIndices }) => blockedIndices),
-        gutterLength: layouts.reduce(
-          (sum, layout) => sum + layout.gutterLength,
-          panelSideCount === 2 ? division.pairedLength : 0,
-        ),
+        frameLength: layouts.reduce((sum, layout) => sum + layout.frameLength, 0),
       };
     }
   }
-  return createSingleLayout(region, classifyRegion(region, edges, unit));
+  const frameLength = measureFrame(region, edges, unit);
+  return { ...createSingleLayout(region, classifyRegion(region, frameLength, unit)), frameLength };
 }
 
 /** Cuts the content recursively until no region has a gutter. */

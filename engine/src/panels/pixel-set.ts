@@ -30,14 +30,26 @@ export function createPixelSet(runs: Run[]): PixelSet {
   };
 }
 
-export function listRuns(mask: Uint8Array, width: number, value: number): Run[] {
+/** Returns the first index from `start` that differs from `value`, comparing 4 bytes at a time. */
+function skipValue(bytes: DataView, start: number, end: number, value: number): number {
+  const repeatedValue = value * 0x01010101;
+  let index = start;
+  while (index + 4 <= end && bytes.getInt32(index, true) === repeatedValue) index += 4;
+  while (index < end && bytes.getUint8(index) === value) index += 1;
+  return index;
+}
+
+/** `mask` holds only 0 and 1. */
+export function listRuns(mask: Uint8Array, width: number, value: 0 | 1): Run[] {
+  const bytes = new DataView(mask.buffer, mask.byteOffset, mask.length);
   const runs: Run[] = [];
   for (let y = 0, rowStart = 0; rowStart < mask.length; y += 1, rowStart += width) {
-    for (let x = 0; x < width; x += 1) {
-      if (mask[rowStart + x] !== value) continue;
-      const left = x;
-      while (x < width && mask[rowStart + x] === value) x += 1;
-      runs.push({ y, left, right: x });
+    const rowEnd = rowStart + width;
+    let start = skipValue(bytes, rowStart, rowEnd, 1 - value);
+    while (start < rowEnd) {
+      const end = skipValue(bytes, start, rowEnd, value);
+      runs.push({ y, left: start - rowStart, right: end - rowStart });
+      start = skipValue(bytes, end, rowEnd, 1 - value);
     }
   }
   return runs;

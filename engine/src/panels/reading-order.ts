@@ -1,4 +1,5 @@
 import type { Box } from './box';
+import type { Size } from './page-image';
 
 type GetInterval = (box: Box) => [start: number, end: number];
 
@@ -10,6 +11,7 @@ interface Partition {
 
 /** The boxes of slanted panels overlap although the panels do not. */
 const MAX_ROW_OVERLAP = 0.4;
+const MIN_SPINE_GAP = 0.03;
 
 function findPartition(boxes: Box[], getInterval: GetInterval): Partition {
   const getCenter = (box: Box): number => (getInterval(box)[0] + getInterval(box)[1]) / 2;
@@ -33,12 +35,32 @@ function findPartition(boxes: Box[], getInterval: GetInterval): Partition {
 }
 
 /** Orders rows from the top, and the columns inside a row in the reading direction. */
-export function sortInReadingOrder(boxes: Box[], isRightToLeft: boolean): Box[] {
+function sortPageBoxes(boxes: Box[], isRightToLeft: boolean): Box[] {
   if (boxes.length <= 1) return boxes;
   const rows = findPartition(boxes, (box) => [box.top, box.bottom]);
   const columns = findPartition(boxes, (box) =>
     isRightToLeft ? [-box.right, -box.left] : [box.left, box.right],
   );
   const { groups } = rows.overlap <= Math.max(MAX_ROW_OVERLAP, columns.overlap) ? rows : columns;
-  return groups.flatMap((group) => sortInReadingOrder(group, isRightToLeft));
+  return groups.flatMap((group) => sortPageBoxes(group, isRightToLeft));
+}
+
+/** Returns the boxes of each page, from the left. The inner margins of a spread are wider than a gutter. */
+function splitSpread(boxes: Box[], { width, height }: Size): Box[][] {
+  const leftBoxes = boxes.filter((box) => box.right <= width / 2);
+  const rightBoxes = boxes.filter((box) => box.left >= width / 2);
+  const gap =
+    Math.min(...rightBoxes.map((box) => box.left)) - Math.max(...leftBoxes.map((box) => box.right));
+  const isSpread =
+    width > height &&
+    leftBoxes.length + rightBoxes.length === boxes.length &&
+    gap >= width * MIN_SPINE_GAP;
+  return isSpread ? [leftBoxes, rightBoxes] : [boxes];
+}
+
+export function sortInReadingOrder(boxes: Box[], size: Size, isRightToLeft: boolean): Box[] {
+  const pages = splitSpread(boxes, size);
+  return (isRightToLeft ? pages.reverse() : pages).flatMap((pageBoxes) =>
+    sortPageBoxes(pageBoxes, isRightToLeft),
+  );
 }

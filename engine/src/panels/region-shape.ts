@@ -25,8 +25,8 @@ export function isPanelSized(region: Region, unit: number): boolean {
   );
 }
 
-/** Returns the fraction of the bounding box's perimeter that straight edges follow. */
-function computeFramedFraction({ box }: Region, edges: FrameEdge[], unit: number): number {
+/** Returns the length in pixels of the bounding box's perimeter that straight edges follow. */
+export function measureFrame({ box }: Region, edges: FrameEdge[], unit: number): number {
   let framedLength = 0;
   for (const { line, contentSide, start, end } of edges) {
     const { alongStart, alongEnd, acrossStart, acrossEnd } = getBoxRanges(line.axis, box);
@@ -34,16 +34,17 @@ function computeFramedFraction({ box }: Region, edges: FrameEdge[], unit: number
     if (Math.abs(getAcross(line, (start + end) / 2) - side) > unit * SIDE_TOLERANCE) continue;
     framedLength += Math.max(0, Math.min(end, alongEnd) - Math.max(start, alongStart));
   }
-  return framedLength / (2 * (getWidth(box) + getHeight(box)));
+  return framedLength;
 }
 
 /** A sparse region is borderless and mostly background: loose figures or a title. */
 export type RegionShape = 'framed' | 'borderless' | 'sparse' | 'lettering';
 
-export function classifyRegion(region: Region, edges: FrameEdge[], unit: number): RegionShape {
+export function classifyRegion(region: Region, frameLength: number, unit: number): RegionShape {
   const solidity = region.pixelCount / computeHullArea(region);
   if (solidity < 0.75 && getHeight(region.box) <= unit * MAX_CAPTION_HEIGHT) return 'lettering';
-  if (solidity >= 0.9 || computeFramedFraction(region, edges, unit) >= 0.4) return 'framed';
+  const perimeter = 2 * (getWidth(region.box) + getHeight(region.box));
+  if (solidity >= 0.9 || frameLength >= perimeter * 0.4) return 'framed';
   const meanRunLength = region.pixelCount / region.runs.length;
   if (meanRunLength < unit * MAX_LETTERING_RUN_LENGTH) return 'lettering';
   return solidity < 0.7 ? 'sparse' : 'borderless';

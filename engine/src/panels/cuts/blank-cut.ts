@@ -24,8 +24,7 @@ export function findBlankCut(page: Segmentation, { runs }: Region): Cut | null {
       }
       previous = across;
     }
-    if (intercept >= 0)
-      return { line: { axis, intercept, slope: 0 }, blockedIndices: [], pairedLength: 0 };
+    if (intercept >= 0) return { line: { axis, intercept, slope: 0 }, blockedIndices: [] };
   }
   return null;
 }

@@ -6,8 +6,6 @@ export interface Cut {
   line: Line;
   /** Pixel indices of the content that the cut passes through. */
   blockedIndices: number[];
-  /** The length in pixels over which frames on both sides confirm the cut. */
-  pairedLength: number;
 }
 
 /** A cut with weak evidence must leave this much of the page unit on both of its sides. */
@@ -30,8 +28,10 @@ export function createSegmentCut(
   const length = to.along - from.along;
   const slope = (to.across - from.across) / length;
   const line = { axis, intercept: from.across - slope * from.along, slope };
-  const blockedIndices = Array.from({ length }, (_, index) =>
-    getPixelIndex(axis, from.along + index, Math.round(getAcross(line, from.along + index))),
-  ).filter((pixelIndex) => page.backgroundMask[pixelIndex] === 0);
-  return { line, blockedIndices, pairedLength: 0 };
+  const blockedIndices: number[] = [];
+  for (let along = from.along; along < to.along; along += 1) {
+    const pixelIndex = getPixelIndex(axis, along, Math.round(getAcross(line, along)));
+    if (page.backgroundMask[pixelIndex] === 0) blockedIndices.push(pixelIndex);
+  }
+  return { line, blockedIndices };
 }

@@ -22,8 +22,7 @@ export function divideRegion(
   let cut = findGutterCut(page, edges, region) ?? findBlankCut(page, region);
   const components =
     cut?.blockedIndices.length === 0 ? null : splitIntoComponents(region, page.unit);
-  if (components)
-    return { parts: components, blockedIndices: [], pairedLength: cut?.pairedLength ?? 0 };
+  if (components) return { parts: components, blockedIndices: [] };
   cut ??=
     findNotchCut(page, region) ??
     findJunctionCut(page, edges, region) ??

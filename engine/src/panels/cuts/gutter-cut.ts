@@ -8,6 +8,8 @@ const MIN_CUT_DEPTH = 0.02;
 const MIN_CUT_LENGTH = 0.08;
 const MAX_INNER_OBSTACLE_LENGTH = 0.45;
 const MAX_OUTER_OBSTACLE_LENGTH = 0.28;
+const CONCLUSIVE_SCORE = 5.9;
+const MAX_PROTRUSION_DEPTH = 0.08;
 const MIN_DARK_GUTTER_WIDTH = 0.008;
 
 /** Returns a positive score for a gutter, and 0 for a straight line inside artwork. */
@@ -39,7 +41,13 @@ function scoreGutter(page: Segmentation, profile: GutterProfile, chord: Chord): 
     blocked <= 0.35;
   const isSharedFrame =
     framed + stroke >= 0.7 && blocked <= 0.08 && chord.minDepth >= page.unit * MIN_WEAK_CUT_DEPTH;
-  if (!isClear && !isPaired && !isOneSided && !isSharedFrame) return 0;
+  const isOuterFrame =
+    isAxisAligned &&
+    blockedEndCount === 0 &&
+    solid >= 0.35 &&
+    profile.blockedIndices.length <= page.unit * MAX_OUTER_OBSTACLE_LENGTH &&
+    chord.minDepth < page.unit * MAX_PROTRUSION_DEPTH;
+  if (!isClear && !isOuterFrame && !isPaired && !isOneSided && !isSharedFrame) return 0;
   return 4 + framed + paired - 4 * blocked - 0.3 * blockedEndCount;
 }
 
@@ -61,6 +69,7 @@ export function findGutterCut(page: Segmentation, edges: FrameEdge[], region: Re
     // A strip of paper that ends at a frame is a part of the drawing, such as a door post.
     if (edge.isEnclosed && profile.blockedEndCount > 0) continue;
     const score = scoreGutter(page, profile, chord);
+    if (score >= CONCLUSIVE_SCORE) return profile;
     if (score > bestScore) {
       bestScore = score;
       bestCut = profile;

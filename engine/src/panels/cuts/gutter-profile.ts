@@ -46,7 +46,8 @@ function locateFrame(
     let position = -1;
     const center = Math.round(getAcross(line, start + index));
     if (index < positions.length && center >= 3 && center < axis.acrossCount - 3) {
-      for (const offset of SEARCH_OFFSETS) {
+      for (let attempt = 0; attempt < SEARCH_OFFSETS.length; attempt += 1) {
+        const offset = SEARCH_OFFSETS[attempt]!;
         const pixelIndex = getPixelIndex(axis, start + index, center + offset);
         if (paperMask[pixelIndex] && !paperMask[pixelIndex + contentSide * axis.acrossStride]) {
           position = positions[index] = center + offset;
@@ -65,17 +66,25 @@ function locateFrame(
 }
 
 /** Fits the line to all collinear parts of the frame, since one short part gives a poor slope. */
-function refineLine(page: Segmentation, edge: FrameEdge, chord: Chord): Line {
-  let { line } = edge;
+function traceFrame(
+  page: Segmentation,
+  edge: FrameEdge,
+  chord: Chord,
+): { frameLine: Line; positions: Int16Array } {
+  let frameLine = edge.line;
+  let positions = locateFrame(page, frameLine, edge.contentSide, chord);
+  let fittedCount = edge.end - edge.start;
   for (let iteration = 0; iteration < 2; iteration += 1) {
     const fit = new LineFit();
-    locateFrame(page, line, edge.contentSide, chord).forEach((across, index) => {
-      if (across >= 0) fit.addPoint(chord.start + index, across);
-    });
-    if (fit.count <= edge.end - edge.start) break;
-    line = fit.getLine(line.axis);
+    for (let index = 0; index < positions.length; index += 1) {
+      if (positions[index]! >= 0) fit.addPoint(chord.start + index, positions[index]!);
+    }
+    if (fit.count < fittedCount + MIN_FRAME_RUN_PIXELS) break;
+    fittedCount = fit.count;
+    frameLine = fit.getLine(frameLine.axis);
+    positions = locateFrame(page, frameLine, edge.contentSide, chord);
   }
-  return line;
+  return { frameLine, positions };
 }
 
 function findDominantWidth(widthCounts: Uint16Array): {
@@ -98,10 +107,10 @@ function findDominantWidth(widthCounts: Uint16Array): {
 
 export function measureGutter(page: Segmentation, edge: FrameEdge, chord: Chord): GutterProfile {
   const { contentSide } = edge;
-  const frameLine = refineLine(page, edge, chord);
+  const { frameLine, positions } = traceFrame(page, edge, chord);
   const { axis } = frameLine;
   const line = shiftLine(frameLine, -contentSide * CLEARANCE_PIXELS);
-  const positions = locateFrame(page, frameLine, contentSide, chord);
+
   const strokeFlags = locateStroke(
     page.image,
     shiftLine(frameLine, contentSide * CLEARANCE_PIXELS),

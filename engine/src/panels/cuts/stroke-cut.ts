@@ -52,7 +52,7 @@ export function findStrokeCut(page: Segmentation, region: Region): Cut | null {
     const coverage = flags.reduce((sum, flag) => sum + flag, 0) / flags.length;
     if (coverage > bestCoverage) {
       bestCoverage = coverage;
-      bestCut = { line, blockedIndices: [], pairedLength: 0 };
+      bestCut = { line, blockedIndices: [] };
     }
   }
   return bestCut;
