@@ -1,14 +1,30 @@
 import type { Page } from '@playwright/test';
+import type { ItemSeed } from '../../dev/automation/library.automation';
 import { performLongPress } from './gestures';
 
 /** The rendered item cells of the current screen. Lists render only the cells near the viewport. */
 export function getItemCells(page: Page) {
-  return page.getByRole('button').and(page.getByTestId('item-cell'));
+  return page.getByRole('button').or(page.getByRole('checkbox')).and(page.getByTestId('item-cell'));
+}
+
+function getCellTitle(page: Page, title: string) {
+  return page.getByTestId('cell-title').and(page.getByText(title, { exact: true }));
+}
+
+export function getItemTitles(page: Page) {
+  return getItemCells(page).getByTestId('cell-title');
+}
+
+export function getCollectionCell(page: Page, name: string) {
+  return page
+    .getByRole('button')
+    .and(page.getByTestId('collection-cell'))
+    .filter({ has: getCellTitle(page, name) });
 }
 
 export function getItemCell(page: Page, title: string) {
   return getItemCells(page).filter({
-    has: page.getByTestId('cell-title').and(page.getByText(title, { exact: true })),
+    has: getCellTitle(page, title),
   });
 }
 
@@ -18,6 +34,14 @@ export function openItem(page: Page, title: string) {
 
 export function openItemDetails(page: Page, title: string) {
   return performLongPress(getItemCell(page, title));
+}
+
+/** Adds items that have metadata but no file, and waits until they are organised. */
+export function seedItems(page: Page, items: ItemSeed[]) {
+  return page.evaluate(
+    (json) => window.endleaf.library.seedItems(JSON.parse(json)),
+    JSON.stringify(items),
+  );
 }
 
 export function searchLibrary(page: Page, text: string) {

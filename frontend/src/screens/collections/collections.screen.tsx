@@ -1,6 +1,111 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import Tags from 'lucide-react-native/icons/tags';
+import Users from 'lucide-react-native/icons/users';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { AppText } from '../../shared/components/app-text/app-text.component';
+import { Button } from '../../shared/components/button/button.component';
+import { ListRow } from '../../shared/components/list-row/list-row.component';
 import { ScreenLayout } from '../../shared/components/screen-layout/screen-layout.component';
+import {
+  LoadErrorView,
+  LoadingView,
+} from '../../shared/components/status-view/status-view.component';
+import { useFocusedQueryOptions, useRetainedData } from '../../shared/context/focused-query.hooks';
+import { usePreferences } from '../../shared/context/preferences.hooks';
+import type { CollectionOverview } from '../../shared/database/queries/collection.queries';
+import { AUTOMATIC_FACETS } from '../../shared/domain/library/collection';
+import { useGetCollectionOverviewQuery } from '../../shared/services/library/collections.api';
+import { generalPreferences } from '../../shared/services/preferences/general.preferences';
+import { CollectionRow } from '../../shared/widgets/collection-cells/collection-row.component';
+import { useOpenCollection } from '../../shared/widgets/collection-cells/open-collection.hooks';
+import { useCollectionsStyles } from './collections.styles';
+import { CollectionSection } from './components/collection-section.component';
+import { FacetCarousel } from './components/facet-carousel.component';
+import { HiddenCollections } from './components/hidden-collections.component';
+
+const CARD_MOSAIC_SIZE = 84;
+
+const OverviewSections = memo(function OverviewSections({
+  overview,
+}: {
+  overview: CollectionOverview;
+}): ReactElement {
+  const { t } = useTranslation('collections');
+  const styles = useCollectionsStyles();
+  const navigation = useNavigation();
+  const openCollection = useOpenCollection();
+  const { isOrganizingEnabled } = usePreferences(generalPreferences).values;
+  const { userCollections, authorCount, tagCount } = overview;
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <CollectionSection title={t('yours')}>
+        <View style={styles.cards}>
+          {userCollections.length === 0 && (
+            <AppText variant="detail" color="textSecondary" style={styles.fullWidth}>
+              {t('createHint')}
+            </AppText>
+          )}
+          {userCollections.map((collection) => (
+            <CollectionRow
+              key={collection.key}
+              collection={collection}
+              mosaicSize={CARD_MOSAIC_SIZE}
+              style={styles.card}
+              onPress={openCollection}
+            />
+          ))}
+          <Button
+            variant="dashed"
+            icon={Plus}
+            label={t('create')}
+            onPress={() => navigation.navigate('CollectionEditor', {})}
+            style={styles.fullWidth}
+          />
+        </View>
+      </CollectionSection>
+      {isOrganizingEnabled && AUTOMATIC_FACETS.some((facet) => overview[facet].totalCount > 0) ? (
+        AUTOMATIC_FACETS.map((facet) => (
+          <FacetCarousel key={facet} facet={facet} page={overview[facet]} />
+        ))
+      ) : (
+        <CollectionSection title={t('automatic')}>
+          <AppText variant="detail" color="textSecondary" style={styles.inset}>
+            {t(isOrganizingEnabled ? 'automaticHint' : 'automaticOff')}
+          </AppText>
+        </CollectionSection>
+      )}
+      <CollectionSection title={t('browse')}>
+        <View style={styles.inset}>
+          <ListRow
+            icon={Users}
+            label={t('facets.author')}
+            value={String(authorCount)}
+            onPress={() => navigation.navigate('CollectionBrowser', { facet: 'author' })}
+          />
+          <ListRow
+            icon={Tags}
+            label={t('facets.tag')}
+            value={String(tagCount)}
+            onPress={() => navigation.navigate('CollectionBrowser', { facet: 'tag' })}
+          />
+          {isOrganizingEnabled && <HiddenCollections collections={overview.hiddenCollections} />}
+        </View>
+      </CollectionSection>
+    </ScrollView>
+  );
+});
 
 export function CollectionsScreen(): ReactElement {
-  return <ScreenLayout title="Collections">{null}</ScreenLayout>;
+  const { t } = useTranslation('collections');
+  const result = useGetCollectionOverviewQuery({}, useFocusedQueryOptions());
+  const overview = useRetainedData(result);
+  const content = overview ? <OverviewSections overview={overview} /> : <LoadingView />;
+  return (
+    <ScreenLayout title={t('title')}>
+      {result.isError ? <LoadErrorView onRetry={result.refetch} /> : content}
+    </ScreenLayout>
+  );
 }

@@ -1,74 +1,113 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useState } from 'react';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../shared/components/app-text/app-text.component';
+import { View } from 'react-native';
 import { Button } from '../../shared/components/button/button.component';
 import { ToolbarButton } from '../../shared/components/button/toolbar-button.component';
+import { usePagedListStyles } from '../../shared/components/paged-list/paged-list.styles';
 import { ScreenLayout } from '../../shared/components/screen-layout/screen-layout.component';
 import { StatusView } from '../../shared/components/status-view/status-view.component';
 import { SearchField } from '../../shared/components/text-field/search-field.component';
-import { Touchable } from '../../shared/components/touchable/touchable.component';
 import { useAppDispatch } from '../../shared/context/store.hooks';
-import { importSheetOpened } from '../../shared/services/import/import.actions';
-import { useListLibraryItemsQuery } from '../../shared/services/library/library.api';
-import { ItemCover } from '../../shared/widgets/item-cover/item-cover.component';
+import { importSheetOpened, rescanRequested } from '../../shared/services/import/import.actions';
+import { ItemList } from '../../shared/widgets/item-list/item-list.component';
+import { BulkActionToolbar } from '../../shared/widgets/item-selection/bulk-action-toolbar.component';
+import { SelectionButtons } from '../../shared/widgets/item-selection/selection-buttons.component';
+import { ContinueReading } from './components/continue-reading.component';
 import { ImportIndicator } from './components/import-indicator.component';
+import { KindChips } from './components/kind-chips.component';
+import { LibraryToolbar } from './components/library-toolbar.component';
+import { NoteMatches } from './components/note-matches.component';
+import { NO_FILTERS, useLibrary } from './library.hooks';
 
 export function LibraryScreen(): ReactElement {
   const { t } = useTranslation('library');
+  const styles = usePagedListStyles();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const [searchText, setSearchText] = useState('');
-  const { data: items } = useListLibraryItemsQuery({ searchText });
+  const { filters, changeFilters, list, selection, startedEntries, isLibraryEmpty } = useLibrary();
+  const { isSelecting } = selection;
+  const { filter } = list.query;
+
+  const header = (
+    <>
+      <KindChips kind={filters.kind} onChange={changeFilters} />
+      {!isSelecting && filter.searchText ? <NoteMatches filter={filter} /> : null}
+      {!isSelecting && startedEntries && <ContinueReading entries={startedEntries} />}
+      <LibraryToolbar
+        itemCount={list.page?.itemCount ?? 0}
+        readStatus={filters.readStatus}
+        onChange={changeFilters}
+        onSelect={isSelecting ? undefined : selection.startSelection}
+      />
+    </>
+  );
+  const emptyState = (
+    <StatusView
+      icon={SearchX}
+      title={t('noMatchesTitle')}
+      message={t(filter.searchText ? 'noSearchMatches' : 'noFilterMatches')}
+    >
+      <Button
+        variant="secondary"
+        label={t('showEverything')}
+        onPress={() => changeFilters(NO_FILTERS)}
+      />
+    </StatusView>
+  );
+  const actions = isSelecting ? (
+    <SelectionButtons selection={selection} list={list} />
+  ) : (
+    <>
+      <ToolbarButton
+        icon={NotebookPen}
+        label={t('notes')}
+        onPress={() => navigation.navigate('Notes')}
+      />
+      <ToolbarButton
+        icon={Plus}
+        label={t('import')}
+        color="accent"
+        onPress={() => dispatch(importSheetOpened())}
+      />
+    </>
+  );
+
   return (
     <ScreenLayout
-      title={t('title')}
-      actions={
-        <>
-          <ToolbarButton
-            icon={NotebookPen}
-            label={t('notes')}
-            onPress={() => navigation.navigate('Notes')}
-          />
-          <ToolbarButton
-            icon={Plus}
-            label={t('import')}
-            onPress={() => dispatch(importSheetOpened())}
-          />
-        </>
-      }
+      title={isSelecting ? t('selection.title', { count: selection.selectedIds.size }) : t('title')}
+      actions={actions}
     >
       <ImportIndicator />
-      <SearchField label={t('search')} value={searchText} onChangeText={setSearchText} />
-      <AppText>{t('itemCount', { count: items?.length ?? 0 })}</AppText>
-      {items?.length === 0 ? (
+      {isLibraryEmpty ? (
         <StatusView icon={LibraryBig} title={t('emptyTitle')} message={t('emptyMessage')}>
           <Button label={t('importFiles')} onPress={() => dispatch(importSheetOpened())} />
         </StatusView>
       ) : (
-        <FlashList
-          data={items}
-          numColumns={3}
-          renderItem={({ item }) => (
-            <Touchable
-              testID="item-cell"
-              onPress={() => navigation.navigate('Reader', { itemId: item.id })}
-              onLongPress={() => navigation.navigate('ItemDetails', { itemId: item.id })}
-            >
-              <ItemCover item={item} width={110} />
-              <AppText testID="cell-title" variant="label" numberOfLines={2}>
-                {item.title}
-              </AppText>
-              <AppText variant="caption">{item.authors.join(', ')}</AppText>
-              <AppText variant="caption">{`${Math.round(item.percent)}%`}</AppText>
-            </Touchable>
+        <>
+          {list.page && (
+            <View style={styles.search}>
+              <SearchField
+                label={t('search')}
+                value={filters.searchText}
+                onChangeText={(searchText) => changeFilters({ searchText })}
+              />
+            </View>
           )}
-        />
+          <ItemList
+            list={list}
+            selection={selection}
+            header={header}
+            emptyState={emptyState}
+            onRefresh={() => dispatch(rescanRequested())}
+          />
+        </>
       )}
+      {isSelecting && <BulkActionToolbar selection={selection} />}
     </ScreenLayout>
   );
 }

@@ -4,8 +4,9 @@ import Svg, { Path } from 'react-native-svg';
 import { COVER_VIEW_BOX, createCoverDesign } from './cover-design';
 import { useCoverImageStyles } from './cover-image.styles';
 
-/** A narrower cover shows the title's initial, because the full title would be illegible. */
+/** A narrower cover shows a volume number or an initial, because its title would be illegible. */
 const MIN_TITLED_WIDTH = 72;
+const VOLUME_NUMBER = /[\s#]0*(\d{1,2})$/;
 const TITLE_INITIAL = /^(?:(?:the|an?) )?.*?([\p{L}\p{N}])/iu;
 
 interface GeneratedCoverProps {
@@ -85,7 +86,7 @@ export function GeneratedCover({
           </View>
         ) : (
           <Text allowFontScaling={false} style={[styles.title, getFont(0.38)]}>
-            {TITLE_INITIAL.exec(title)?.[1]?.toUpperCase()}
+            {(VOLUME_NUMBER.exec(title) ?? TITLE_INITIAL.exec(title))?.[1]?.toUpperCase()}
           </Text>
         )}
       </View>

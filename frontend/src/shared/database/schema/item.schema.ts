@@ -20,7 +20,7 @@ export interface ItemTables {
     authorSortKey: string;
     series: string | null;
     seriesKey: string | null;
-    seriesSortKey: Generated<string>;
+    seriesSortKey: string;
     seriesIndex: number | null;
     coverUri: string | null;
     fileHash: string;
@@ -40,8 +40,8 @@ export interface ItemTables {
     facet: Facet;
     key: string;
     label: string;
-    foldedLabel?: string;
-    sortKey?: string;
+    foldedLabel: string;
+    sortKey: string;
   };
   itemOrigins: { originKey: string; itemId: string };
   /** FTS5 index. `rowid` equals `items.rowId`. */
@@ -63,7 +63,7 @@ export const ITEM_SCHEMA_V1: readonly string[] = [
     authorSortKey TEXT NOT NULL,
     series TEXT,
     seriesKey TEXT,
-    seriesSortKey TEXT NOT NULL DEFAULT '',
+    seriesSortKey TEXT NOT NULL,
     seriesIndex REAL,
     coverUri TEXT,
     fileHash TEXT NOT NULL,
@@ -85,15 +85,17 @@ export const ITEM_SCHEMA_V1: readonly string[] = [
     deleted, authorSortKey, seriesSortKey, seriesIndex, titleSortKey,
     id, kind, seriesKey, lastOpenedAt, addedAt
   )`,
-  'CREATE INDEX itemsBySeries ON items (seriesKey, seriesIndex) WHERE seriesKey IS NOT NULL',
+  `CREATE INDEX itemsBySeries
+    ON items (seriesKey, seriesIndex, titleSortKey, id, series, seriesSortKey, lastOpenedAt, addedAt)
+    WHERE seriesKey IS NOT NULL`,
   'CREATE INDEX itemsByCover ON items (coverUri) WHERE coverUri IS NOT NULL',
   `CREATE TABLE itemFacets (
     itemId TEXT NOT NULL,
     facet TEXT NOT NULL,
     key TEXT NOT NULL,
     label TEXT NOT NULL,
-    foldedLabel TEXT NOT NULL DEFAULT '',
-    sortKey TEXT NOT NULL DEFAULT '',
+    foldedLabel TEXT NOT NULL,
+    sortKey TEXT NOT NULL,
     PRIMARY KEY (itemId, facet, key)
   ) WITHOUT ROWID`,
   'CREATE INDEX itemFacetsByKey ON itemFacets (facet, key, label, foldedLabel, sortKey)',

@@ -1,19 +1,47 @@
-import { parseItemSummary, selectItemSummaries } from '../../database/queries/item.queries';
-import { databaseApi, wrapDatabaseQuery } from '../../store/database-api';
+import type { ChangeTopic } from '../../database/database.types';
+import {
+  getLibraryPage,
+  listLibraryEntries,
+  listLibrarySections,
+  listNoteMatches,
+} from '../../database/queries/library.queries';
+import type { ItemFilter } from '../../domain/library/library-query';
+import { databaseApi } from '../../store/database-api';
+import { wrapTimedQuery } from './timed-query';
 
-export const { useListLibraryItemsQuery } = databaseApi.injectEndpoints({
+function listFilterTopics(
+  _result: unknown,
+  _error: unknown,
+  { filter }: { filter: ItemFilter },
+): ChangeTopic[] {
+  const topics: ChangeTopic[] = ['items', 'progress'];
+  if (filter.searchText) topics.push('annotations');
+  if (filter.manualCollectionId) topics.push('collections');
+  return topics;
+}
+
+export const {
+  useGetLibraryPageQuery,
+  useListLibraryEntriesQuery,
+  useListLibrarySectionsQuery,
+  useListNoteMatchesQuery,
+} = databaseApi.injectEndpoints({
   endpoints: (build) => ({
-    listLibraryItems: build.query({
-      queryFn: wrapDatabaseQuery(async (db, { searchText }: { searchText: string }) =>
-        (
-          await selectItemSummaries(db)
-            .where('title', 'like', `%${searchText}%`)
-            .orderBy('addedAt', 'desc')
-            .limit(200)
-            .execute()
-        ).map(parseItemSummary),
-      ),
-      providesTags: ['items', 'progress'],
+    getLibraryPage: build.query({
+      queryFn: wrapTimedQuery(getLibraryPage),
+      providesTags: listFilterTopics,
+    }),
+    listLibraryEntries: build.query({
+      queryFn: wrapTimedQuery(listLibraryEntries),
+      providesTags: listFilterTopics,
+    }),
+    listLibrarySections: build.query({
+      queryFn: wrapTimedQuery(listLibrarySections),
+      providesTags: listFilterTopics,
+    }),
+    listNoteMatches: build.query({
+      queryFn: wrapTimedQuery(listNoteMatches),
+      providesTags: listFilterTopics,
     }),
   }),
 });

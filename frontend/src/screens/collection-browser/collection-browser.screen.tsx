@@ -1,0 +1,89 @@
+import type { Facet } from '@endleaf/contracts/collection';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useListMetrics } from '../../shared/components/paged-list/list-metrics.hooks';
+import { usePageRange } from '../../shared/components/paged-list/page-range.hooks';
+import {
+  MIN_INDEXED_ENTRY_COUNT,
+  PagedList,
+} from '../../shared/components/paged-list/paged-list.component';
+import { usePagedListStyles } from '../../shared/components/paged-list/paged-list.styles';
+import { ScreenLayout } from '../../shared/components/screen-layout/screen-layout.component';
+import {
+  LoadErrorView,
+  LoadingView,
+  StatusView,
+} from '../../shared/components/status-view/status-view.component';
+import { SearchField } from '../../shared/components/text-field/search-field.component';
+import { useFocusedQueryOptions, useRetainedData } from '../../shared/context/focused-query.hooks';
+import type { CollectionSummary } from '../../shared/domain/library/collection';
+import {
+  useGetFacetPageQuery,
+  useListFacetSectionsQuery,
+} from '../../shared/services/library/collections.api';
+import { CollectionRow } from '../../shared/widgets/collection-cells/collection-row.component';
+import { useOpenCollection } from '../../shared/widgets/collection-cells/open-collection.hooks';
+
+const ROW_HEIGHT = 78;
+
+/** Every series, genre, author or tag, in alphabetical order. */
+export function CollectionBrowserScreen({
+  route,
+}: StaticScreenProps<{ facet: Facet }>): ReactElement {
+  const { facet } = route.params;
+  const { t } = useTranslation('collections');
+  const styles = usePagedListStyles();
+  const navigation = useNavigation();
+  const openCollection = useOpenCollection();
+  const { fontScale } = useListMetrics();
+  const [searchText, setSearchText] = useState('');
+  const query = useMemo(() => ({ facet, searchText }), [facet, searchText]);
+  const { range, setVisibleIndex } = usePageRange(query, 1);
+  const options = useFocusedQueryOptions();
+  const result = useGetFacetPageQuery({ ...query, ...range }, options);
+  const page = useRetainedData(result);
+  const sectionsResult = useListFacetSectionsQuery(query, options);
+  const sections = useRetainedData(sectionsResult);
+  const renderEntry = useCallback(
+    (collection: CollectionSummary) => (
+      <CollectionRow collection={collection} style={styles.container} onPress={openCollection} />
+    ),
+    [openCollection, styles],
+  );
+
+  const content = page ? (
+    <PagedList
+      page={page}
+      query={query}
+      columnCount={1}
+      rowHeight={Math.round(ROW_HEIGHT * fontScale)}
+      renderEntry={renderEntry}
+      onVisibleIndexChange={setVisibleIndex}
+      sections={page.totalCount >= MIN_INDEXED_ENTRY_COUNT ? sections : undefined}
+      emptyState={
+        <StatusView
+          icon={SearchX}
+          title={t('noFacetsTitle')}
+          message={t(searchText ? 'noFacetMatches' : 'noFacets')}
+        />
+      }
+    />
+  ) : (
+    <LoadingView />
+  );
+  return (
+    <ScreenLayout title={t(`facets.${facet}`)} onBack={navigation.goBack}>
+      <View style={styles.search}>
+        <SearchField
+          label={t(`searchFacets.${facet}`)}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      </View>
+      {result.isError ? <LoadErrorView onRetry={result.refetch} /> : content}
+    </ScreenLayout>
+  );
+}

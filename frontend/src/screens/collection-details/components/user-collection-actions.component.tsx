@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ToolbarButton } from '../../../shared/components/button/toolbar-button.component';
+import { useActionAfterHide } from '../../../shared/components/modal/modal.hooks';
+import { PromptDialog } from '../../../shared/components/modal/prompt-dialog.component';
+import { useDatabaseWrite } from '../../../shared/context/database-write.hooks';
+import { saveCollection } from '../../../shared/database/repositories/collection.repository';
+import type { Collection } from '../../../shared/domain/library/collection';
+
+export function UserCollectionActions({
+  collection: { key, name, rules },
+}: {
+  collection: Collection;
+}): ReactElement {
+  const { t } = useTranslation(['collections', 'common']);
+  const navigation = useNavigation();
+  const write = useDatabaseWrite();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { closeThenRun, runPendingAction } = useActionAfterHide(() => setIsConfirming(false));
+
+  async function deleteCollection(): Promise<void> {
+    const tombstone = { id: key, name, smart: rules !== null, rules: [], deleted: true };
+    if (await write((context) => saveCollection(context, tombstone))) navigation.goBack();
+  }
+
+  return (
+    <>
+      <ToolbarButton icon={Trash} label={t('delete')} onPress={() => setIsConfirming(true)} />
+      <ToolbarButton
+        icon={Pencil}
+        label={t('edit')}
+        onPress={() =>
+          navigation.navigate('CollectionEditor', { collection: { key, name, rules } })
+        }
+      />
+      <PromptDialog
+        isVisible={isConfirming}
+        title={t('deleteTitle', { name })}
+        message={t('deleteMessage')}
+        confirmLabel={t('common:delete')}
+        isDestructive
+        onConfirm={() => closeThenRun(deleteCollection)}
+        onCancel={() => setIsConfirming(false)}
+        onHidden={runPendingAction}
+      />
+    </>
+  );
+}

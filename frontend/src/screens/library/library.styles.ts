@@ -1,0 +1,15 @@
+import { defineThemedStyles } from '../../shared/theme/theme';
+
+export const useLibraryStyles = defineThemedStyles(({ colors, radii, sizes, spacing }) => ({
+  chips: { paddingHorizontal: sizes.screenInset, paddingTop: spacing.xxs },
+  carouselTitle: { marginHorizontal: sizes.screenInset, marginVertical: spacing.sm },
+  carousel: { gap: spacing.md, paddingHorizontal: sizes.screenInset, paddingBottom: spacing.xs },
+  card: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.md,
+    backgroundColor: colors.card,
+  },
+  cardBody: { flex: 1, justifyContent: 'space-between', gap: spacing.xs },
+}));

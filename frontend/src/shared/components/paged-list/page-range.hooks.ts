@@ -1,0 +1,29 @@
+import { useCallback, useState } from 'react';
+import type { PageRange } from '../../domain/library/list-page';
+
+/** The loaded range extends one step before the visible entries and two steps after them. */
+const STEP_ROW_COUNT = 20;
+
+export interface PageRangeControls {
+  range: PageRange;
+  setVisibleIndex: (entryIndex: number) => void;
+}
+
+/** Tracks the range of entries to load. A `query` with a new identity starts at the top. */
+export function usePageRange(query: object, columnCount: number): PageRangeControls {
+  const stepSize = STEP_ROW_COUNT * columnCount;
+  const [anchorIndex, setAnchorIndex] = useState(0);
+  const [anchorQuery, setAnchorQuery] = useState(query);
+  if (query !== anchorQuery) {
+    setAnchorQuery(query);
+    setAnchorIndex(0);
+  }
+  const offset = Math.max(0, anchorIndex - stepSize);
+  return {
+    range: { offset, limit: anchorIndex + 2 * stepSize - offset },
+    setVisibleIndex: useCallback(
+      (entryIndex) => setAnchorIndex(Math.round(entryIndex / stepSize) * stepSize),
+      [stepSize],
+    ),
+  };
+}

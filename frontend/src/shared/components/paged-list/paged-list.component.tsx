@@ -1,0 +1,103 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { Fragment, type ReactElement, useCallback, useEffect, useMemo, useRef } from 'react';
+import { Keyboard, View } from 'react-native';
+import type { IndexSection, ListPage } from '../../domain/library/list-page';
+import { usePagedListStyles } from './paged-list.styles';
+import { SectionIndexBar } from './section-index-bar.component';
+
+/** A shorter list has no alphabet index. */
+export const MIN_INDEXED_ENTRY_COUNT = 20;
+
+const POSITION_MAINTENANCE = { disabled: true };
+
+export interface PagedListProps<Entry> {
+  page: ListPage<Entry>;
+  /** The list returns to its top when this gets a new identity. */
+  query: object;
+  columnCount: number;
+  /** Rows that are not loaded have this height too, so that scroll offsets are stable. */
+  rowHeight: number;
+  renderEntry: (entry: Entry, entryIndex: number) => ReactElement;
+  onVisibleIndexChange: (entryIndex: number) => void;
+  sections?: readonly IndexSection[];
+  header?: ReactElement;
+  emptyState?: ReactElement;
+  onRefresh?: () => void;
+}
+
+/** Scrolls through `page.totalCount` entries, of which only `page.entries` are in memory. */
+export function PagedList<Entry>({
+  page,
+  query,
+  columnCount,
+  rowHeight,
+  renderEntry,
+  onVisibleIndexChange,
+  sections,
+  header,
+  emptyState,
+  onRefresh,
+}: PagedListProps<Entry>): ReactElement {
+  const styles = usePagedListStyles();
+  const listRef = useRef<FlashListRef<number>>(null);
+  useScrollToTop(listRef);
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [query]);
+
+  const hasIndex = sections !== undefined;
+  const rowCount = Math.ceil(page.totalCount / columnCount);
+  const rowIndexes = useMemo(
+    () => Array.from({ length: rowCount }, (_, index) => index),
+    [rowCount],
+  );
+  const renderRow = useCallback<ListRenderItem<number>>(
+    ({ item: rowIndex }) => (
+      <View style={[styles.row, hasIndex && styles.indexedRow, { height: rowHeight }]}>
+        {Array.from({ length: columnCount }, (_, columnIndex) => {
+          const entryIndex = rowIndex * columnCount + columnIndex;
+          const entry = page.entries[entryIndex - page.offset];
+          return entry && <Fragment key={columnIndex}>{renderEntry(entry, entryIndex)}</Fragment>;
+        })}
+      </View>
+    ),
+    [columnCount, hasIndex, page, renderEntry, rowHeight, styles],
+  );
+  const reportVisibleIndex = useCallback(
+    () =>
+      onVisibleIndexChange(Math.max(0, listRef.current?.getFirstVisibleIndex() ?? 0) * columnCount),
+    [columnCount, onVisibleIndexChange],
+  );
+  const scrollToEntry = useCallback(
+    (entryIndex: number) => {
+      onVisibleIndexChange(entryIndex);
+      void listRef.current?.scrollToIndex({
+        index: Math.floor(entryIndex / columnCount),
+        animated: false,
+      });
+    },
+    [columnCount, onVisibleIndexChange],
+  );
+
+  return (
+    <View style={styles.container}>
+      <FlashList
+        ref={listRef}
+        testID="paged-list"
+        data={rowIndexes}
+        renderItem={renderRow}
+        onScroll={reportVisibleIndex}
+        maintainVisibleContentPosition={POSITION_MAINTENANCE}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={sections && styles.indexedHeader}
+        ListEmptyComponent={emptyState}
+        contentContainerStyle={styles.content}
+        showsVerticalScrollIndicator={!sections}
+        keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={Keyboard.dismiss}
+        refreshing={false}
+        onRefresh={onRefresh}
+      />
+      {sections && <SectionIndexBar sections={sections} onSelect={scrollToEntry} />}
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useHardwareBack } from '../../context/hardware-back.hooks';
+import { useServices } from '../../context/services.context';
+import { useAppDispatch } from '../../context/store.hooks';
+import { listItemIds } from '../../database/queries/library.queries';
+import type { LibraryQuery } from '../../domain/library/library-query';
+import { noticeShown } from '../../services/notices/notices.slice';
+
+const NO_IDS: ReadonlySet<string> = new Set();
+
+export interface ItemSelection {
+  isSelecting: boolean;
+  /** In the order in which the user selected them. */
+  selectedIds: ReadonlySet<string>;
+  /** Enters selection mode with nothing selected. */
+  startSelection: () => void;
+  endSelection: () => void;
+  toggleItem: (item: { id: string }) => void;
+  selectAll: (query: LibraryQuery) => void;
+}
+
+export function useItemSelection(): ItemSelection {
+  const { t } = useTranslation();
+  const { database, adapters } = useServices();
+  const dispatch = useAppDispatch();
+  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
+  const endSelection = useCallback(() => setSelectedIds(null), []);
+  useHardwareBack(selectedIds && endSelection);
+  return {
+    isSelecting: selectedIds !== null,
+    selectedIds: selectedIds ?? NO_IDS,
+    startSelection: useCallback(() => setSelectedIds(NO_IDS), []),
+    endSelection,
+    toggleItem: useCallback(({ id }) => {
+      setSelectedIds((previousIds) => {
+        const ids = new Set(previousIds);
+        return ids.delete(id) ? ids : ids.add(id);
+      });
+    }, []),
+    selectAll(query) {
+      listItemIds(database.db, { ...query, now: adapters.clock.getTime() }).then(
+        (itemIds) => setSelectedIds((previousIds) => previousIds && new Set(itemIds)),
+        () => dispatch(noticeShown({ message: t('loadFailedTitle') })),
+      );
+    },
+  };
+}
