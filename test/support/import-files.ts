@@ -29,11 +29,28 @@ export async function chooseFiles(page: Page, files: ImportedFile[]) {
   await chooser.setFiles(arePaths ? files : files.map(createFilePayload));
 }
 
+/** Picks a directory in the open Import sheet, which then asks for a confirmation. */
+export async function chooseDirectory(page: Page, directory: string) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    getImportSheet(page).getByRole('button', { name: 'Choose a folder' }).click(),
+  ]);
+  await chooser.setFiles(directory);
+}
+
+export function getImportJob(page: Page, fileName: string) {
+  return page.getByTestId('import-job').filter({ has: page.getByText(fileName, { exact: true }) });
+}
+
 /** Runs `startImport`, then waits until the jobs that it added have finished. */
 export async function waitForImport(page: Page, startImport: () => Promise<unknown>) {
   const previousJobId = await page.evaluate(() => window.endleaf.importing.getLastJobId());
   await startImport();
-  await page.evaluate((jobId) => window.endleaf.importing.waitForNextBatch(jobId), previousJobId);
+  await page.evaluate(async (jobId) => {
+    const { importing } = window.endleaf;
+    if ((await importing.waitForSelection(jobId)) === 'confirming') importing.confirmSelection();
+    await importing.waitUntilIdle();
+  }, previousJobId);
 }
 
 export async function closeImportSheet(page: Page) {

@@ -5,12 +5,11 @@ import type {
 import { putDocuments, removeDocument } from './document-store';
 import { assertAccess, describeDocument, fakeProvider } from './fake-provider';
 
-function showFileInput({ isDirectory }: { isDirectory: boolean }): Promise<File[]> {
+function showFileInput(properties: Partial<HTMLInputElement>): Promise<File[]> {
   const input = Object.assign(document.createElement('input'), {
     type: 'file',
-    multiple: true,
     hidden: true,
-    webkitdirectory: isDirectory,
+    ...properties,
   });
   document.body.append(input);
   return new Promise<File[]>((resolve) => {
@@ -21,17 +20,18 @@ function showFileInput({ isDirectory }: { isDirectory: boolean }): Promise<File[
 }
 
 /** Each file gets its own root, because two picked files may share a name. */
-async function storeFiles(files: File[]): Promise<DocumentEntry[]> {
+export async function storeFiles(files: File[]): Promise<DocumentEntry[]> {
   const rows = files.map((file): [string, File] => [`${crypto.randomUUID()}/${file.name}`, file]);
   await putDocuments(rows);
   return rows.map(([path, file]) => describeDocument(path, file));
 }
 
-/** Replaces the snapshot of the directory with that name, which a rescan then sees as changed. */
-async function storeDirectory(name: string, rows: [string, File][]): Promise<DocumentEntry> {
-  await removeDocument(name);
-  await putDocuments(rows);
-  return describeDocument(name, null);
+/** Replaces the snapshot of the directory at `path`, which a rescan then sees as changed. */
+async function storeDirectory(path: string, rows: [string, File][]): Promise<DocumentEntry> {
+  await removeDocument(path);
+  // The store holds only files, so a hidden one keeps an empty directory in existence.
+  await putDocuments([...rows, [`${path}/.directory`, new File([], '')]]);
+  return describeDocument(path, null);
 }
 
 async function readDroppedTree(entry: FileSystemEntry): Promise<[string, File][]> {
@@ -39,7 +39,7 @@ async function readDroppedTree(entry: FileSystemEntry): Promise<[string, File][]
     const file = await new Promise<File>((resolve, reject) =>
       (entry as FileSystemFileEntry).file(resolve, reject),
     );
-    return [[entry.fullPath.slice(1), file]];
+    return [[entry.fullPath, file]];
   }
   const reader = (entry as FileSystemDirectoryEntry).createReader();
   const rows: [string, File][][] = [];
@@ -54,7 +54,16 @@ async function readDroppedTree(entry: FileSystemEntry): Promise<[string, File][]
 
 async function storeDroppedItem(item: DataTransferItem): Promise<DocumentEntry[]> {
   const entry = item.webkitGetAsEntry();
-  if (entry?.isDirectory) return [await storeDirectory(entry.name, await readDroppedTree(entry))];
+  if (entry?.isDirectory) {
+    const rootName = crypto.randomUUID();
+    const rows = await readDroppedTree(entry);
+    return [
+      await storeDirectory(
+        rootName + entry.fullPath,
+        rows.map(([path, file]) => [rootName + path, file]),
+      ),
+    ];
+  }
   const file = item.getAsFile();
   return storeFiles(file ? [file] : []);
 }
@@ -63,10 +72,11 @@ async function storeDroppedItem(item: DataTransferItem): Promise<DocumentEntry[]
 export function createBrowserDocumentPicker(): DocumentPicker {
   return {
     ...fakeProvider,
-    pickFiles: async () => storeFiles(await showFileInput({ isDirectory: false })),
+    pickFiles: async ({ isSingleImage } = {}) =>
+      storeFiles(await showFileInput(isSingleImage ? { accept: 'image/*' } : { multiple: true })),
     async pickDirectory() {
       assertAccess();
-      const files = await showFileInput({ isDirectory: true });
+      const files = await showFileInput({ webkitdirectory: true });
       const name = files[0]?.webkitRelativePath.split('/')[0];
       if (name === undefined) return null;
       return storeDirectory(

@@ -1,12 +1,20 @@
 import { createControlStore } from '../../controls/control-store';
 
-export const PROVIDER_BEHAVIOURS = ['local', 'cloud', 'slow', 'failing', 'revoked'] as const;
+export const PROVIDER_BEHAVIOURS = [
+  'local',
+  'cloud',
+  'slow',
+  'stalled',
+  'failing',
+  'revoked',
+] as const;
 export type ProviderBehaviour = (typeof PROVIDER_BEHAVIOURS)[number];
 
 export const documentProviderControls = createControlStore('documentProvider', {
   /**
    * Every value except `local` simulates a cloud drive, whose files need the network. `cloud` also
-   * hides sizes and extensions, and `failing` loses the connection halfway through each copy.
+   * hides sizes and extensions, `stalled` delivers no bytes, and `failing` loses the connection
+   * halfway through each copy.
    */
   behaviour: 'local' as ProviderBehaviour,
   isStorageFull: false,

@@ -58,9 +58,9 @@ async function prepareChunk(file: File, offset: number): Promise<number> {
     if (offset > 0) throw new DocumentError('unavailable', `Connection lost: offset=${offset}`);
     return Math.ceil(file.size / 2);
   }
-  if (behaviour !== 'slow') return CHUNK_BYTES;
+  if (behaviour !== 'slow' && behaviour !== 'stalled') return CHUNK_BYTES;
   await new Promise((resolve) => setTimeout(resolve, SLOW_CHUNK_DELAY_MS));
-  return Math.ceil(file.size / SLOW_CHUNK_COUNT);
+  return behaviour === 'slow' ? Math.ceil(file.size / SLOW_CHUNK_COUNT) : 0;
 }
 
 /** Serves the picked files as a phone's file provider would, with the control panel's faults. */

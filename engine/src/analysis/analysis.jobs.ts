@@ -17,7 +17,7 @@ function runParser(
 ): Promise<FileFacts> {
   switch (parser) {
     case 'epub':
-      return analyzeEpub(context.file);
+      return analyzeEpub(context);
     case 'txt':
       return analyzeText(context.file);
     case 'pdf':

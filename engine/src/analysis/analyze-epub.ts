@@ -1,6 +1,6 @@
 import type { FileFacts } from '@endleaf/contracts/engine/analysis-jobs';
 import { EngineError } from '@endleaf/contracts/engine/engine-error';
-import type { RangeReader } from '../host/range-reader';
+import type { JobContext } from '../jobs/job.types';
 import { readOpfFields } from '../metadata/opf-fields';
 import { findElements } from '../metadata/xml';
 import { createEpubCover } from './epub-cover';
@@ -17,14 +17,14 @@ async function isCopyProtected({ findEntry, spine }: EpubPackage): Promise<boole
   return hasKoboKeys || spine.some(({ entry }) => encryptedEntries.has(entry));
 }
 
-export async function analyzeEpub(file: RangeReader): Promise<FileFacts> {
-  const book = await readEpubPackage(await openEpubArchive(file));
+export async function analyzeEpub(context: JobContext): Promise<FileFacts> {
+  const book = await readEpubPackage(await openEpubArchive(context.file));
   if (await isCopyProtected(book))
     throw new EngineError('copyProtected', 'EPUB spine is encrypted');
   return {
     contentInfo: { parser: 'epub', pageCount: null },
     embedded: readOpfFields(book.document),
     firstPages: [],
-    coverBase64: await createEpubCover(book),
+    coverBase64: await createEpubCover(context, book),
   };
 }

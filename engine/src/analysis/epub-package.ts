@@ -9,7 +9,6 @@ export interface ManifestItem {
 }
 
 export interface EpubArchive {
-  entries: ZipEntry[];
   /** Resolves a relative URL against an entry, or against the archive's root. */
   findEntry(href: string | undefined, base?: ZipEntry): ZipEntry | undefined;
 }
@@ -41,7 +40,6 @@ export async function openEpubArchive(file: RangeReader): Promise<EpubArchive> {
   const entries = await listZipEntries(file);
   const entriesByKey = new Map(entries.map((entry) => [getEntryKey(entry), entry]));
   return {
-    entries,
     findEntry: (href, base) =>
       href ? entriesByKey.get(createEntryKey(href, base && getEntryKey(base))) : undefined,
   };

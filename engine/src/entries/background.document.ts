@@ -3,6 +3,7 @@ import { EngineError } from '@endleaf/contracts/engine/engine-error';
 import { WORKER_CHANNEL_OPTIONS } from '@endleaf/contracts/engine/error-codec';
 import { type BirpcReturn, createBirpc } from 'birpc';
 import { connectDocument } from '../host/connect-document';
+import { rasterizeSvg } from '../images/rasterize-svg';
 import type { RelayFunctions, WorkerFunctions } from '../jobs/job.types';
 
 interface WorkerConnection {
@@ -18,7 +19,11 @@ connectDocument<BackgroundContract>((host) => {
     workerUrl ??= host.loadWorkerUrl('jobs');
     const worker = new Worker(await workerUrl);
     const rpc = createBirpc<WorkerFunctions, RelayFunctions>(
-      { ...host.resources, emitOutput: (output) => host.emitEvent('jobOutput', output) },
+      {
+        ...host.resources,
+        rasterizeSvg,
+        emitOutput: (output) => host.emitEvent('jobOutput', output),
+      },
       {
         ...WORKER_CHANNEL_OPTIONS,
         post: (message) => worker.postMessage(message),

@@ -26,6 +26,7 @@ const relay: RelayFunctions = createBirpc<RelayFunctions, WorkerFunctions>(
       return handler(parameters, {
         file: createRangeReader(relay, file),
         readBinaryAsset: async (assetName) => decodeBase64(await relay.readAsset(assetName)),
+        rasterizeSvg: (request) => relay.rasterizeSvg(request),
         emitOutput: async (index, data) =>
           relay.emitOutput({ jobId, index, base64: await encodeBase64(data) }),
       });

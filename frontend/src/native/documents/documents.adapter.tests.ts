@@ -19,6 +19,7 @@ function createFixture() {
     pick: jest.fn(),
     pickDirectory: jest.fn(),
     releaseSecureAccess: jest.fn(),
+    types: { allFiles: '*/*', images: 'image/*' },
     errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED', IN_PROGRESS: 'ASYNC_OP_IN_PROGRESS' },
   };
   const documentAccess = {

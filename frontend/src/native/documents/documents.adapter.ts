@@ -29,7 +29,7 @@ export interface DocumentAccessModule {
 export interface DocumentLibraries {
   picker: Pick<
     typeof PickerLibrary,
-    'pick' | 'pickDirectory' | 'releaseSecureAccess' | 'errorCodes'
+    'pick' | 'pickDirectory' | 'releaseSecureAccess' | 'errorCodes' | 'types'
   >;
   documentAccess: DocumentAccessModule;
   resolveStoragePath: (path: string) => string;
@@ -71,14 +71,15 @@ export function createDocumentPicker({
   }
 
   return {
-    // No type filter: providers disagree on the media types of comics, or report none.
-    pickFiles: () =>
+    pickFiles: ({ isSingleImage = false } = {}) =>
       resolveSelection(
         picker.pick({
           mode: 'open',
           requestLongTermAccess: true,
-          allowMultiSelection: true,
-          allowVirtualFiles: true,
+          // Providers disagree on the media types of comics, or report none.
+          type: isSingleImage ? picker.types.images : picker.types.allFiles,
+          allowMultiSelection: !isSingleImage,
+          allowVirtualFiles: !isSingleImage,
         }),
       ),
     async pickDirectory() {

@@ -2,21 +2,36 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../shared/components/button/button.component';
 import { BottomSheet } from '../../shared/components/modal/bottom-sheet.component';
-import { useAppDispatch, useAppSelector } from '../../shared/context/store.hooks';
-import { pickerRequested } from '../../shared/services/import/import.actions';
-import { importSheetClosed, selectIsSheetOpen } from '../../shared/services/import/import.slice';
+import { useImportStatus } from '../../shared/widgets/import-status/import-status.hooks';
+import { ImportChoices } from './components/import-choices.component';
+import { QueueList } from './components/queue-list.component';
+import { SelectionStepView } from './components/selection-step.component';
+import { useImportSheet } from './import.hooks';
 
 export function ImportSheet(): ReactElement {
   const { t } = useTranslation('importing');
-  const dispatch = useAppDispatch();
-  const isVisible = useAppSelector(selectIsSheetOpen);
+  const sheet = useImportSheet();
+  const status = useImportStatus();
+  const { selectionStep } = sheet;
+  const hasQueue = status !== null && selectionStep === null;
   return (
     <BottomSheet
-      isVisible={isVisible}
+      isVisible={sheet.isVisible}
       title={t('title')}
-      onClose={() => dispatch(importSheetClosed())}
+      isTall={hasQueue}
+      footer={
+        hasQueue ? <Button label={t('showLibrary')} onPress={sheet.showLibrary} /> : undefined
+      }
+      onClose={sheet.closeSheet}
+      onHidden={sheet.handleHidden}
     >
-      <Button label={t('chooseFiles')} onPress={() => dispatch(pickerRequested('files'))} />
+      {selectionStep && <SelectionStepView step={selectionStep} />}
+      {hasQueue && (
+        <QueueList status={status} onShowItem={sheet.showItem}>
+          <ImportChoices isCompact onShowSources={sheet.showSources} />
+        </QueueList>
+      )}
+      {!selectionStep && !hasQueue && <ImportChoices onShowSources={sheet.showSources} />}
     </BottomSheet>
   );
 }

@@ -44,7 +44,7 @@ export interface DocumentCopyRequest {
 /** Read-only access to the user's documents. Methods reject with a `DocumentError`. */
 export interface DocumentPicker {
   /** Resolves to an empty array when the user cancels. */
-  pickFiles(): Promise<DocumentEntry[]>;
+  pickFiles(options?: { isSingleImage?: boolean }): Promise<DocumentEntry[]>;
   /** Resolves to null when the user cancels. */
   pickDirectory(): Promise<DocumentEntry | null>;
   listDirectory(options: { uri: string }): Promise<DocumentEntry[]>;

@@ -13,7 +13,7 @@ const FORMATS_BY_MIME_TYPE = new Map<string, ItemFormat>([
 ]);
 
 /** An extension has a letter, so that the ends of "Vol.2" and "2301.00001" are not extensions. */
-const EXTENSION_PATTERN = /\.(\d?[a-z][a-z\d]{0,4})$/i;
+const EXTENSION_PATTERN = /\.(\d?[a-z][a-z\d]*)$/i;
 
 function getExtension(fileName: string): string | undefined {
   return EXTENSION_PATTERN.exec(fileName.trimEnd())?.[1]?.toLowerCase();
@@ -36,8 +36,10 @@ export function completeFileName({
   name: string;
   mimeType: string | null;
 }): string {
-  const format = getExtension(name) === undefined && getFormatByMimeType(mimeType ?? '');
-  return format ? `${name}.${format}` : name;
+  const format = getFormatByMimeType(mimeType ?? '');
+  // Providers also report logs and source code as plain text.
+  const isComplete = format === 'txt' ? getExtension(name) : getFormatByFileName(name);
+  return format && !isComplete ? `${name}.${format}` : name;
 }
 
 export function getSizeLimit(format: ItemFormat): { maxBytes: number; errorCode: ImportErrorCode } {

@@ -3,13 +3,15 @@ import {
   listImportJobs,
   listWatchedDirectories,
 } from '../../database/queries/import.queries';
+import type { ImportSummary } from '../../domain/import/import-job';
+import type { WatchedDirectory } from '../../domain/import/watched-directory';
 import { databaseApi, wrapDatabaseQuery } from '../../store/database-api';
 
 export const { useGetImportSummaryQuery, useListImportJobsQuery, useListWatchedDirectoriesQuery } =
   databaseApi.injectEndpoints({
     endpoints: (build) => ({
       getImportSummary: build.query({
-        queryFn: wrapDatabaseQuery(getImportSummary),
+        queryFn: wrapDatabaseQuery<ImportSummary>(getImportSummary),
         providesTags: ['importJobs'],
       }),
       listImportJobs: build.query({
@@ -18,7 +20,7 @@ export const { useGetImportSummaryQuery, useListImportJobsQuery, useListWatchedD
         keepUnusedDataFor: 0,
       }),
       listWatchedDirectories: build.query({
-        queryFn: wrapDatabaseQuery(listWatchedDirectories),
+        queryFn: wrapDatabaseQuery<WatchedDirectory[]>(listWatchedDirectories),
         providesTags: ['sources'],
       }),
     }),

@@ -6,6 +6,7 @@ import {
   type PickerKind,
   pickerRequested,
   rescanRequested,
+  selectionCancelled,
 } from './import.actions';
 
 export type PauseReason = 'user' | 'storageFull';
@@ -112,6 +113,9 @@ const slice = createSlice({
       })
       .addCase(rescanRequested, (state) => {
         state.isRescanning = true;
+      })
+      .addCase(selectionCancelled, (state) => {
+        state.selectionStep = null;
       })
       // The user may have freed space in another app.
       .addCase(appForegrounded, (state) => {

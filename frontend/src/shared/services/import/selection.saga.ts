@@ -124,7 +124,8 @@ function* importSelection(
   services: AppServices,
   selection: EntrySelection,
 ): SagaGenerator<string[]> {
-  yield* put(selectionStepChanged(null));
+  const hasDirectory = selection.entries.some(({ isDirectory }) => isDirectory);
+  yield* put(selectionStepChanged(hasDirectory ? { name: 'scanning', fileCount: 0 } : null));
   yield* put(importSheetOpened());
   try {
     const { batch } = yield* race({

@@ -1,5 +1,6 @@
-import { buffers, type SagaIterator } from 'redux-saga';
-import { actionChannel, all, call, put, take } from 'typed-redux-saga';
+import type { Action } from '@reduxjs/toolkit';
+import { buffers } from 'redux-saga';
+import { actionChannel, all, call, put, type SagaGenerator, take } from 'typed-redux-saga';
 import { listWatchedDirectories } from '../../../database/queries/import.queries';
 import { setWatchedDirectoryStatus } from '../../../database/repositories/watched-directory.repository';
 import type { WatchedDirectory } from '../../../domain/import/watched-directory';
@@ -35,10 +36,10 @@ async function rescanDirectory(services: AppServices, directory: WatchedDirector
 }
 
 /** Rescans at start-up, on each return to the foreground, and on request. */
-export function* runRescanSaga(services: AppServices): SagaIterator {
+export function* runRescanSaga(services: AppServices): SagaGenerator<never> {
   const requests = yield* actionChannel(
     [rescanRequested.type, appForegrounded.type],
-    buffers.sliding(1),
+    buffers.sliding<Action>(1),
   );
   for (;;) {
     const directories = yield* call(listWatchedDirectories, services.database.db);
