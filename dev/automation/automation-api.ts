@@ -7,6 +7,7 @@ import { deviceControls } from '../controls/device.controls';
 import { createSpeechAutomation } from './speech.automation';
 import { createOrganizerAutomation } from './organizer.automation';
 import { createLibraryAutomation } from './library.automation';
+import { fetchSampleFiles } from './fetch-sample-files';
 import { createImportAutomation } from './import.automation';
 import { createBackendAutomation } from './backend.automation';
 
@@ -19,6 +20,7 @@ export interface AutomationApi extends AppRuntime {
   querySql<Row>(sql: string, parameters?: unknown[]): Promise<Row[]>;
   /** Writes a blob to a `FileStorage` path. */
   writeBlob(options: { path: string; blob: Blob }): Promise<void>;
+  importSampleLibrary(): Promise<void>;
   backend: ReturnType<typeof createBackendAutomation>;
   importing: ReturnType<typeof createImportAutomation>;
   library: ReturnType<typeof createLibraryAutomation>;
@@ -33,6 +35,7 @@ declare global {
 }
 
 export function createAutomationApi(runtime: AppRuntime): AutomationApi {
+  const importing = createImportAutomation(runtime);
   return {
     ...runtime,
     deviceControls,
@@ -44,8 +47,9 @@ export function createAutomationApi(runtime: AppRuntime): AutomationApi {
       ).rows;
     },
     writeBlob: (options) => storageWorker.writeBlob(options),
+    importSampleLibrary: async () => void (await importing.importFiles(await fetchSampleFiles())),
     backend: createBackendAutomation(runtime),
-    importing: createImportAutomation(runtime),
+    importing,
     library: createLibraryAutomation(runtime),
     organizer: createOrganizerAutomation(runtime),
     speech: createSpeechAutomation(runtime),

@@ -65,6 +65,7 @@ export const useReaderStyles = defineThemedStyles(
       gap: spacing.lg,
       paddingHorizontal: spacing.xl,
     },
+    statusSection: { flex: 1, textAlign: 'center' },
     bookmarkRibbon: { position: 'absolute', pointerEvents: 'none' },
     pill: {
       alignSelf: 'center',

@@ -60,6 +60,11 @@ export function StatusLine({
         <AppText testID="reader-progress" {...textProps} style={[colorStyle, styles.shrinkingText]}>
           {describeProgress()}
         </AppText>
+        {pages && (
+          <AppText {...textProps} style={[colorStyle, styles.statusSection]}>
+            {location.sectionLabel}
+          </AppText>
+        )}
         <AppText testID="reader-percent" {...textProps} style={colorStyle}>
           {describePercent(location.percent)}
         </AppText>
