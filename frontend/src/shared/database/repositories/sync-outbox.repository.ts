@@ -12,3 +12,16 @@ export async function markForSync(
     SELECT ${entity}, value FROM json_each(${JSON.stringify(keys)})`.execute(context.db);
   context.reportChange('sync');
 }
+
+/** A record that changed again meanwhile has a new sequence number, and so stays queued. */
+export async function removeOutboxEntries(
+  { db }: WriteContext,
+  sequences: readonly number[],
+): Promise<{ entity: SyncEntity }[]> {
+  if (sequences.length === 0) return [];
+  return db
+    .deleteFrom('syncOutbox')
+    .where('sequence', 'in', sequences)
+    .returning('entity')
+    .execute();
+}

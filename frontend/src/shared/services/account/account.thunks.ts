@@ -1,4 +1,3 @@
-import { type Account, accountSchema } from '@endleaf/contracts/api/account';
 import {
   type RequestCodeRequest,
   sessionSchema,
@@ -8,7 +7,7 @@ import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import type { RootState } from '../../store/root-reducer';
 import type { AppServices } from '../app-services';
-import { accountUpdated, sessionEnded, sessionRejected, sessionStarted } from './account.slice';
+import { sessionEnded, sessionRejected, sessionStarted } from './account.slice';
 import { hasErrorCode } from './backend-error';
 import { type BackendRequest, requestBackend } from './backend-request';
 import { getBackendSession } from './backend-session';
@@ -41,7 +40,7 @@ export function requestSignInCode(body: RequestCodeRequest): AccountThunk {
     });
 }
 
-export function signIn(body: VerifyCodeRequest): AccountThunk<Account> {
+export function signIn(body: VerifyCodeRequest): AccountThunk {
   return async (dispatch, _getState, services) => {
     const session = await requestBackend(services, {
       method: 'POST',
@@ -51,11 +50,10 @@ export function signIn(body: VerifyCodeRequest): AccountThunk<Account> {
     });
     await getBackendSession(services).saveSession(session);
     dispatch(sessionStarted(session.account));
-    return session.account;
   };
 }
 
-/** Stops sync and deletes the token. Sync starts no request and no write after this is dispatched. */
+/** Stops sync and deletes the token. After the dispatch, sync sends and stores no record. */
 export function signOut(): AccountThunk {
   return (dispatch, _getState, services) => {
     dispatch(sessionEnded());
@@ -71,17 +69,5 @@ export function deleteAccount(): AccountThunk {
     );
     dispatch(sessionEnded());
     await getBackendSession(services).clearSession({ shouldRevoke: false });
-  };
-}
-
-export function refreshAccount(): AccountThunk {
-  return async (dispatch) => {
-    dispatch(
-      accountUpdated(
-        await dispatch(
-          requestWithSession({ method: 'GET', path: '/account', responseSchema: accountSchema }),
-        ),
-      ),
-    );
   };
 }

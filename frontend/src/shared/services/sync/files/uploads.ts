@@ -1,0 +1,120 @@
+import {
+  type ItemBlob,
+  listCoversToUpload,
+  listFilesToUpload,
+} from '../../../database/queries/sync.queries';
+import {
+  setItemSyncState,
+  storeUploadedBlob,
+} from '../../../database/repositories/sync-blob.repository';
+import type { SyncState } from '../../../domain/item';
+import { hasErrorCode } from '../../account/backend-error';
+import { type SyncContext, writeUnlessAborted } from '../sync-context';
+import { uploadBlob } from './blob-transfer';
+import { runConcurrently } from './run-concurrently';
+
+const UPLOAD_CONCURRENCY = 3;
+
+/** Why files that are on this device have not been uploaded. */
+export type UploadBlocker = 'storageFull' | 'meteredNetwork' | 'fileRejected' | 'uploadFailed';
+
+interface UploadOptions {
+  /** False on a metered network that the user has not allowed. Covers upload regardless. */
+  canUploadFiles: boolean;
+  /** Blobs that the server refused for their content. The pass skips them, and adds to them. */
+  rejectedHashes: Set<string>;
+  onRemainingCountChange: (remainingCount: number) => void;
+}
+
+/** One attempt to upload every cover and file that the server lacks. */
+class UploadPass {
+  private readonly context: SyncContext;
+  private readonly options: UploadOptions;
+  private availableBytes: number;
+  private isStorageFull = false;
+
+  constructor(context: SyncContext, options: UploadOptions) {
+    this.context = context;
+    this.options = options;
+    this.availableBytes = context.account.quotaBytes - context.account.usedBytes;
+  }
+
+  async uploadBlobs(): Promise<UploadBlocker | null> {
+    const { adapters, database } = this.context.services;
+    const { canUploadFiles, rejectedHashes, onRemainingCountChange } = this.options;
+    await runConcurrently(
+      await listCoversToUpload(database.db),
+      UPLOAD_CONCURRENCY,
+      async (cover) => {
+        if (await this.reserveSpace(cover)) await this.sendBlob(cover);
+      },
+    );
+
+    const files = await listFilesToUpload(database.db);
+    if (!canUploadFiles) {
+      for (const { path } of files)
+        if ((await adapters.fileStorage.getFileSize({ path })) !== null) return 'meteredNetwork';
+      return null;
+    }
+    let remainingCount = files.length;
+    await runConcurrently(files, UPLOAD_CONCURRENCY, async (file) => {
+      if (await this.reserveSpace(file)) {
+        onRemainingCountChange(remainingCount);
+        await this.sendFile(file);
+        onRemainingCountChange(remainingCount - 1);
+      }
+      remainingCount -= 1;
+    });
+    if (this.isStorageFull) return 'storageFull';
+    return files.some(({ hash }) => rejectedHashes.has(hash)) ? 'fileRejected' : null;
+  }
+
+  /** Applies the server's quota rule first, which spares the device a transfer that must fail. */
+  private async reserveSpace({ hash, path }: ItemBlob): Promise<boolean> {
+    if (this.isStorageFull || this.options.rejectedHashes.has(hash)) return false;
+    const sizeBytes = await this.context.services.adapters.fileStorage.getFileSize({ path });
+    if (sizeBytes === null) return false;
+    if (sizeBytes > this.availableBytes) {
+      this.isStorageFull = true;
+      return false;
+    }
+    this.availableBytes -= sizeBytes;
+    return true;
+  }
+
+  private async sendBlob(blob: ItemBlob): Promise<SyncState> {
+    try {
+      this.context.onAccountChange(await uploadBlob(this.context, blob));
+    } catch (error) {
+      if (hasErrorCode(error, 'storageFull')) this.isStorageFull = true;
+      if (hasErrorCode(error, 'storageFull', 'blobUnreferenced')) return 'local';
+      if (!hasErrorCode(error, 'hashMismatch', 'payloadTooLarge')) throw error;
+      this.options.rejectedHashes.add(blob.hash);
+      return 'error';
+    }
+    await writeUnlessAborted(this.context, (write) => storeUploadedBlob(write, blob));
+    return 'synced';
+  }
+
+  private async sendFile(file: ItemBlob): Promise<void> {
+    const { services, signal } = this.context;
+    const setSyncState = (syncState: SyncState): Promise<void> =>
+      services.database.write((write) =>
+        setItemSyncState(write, { itemId: file.itemId, syncState }),
+      );
+    await setSyncState('uploading');
+    try {
+      await setSyncState(await this.sendBlob(file));
+    } catch (error) {
+      await setSyncState(signal.aborted ? 'local' : 'error');
+      throw error;
+    }
+  }
+}
+
+export function uploadPendingBlobs(
+  context: SyncContext,
+  options: UploadOptions,
+): Promise<UploadBlocker | null> {
+  return new UploadPass(context, options).uploadBlobs();
+}

@@ -1,0 +1,117 @@
+import {
+  pullResponseSchema,
+  pushResponseSchema,
+  type SyncResponse,
+} from '@endleaf/contracts/api/sync';
+import type { z } from 'zod';
+import { getSyncLink } from '../../../database/queries/sync.queries';
+import { reconcileSyncStates } from '../../../database/repositories/sync-blob.repository';
+import { linkLibrary, updateSyncLink } from '../../../database/repositories/sync-link.repository';
+import { removeOutboxEntries } from '../../../database/repositories/sync-outbox.repository';
+import { hasErrorCode } from '../../account/backend-error';
+import { getBackendSession } from '../../account/backend-session';
+import { type SyncContext, writeUnlessAborted } from '../sync-context';
+import { applySyncResponse } from './apply-response';
+import { preparePushBatch } from './push-batch';
+
+export interface ExchangeResult {
+  lastSyncAt: number;
+  /** Whether items or blobs changed, so that files or covers may need a transfer. */
+  hasBlobChanges: boolean;
+  rejectedCount: number;
+}
+
+function postRequest<Result>(
+  { services, signal }: SyncContext,
+  path: string,
+  body: object,
+  responseSchema: z.ZodType<Result>,
+): Promise<Result> {
+  return getBackendSession(services).request({
+    method: 'POST',
+    path,
+    body,
+    responseSchema,
+    signal,
+  });
+}
+
+/** Exchanges records with the linked account: a pull, then a push. Calls must not overlap. */
+export class RecordExchange {
+  private cursor = 0;
+  private serverTime = 0;
+  /** Stays true across failed attempts, until a result reports it. */
+  private hasBlobChanges = true;
+
+  async pullRecords(context: SyncContext): Promise<void> {
+    try {
+      await this.pullPages(context);
+    } catch (error) {
+      if (!hasErrorCode(error, 'cursorInvalid')) throw error;
+      await writeUnlessAborted(context, (write) => linkLibrary(write, context.account));
+      await this.pullPages(context);
+    }
+  }
+
+  async pushRecords(context: SyncContext): Promise<ExchangeResult> {
+    let rejectedCount = 0;
+    let continuationSequence: number | null = 0;
+    while (continuationSequence !== null) {
+      const range: { afterSequence: number; serverTime: number } = {
+        afterSequence: continuationSequence,
+        serverTime: this.serverTime,
+      };
+      const batch = await writeUnlessAborted(context, (write) => preparePushBatch(write, range));
+      if (batch.sequences.length > 0) {
+        const body = { cursor: this.cursor, records: batch.records };
+        await this.storeResponse(
+          context,
+          await postRequest(context, '/sync/push', body, pushResponseSchema),
+          batch.sequences,
+        );
+      }
+      rejectedCount += batch.rejectedCount;
+      continuationSequence = batch.continuationSequence;
+    }
+
+    const { hasBlobChanges } = this;
+    const lastSyncAt = await writeUnlessAborted(context, async (write) => {
+      if (hasBlobChanges) await reconcileSyncStates(write);
+      await updateSyncLink(write, { lastSyncAt: write.now });
+      return write.now;
+    });
+    this.hasBlobChanges = false;
+    return { lastSyncAt, hasBlobChanges, rejectedCount };
+  }
+
+  private async pullPages(context: SyncContext): Promise<void> {
+    const fetchPage = (cursor: number): Promise<z.infer<typeof pullResponseSchema>> =>
+      postRequest(context, '/sync/pull', { cursor }, pullResponseSchema);
+    let page = await fetchPage((await getSyncLink(context.services.database.db))?.cursor ?? 0);
+    while (page.hasMore) {
+      // The next page downloads while this one is stored. Its failure is raised after the commit.
+      const nextPage = fetchPage(page.cursor);
+      nextPage.catch(() => undefined);
+      await this.storeResponse(context, page);
+      page = await nextPage;
+    }
+    await this.storeResponse(context, page);
+  }
+
+  private async storeResponse(
+    context: SyncContext,
+    response: SyncResponse,
+    completedSequences: number[] = [],
+  ): Promise<void> {
+    await writeUnlessAborted(context, async (write) => {
+      const pushedEntities = await removeOutboxEntries(write, completedSequences);
+      await applySyncResponse(write, response);
+      this.hasBlobChanges ||=
+        response.blobs.length > 0 ||
+        [...pushedEntities, ...response.records].some(({ entity }) => entity === 'item');
+    });
+    this.cursor = response.cursor;
+    this.serverTime = response.serverTime;
+    context.onAccountChange(response.account);
+  }
+}

@@ -1,0 +1,20 @@
+import { selectNetworkState } from '../../store/network.slice';
+import type { RootState } from '../../store/root-reducer';
+import { selectAccount, selectIsSubscribed } from '../account/account.slice';
+import { syncPreferences } from './sync.preferences';
+
+export function selectIsSyncEnabled(state: RootState): boolean {
+  return selectIsSubscribed(state) && syncPreferences.selectValues(state).isEnabled;
+}
+
+/** Returns the account to sync with, or null whenever no sync request may be sent. */
+export function selectSyncUserId(state: RootState): string | null {
+  if (!selectIsSyncEnabled(state) || !selectNetworkState(state).isOnline) return null;
+  return selectAccount(state)?.userId ?? null;
+}
+
+export function selectCanUploadFiles(state: RootState): boolean {
+  return (
+    !selectNetworkState(state).isMetered || syncPreferences.selectValues(state).allowsMeteredUploads
+  );
+}
