@@ -10,5 +10,5 @@ const adapters = createNativeAdapters({ sentryDsn: process.env.EXPO_PUBLIC_SENTR
 const configuration = { backendUrl: process.env.EXPO_PUBLIC_BACKEND_URL || null };
 
 registerRootComponent(() =>
-  createElement(App, { adapters, configuration, onStartupEnd: () => hideSplashScreen() }),
+  createElement(App, { adapters, configuration, onStartupEnd: hideSplashScreen }),
 );

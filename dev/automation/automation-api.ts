@@ -2,9 +2,10 @@ import type { AppRuntime } from '@endleaf/frontend/src/shared/store/start-runtim
 import { CompiledQuery } from 'kysely';
 import { terminateEngineViews } from '../adapters/engine-view/iframe-engine-view.component';
 import { setForeground } from '../adapters/lifecycle-monitor';
+import { speechProbe } from '../adapters/speech/speech-synthesizer';
+import { speechControls } from '../adapters/speech/speech.controls';
 import { storageWorker } from '../adapters/storage/storage-clients';
 import { deviceControls } from '../controls/device.controls';
-import { createSpeechAutomation } from './speech.automation';
 import { createOrganizerAutomation } from './organizer.automation';
 import { createLibraryAutomation } from './library.automation';
 import { fetchSampleFiles } from './fetch-sample-files';
@@ -25,7 +26,8 @@ export interface AutomationApi extends AppRuntime {
   importing: ReturnType<typeof createImportAutomation>;
   library: ReturnType<typeof createLibraryAutomation>;
   organizer: ReturnType<typeof createOrganizerAutomation>;
-  speech: ReturnType<typeof createSpeechAutomation>;
+  speechControls: typeof speechControls;
+  speechProbe: typeof speechProbe;
 }
 
 declare global {
@@ -52,6 +54,7 @@ export function createAutomationApi(runtime: AppRuntime): AutomationApi {
     importing,
     library: createLibraryAutomation(runtime),
     organizer: createOrganizerAutomation(runtime),
-    speech: createSpeechAutomation(runtime),
+    speechControls,
+    speechProbe,
   };
 }

@@ -47,7 +47,10 @@ class BufferedRangeReader extends Reader<RangeReader> {
 export async function readZipDirectory(
   file: RangeReader,
 ): Promise<{ entries: ZipEntry[]; comment: Uint8Array }> {
-  const zipReader = new ZipReader(new BufferedRangeReader(file));
+  // The engine never uses an entry name as a path, so an absolute name is harmless.
+  const zipReader = new ZipReader(new BufferedRangeReader(file), {
+    filenameValidation: 'tolerant',
+  });
   const entries: ZipEntry[] = [];
   let entryCount = 0;
   try {

@@ -1,6 +1,57 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import Radar from 'lucide-react-native/icons/radar';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../shared/components/app-text/app-text.component';
 import { ScreenLayout } from '../../shared/components/screen-layout/screen-layout.component';
+import {
+  LoadErrorView,
+  LoadingView,
+  StatusView,
+} from '../../shared/components/status-view/status-view.component';
+import { useGetRadarQuery } from '../../shared/services/radar/radar.api';
+import { RadarCard } from './radar-card.component';
+import { useHideFromRadar } from './radar.hooks';
+
+/** Eligibility changes with time alone, for example while the app is suspended on this tab. */
+const REFRESH_INTERVAL_MS = 60_000;
 
 export function RadarScreen(): ReactElement {
-  return <ScreenLayout title="Radar">{null}</ScreenLayout>;
+  const { t } = useTranslation(['radar', 'common']);
+  const navigation = useNavigation();
+  const hideItem = useHideFromRadar();
+  const { data, isError, refetch } = useGetRadarQuery(undefined, {
+    skip: !useIsFocused(),
+    refetchOnMountOrArgChange: true,
+    pollingInterval: REFRESH_INTERVAL_MS,
+  });
+
+  function renderStatus(): ReactElement | null {
+    if (isError) return <LoadErrorView onRetry={refetch} />;
+    if (!data) return <LoadingView />;
+    return data.items.length === 0 ? (
+      <StatusView icon={Radar} title={t('emptyTitle')} message={t('emptyMessage')} />
+    ) : null;
+  }
+
+  const status = renderStatus();
+  return (
+    <ScreenLayout title={t('common:tabs.radar')} isScrollable={!status}>
+      {status ?? (
+        <AppText variant="detail" color="textSecondary">
+          {t('intro')}
+        </AppText>
+      )}
+      {!status &&
+        data?.items.map((item) => (
+          <RadarCard
+            key={item.id}
+            item={item}
+            now={data.now}
+            onOpen={() => navigation.navigate('Reader', { itemId: item.id })}
+            onHide={(visibility) => void hideItem(item, visibility)}
+          />
+        ))}
+    </ScreenLayout>
+  );
 }

@@ -1,6 +1,7 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useQuerySnapshot } from '../../shared/context/query-snapshot.hooks';
 import { getItem } from '../../shared/database/queries/item.queries';
 import { getReadingPosition } from '../../shared/database/queries/progress.queries';
 import type { Item } from '../../shared/domain/item';
@@ -8,7 +9,6 @@ import { getResumePosition } from '../../shared/domain/resume-position';
 import { ItemFileGate } from '../../shared/widgets/item-file-gate/item-file-gate.component';
 import { ReaderErrorView } from './components/reader-error-view.component';
 import { ReaderShell } from './components/reader-shell.component';
-import { useQuerySnapshot } from './hooks/query-snapshot.hooks';
 
 interface ReaderParameters {
   itemId: string;

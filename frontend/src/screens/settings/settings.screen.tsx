@@ -1,6 +1,82 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import packageManifest from '../../../package.json';
+import { OptionChips } from '../../shared/components/chip/option-chips.component';
+import { ListRow } from '../../shared/components/list-row/list-row.component';
+import { SectionLabel } from '../../shared/components/list-row/section-label.component';
+import { SwitchRow } from '../../shared/components/list-row/switch-row.component';
 import { ScreenLayout } from '../../shared/components/screen-layout/screen-layout.component';
+import { usePreferences } from '../../shared/context/preferences.hooks';
+import { formatBytes } from '../../shared/domain/text/format-bytes';
+import {
+  generalPreferences,
+  THEME_CHOICES,
+} from '../../shared/services/preferences/general.preferences';
+import { useGetStorageUsageQuery } from '../../shared/services/storage/storage.api';
+import { useAnnotationExport } from '../../shared/widgets/annotation-export/annotation-export.hooks';
+import { AccountSection } from './components/account-section.component';
+import { EraseDataRow } from './components/erase-data-row.component';
 
 export function SettingsScreen(): ReactElement {
-  return <ScreenLayout title="Settings">{null}</ScreenLayout>;
+  const { t } = useTranslation(['settings', 'common']);
+  const navigation = useNavigation();
+  const { values, changeValues } = usePreferences(generalPreferences);
+  const { data: usage } = useGetStorageUsageQuery(undefined, {
+    skip: !useIsFocused(),
+    refetchOnMountOrArgChange: true,
+  });
+  const { isExporting, shareExport } = useAnnotationExport();
+  return (
+    <ScreenLayout title={t('common:tabs.settings')} isScrollable>
+      <AccountSection />
+
+      <SectionLabel text={t('sections.theme')} />
+      <OptionChips
+        label={t('sections.theme')}
+        options={THEME_CHOICES}
+        value={values.theme}
+        getOptionLabel={(theme) => t(`themes.${theme}`)}
+        onChange={(theme) => changeValues({ theme })}
+      />
+
+      <SectionLabel text={t('sections.library')} />
+      <ListRow
+        label={t('readingDefaults')}
+        onPress={() => navigation.navigate('ReadingDefaults')}
+      />
+      <ListRow
+        label={t('sources')}
+        description={t('sourcesDescription')}
+        onPress={() => navigation.navigate('Sources')}
+      />
+      <SwitchRow
+        label={t('organizing')}
+        description={t('organizingDescription')}
+        value={values.isOrganizingEnabled}
+        onValueChange={(isOrganizingEnabled) => changeValues({ isOrganizingEnabled })}
+      />
+
+      <SectionLabel text={t('sections.data')} />
+      <ListRow
+        label={t('storage')}
+        value={usage && formatBytes(usage.usedBytes)}
+        description={
+          usage &&
+          t('storageDescription', { count: usage.fileCount, free: formatBytes(usage.freeBytes) })
+        }
+      />
+      <ListRow
+        label={t('export')}
+        description={t('exportDescription')}
+        disabled={isExporting}
+        onPress={() => void shareExport()}
+      />
+      <EraseDataRow />
+
+      <SectionLabel text={t('sections.about')} />
+      <ListRow label={t('licences')} onPress={() => navigation.navigate('Licences')} />
+      <ListRow label={t('version')} value={packageManifest.version} />
+    </ScreenLayout>
+  );
 }

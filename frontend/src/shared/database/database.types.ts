@@ -36,7 +36,6 @@ export const CHANGE_TOPICS = [
   'lookups',
   'radar',
   'sources',
-  'speech',
   'sync',
 ] as const;
 export type ChangeTopic = (typeof CHANGE_TOPICS)[number];

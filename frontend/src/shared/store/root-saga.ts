@@ -8,7 +8,6 @@ import { runPreferencesSaga } from '../services/preferences/preferences.saga';
 import { runRadarSaga } from '../services/radar/radar.saga';
 import { runReadingSaga } from '../services/reading/reading.saga';
 import { runSourcesSaga } from '../services/sources/sources.saga';
-import { runSpeechSaga } from '../services/speech/speech.saga';
 import { runSyncSaga } from '../services/sync/sync.saga';
 
 type FeatureSaga = (services: AppServices) => SagaIterator;
@@ -21,7 +20,6 @@ const FEATURE_SAGAS: FeatureSaga[] = [
   runReadingSaga,
   runRadarSaga,
   runSourcesSaga,
-  runSpeechSaga,
   runSyncSaga,
 ];
 const MAX_RESTART_DELAY_MS = 60_000;

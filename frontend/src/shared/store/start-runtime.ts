@@ -3,6 +3,7 @@ import createSagaMiddleware from 'redux-saga';
 import { type AppServices, createAppServices } from '../services/app-services';
 import { loadPreferences } from '../services/preferences/preferences.saga';
 import { preferencesLoaded } from '../services/preferences/preferences.slice';
+import { runPendingErasure } from '../services/storage/erasure.service';
 import { databaseApi } from './database-api';
 import { forwardEvents } from './forward-events';
 import { networkChanged } from './network.slice';
@@ -13,14 +14,15 @@ import { runRootSaga } from './root-saga';
 export interface AppRuntime {
   services: AppServices;
   store: Store<RootState>;
-  /** Cancels every saga and subscription. */
-  stop(): void;
+  /** Cancels every saga and subscription, and rejects all later database access. */
+  stop(): Promise<void>;
 }
 
 export async function startRuntime({
   adapters,
   configuration,
 }: Pick<AppServices, 'adapters' | 'configuration'>): Promise<AppRuntime> {
+  await runPendingErasure(adapters);
   const [services, preferences, networkState] = await Promise.all([
     createAppServices({ adapters, configuration }),
     loadPreferences(adapters.settingsStorage),
@@ -47,6 +49,7 @@ export async function startRuntime({
     stop() {
       stopForwarding();
       rootTask.cancel();
+      return services.database.db.destroy();
     },
   };
 }

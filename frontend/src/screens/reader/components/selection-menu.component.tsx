@@ -3,8 +3,8 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../../shared/components/app-text/app-text.component';
 import { ToolbarButton } from '../../../shared/components/button/toolbar-button.component';
 import { ColourSwatches } from '../../../shared/components/colour-swatches/colour-swatches.component';
@@ -26,7 +26,7 @@ export function SelectionMenu({
 }): ReactElement {
   const { t } = useTranslation('reader');
   const styles = useReaderStyles();
-  const frame = useSafeAreaFrame();
+  const frame = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const width = (isStored ? 7 : 6) * SIZES.touchTarget + BORDER_WIDTH_SUM;
   const height = (content.noteText === null ? 1 : 2) * SIZES.touchTarget + BORDER_WIDTH_SUM;

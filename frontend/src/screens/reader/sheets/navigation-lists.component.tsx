@@ -9,25 +9,20 @@ import { View } from 'react-native';
 import { AnnotationCard } from '../../../shared/components/annotation-card/annotation-card.component';
 import { AppText } from '../../../shared/components/app-text/app-text.component';
 import { ToolbarButton } from '../../../shared/components/button/toolbar-button.component';
+import { ContentsEntryList } from '../../../shared/components/contents-entry-list/contents-entry-list.component';
 import { StatusView } from '../../../shared/components/status-view/status-view.component';
 import { Touchable } from '../../../shared/components/touchable/touchable.component';
-import { SPACING } from '../../../shared/theme/tokens';
 import { describePercent, getPageLabel } from '../reader.labels';
 import type { ReaderSheetProps } from './sheet.types';
 import { useSheetStyles } from './sheets.styles';
 
 type ListProps = Pick<ReaderSheetProps, 'session' | 'openedDocument'>;
 
-const MAX_INDENT_DEPTH = 4;
-const ROWS_ABOVE_CURRENT_ENTRY = 3;
-
 export function ContentsList({
   session,
   openedDocument: { contents, pages },
 }: ListProps): ReactElement {
   const { t } = useTranslation('reader');
-  const styles = useSheetStyles();
-  const currentIndex = session.position.location?.contentsIndex ?? -1;
   if (contents.length === 0)
     return (
       <StatusView
@@ -37,35 +32,11 @@ export function ContentsList({
       />
     );
   return (
-    <FlashList
-      data={contents}
-      contentContainerStyle={styles.list}
-      initialScrollIndex={
-        currentIndex > ROWS_ABOVE_CURRENT_ENTRY
-          ? currentIndex - ROWS_ABOVE_CURRENT_ENTRY
-          : undefined
-      }
-      renderItem={({ item: { label, locator, depth, pageIndex }, index }) => (
-        <Touchable
-          testID={index === currentIndex ? 'current-contents-entry' : undefined}
-          onPress={() => session.goToFromSheet({ locator })}
-          style={[styles.row, { paddingLeft: Math.min(depth, MAX_INDENT_DEPTH) * SPACING.lg }]}
-        >
-          <AppText
-            variant={index === currentIndex ? 'heading' : 'body'}
-            color={index === currentIndex ? 'accent' : 'text'}
-            accessibilityHint={index === currentIndex ? t('navigation.currentChapter') : undefined}
-            style={styles.rowContent}
-          >
-            {label}
-          </AppText>
-          {pageIndex !== undefined && (
-            <AppText variant="detail" color="textSecondary">
-              {getPageLabel(pageIndex, pages)}
-            </AppText>
-          )}
-        </Touchable>
-      )}
+    <ContentsEntryList
+      entries={contents}
+      currentIndex={session.position.location?.contentsIndex}
+      getPageLabel={(pageIndex) => getPageLabel(pageIndex, pages)}
+      onPress={(locator) => session.goToFromSheet({ locator })}
     />
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable } from 'react-native';
+import { KeyboardAvoidingView, Pressable, useWindowDimensions } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useModalStyles } from './modal.styles';
 
 const TRANSITION_DURATION_MS = 200;
@@ -31,7 +31,7 @@ export function ModalFrame({
   children,
 }: ModalFrameProps): ReactElement {
   const styles = useModalStyles();
-  const frame = useSafeAreaFrame();
+  const frame = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isSliding = !useReducedMotion() && position === 'bottom';
   return (

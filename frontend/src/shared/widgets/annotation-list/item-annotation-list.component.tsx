@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,12 +8,14 @@ import { AppText } from '../../components/app-text/app-text.component';
 import { Button } from '../../components/button/button.component';
 import { SectionLabel } from '../../components/list-row/section-label.component';
 import { useListItemAnnotationsQuery } from '../../services/items/items.api';
+import { useAnnotationExport } from '../annotation-export/annotation-export.hooks';
 
 const PREVIEW_COUNT = 20;
 
 /** An item's first highlights and notes under a section label, for use inside a scroll view. */
 export function ItemAnnotationList({ itemId }: { itemId: string }): ReactElement {
-  const { t } = useTranslation('reader');
+  const { t } = useTranslation(['reader', 'notes']);
+  const { isExporting, shareExport } = useAnnotationExport(itemId);
   const navigation = useNavigation();
   const { data: annotations } = useListItemAnnotationsQuery({ itemId });
   return (
@@ -35,6 +38,15 @@ export function ItemAnnotationList({ itemId }: { itemId: string }): ReactElement
           variant="text"
           label={t('annotation.showAll', { count: annotations.length })}
           onPress={() => navigation.navigate('Notes', { itemId })}
+        />
+      )}
+      {annotations && annotations.length > 0 && (
+        <Button
+          variant="secondary"
+          icon={Share}
+          label={t('notes:export')}
+          isBusy={isExporting}
+          onPress={() => void shareExport()}
         />
       )}
     </View>

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { useServices } from '../../../shared/context/services.context';
-import type { QueryBuilder } from '../../../shared/database/database.types';
+import { useServices } from './services.context';
+import type { QueryBuilder } from '../database/database.types';
 
 export type QuerySnapshot<Value> =
   { state: 'loading' } | { state: 'failed'; retry: () => void } | { state: 'loaded'; value: Value };

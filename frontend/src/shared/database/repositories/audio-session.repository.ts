@@ -1,0 +1,16 @@
+import type { QueryBuilder, WriteContext } from '../database.types';
+import type { AudioSession } from '../schema/speech.schema';
+
+export function getAudioSession(
+  db: QueryBuilder,
+  { itemId }: { itemId: string },
+): Promise<AudioSession | undefined> {
+  return db.selectFrom('audioSessions').selectAll().where('itemId', '=', itemId).executeTakeFirst();
+}
+
+export async function saveAudioSession(
+  context: WriteContext,
+  session: AudioSession,
+): Promise<void> {
+  await context.db.replaceInto('audioSessions').values(session).execute();
+}
