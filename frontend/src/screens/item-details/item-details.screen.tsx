@@ -1,7 +1,91 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import BookX from 'lucide-react-native/icons/book-x';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../shared/components/button/button.component';
+import { ToolbarButton } from '../../shared/components/button/toolbar-button.component';
+import { PromptDialog } from '../../shared/components/modal/prompt-dialog.component';
 import { ScreenLayout } from '../../shared/components/screen-layout/screen-layout.component';
+import {
+  LoadErrorView,
+  LoadingView,
+  StatusView,
+} from '../../shared/components/status-view/status-view.component';
+import { useGetItemQuery } from '../../shared/services/items/items.api';
+import { ItemAnnotationList } from '../../shared/widgets/annotation-list/item-annotation-list.component';
+import { ExpandableText } from './components/expandable-text.component';
+import { FieldSection, FileSection } from './components/fact-sections.component';
+import { ItemActions } from './components/item-actions.component';
+import { CollectionChips, FacetChips } from './components/item-chips.component';
+import { ItemHeader } from './components/item-header.component';
+import { MetadataSection } from './components/metadata-section.component';
+import { useItemDeletion } from './item-details.hooks';
+import { useItemDetailsStyles } from './item-details.styles';
 
 export function ItemDetailsScreen({ route }: StaticScreenProps<{ itemId: string }>): ReactElement {
-  return <ScreenLayout title="ItemDetails">{JSON.stringify(route.params) && null}</ScreenLayout>;
+  const { itemId } = route.params;
+  const { t } = useTranslation(['itemDetails', 'common']);
+  const navigation = useNavigation();
+  const styles = useItemDetailsStyles();
+  const { currentData, isError, refetch } = useGetItemQuery({ itemId });
+  const deletion = useItemDeletion();
+  const item = currentData ?? deletion.item ?? currentData;
+
+  if (!item) {
+    return (
+      <ScreenLayout title={t('title')} onBack={navigation.goBack}>
+        {item === null && (
+          <StatusView icon={BookX} title={t('missingTitle')} message={t('missingMessage')}>
+            <Button label={t('common:close')} onPress={() => navigation.goBack()} />
+          </StatusView>
+        )}
+        {item === undefined && (isError ? <LoadErrorView onRetry={refetch} /> : <LoadingView />)}
+      </ScreenLayout>
+    );
+  }
+  return (
+    <ScreenLayout
+      title={t('title')}
+      onBack={navigation.goBack}
+      isScrollable
+      actions={
+        <ToolbarButton
+          icon={Pencil}
+          label={t('editor.title')}
+          onPress={() => navigation.navigate('ItemEditor', { itemId })}
+        />
+      }
+    >
+      <ItemHeader item={item} />
+      {item.description ? <ExpandableText text={item.description} /> : null}
+      <FacetChips item={item} />
+      <ItemActions item={item} />
+      <CollectionChips itemId={itemId} />
+      <ItemAnnotationList itemId={itemId} />
+      <FieldSection
+        item={item}
+        onEdit={(focusedField) => navigation.navigate('ItemEditor', { itemId, focusedField })}
+      />
+      <MetadataSection item={item} />
+      <FileSection item={item} />
+      <Button
+        variant="danger"
+        icon={Trash2}
+        label={t('delete')}
+        onPress={() => deletion.requestDeletion(item)}
+        style={styles.deleteButton}
+      />
+      <PromptDialog
+        {...deletion.dialogProps}
+        title={t('deleteTitle')}
+        message={t(`deleteMessage.${item.syncState === 'local' ? 'local' : 'synced'}`, {
+          title: item.title,
+        })}
+        confirmLabel={t('common:delete')}
+        isDestructive
+      />
+    </ScreenLayout>
+  );
 }

@@ -1,0 +1,60 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { type Control, useForm } from 'react-hook-form';
+import { useDatabaseWrite } from '../../shared/context/database-write.hooks';
+import { patchItemMetadata } from '../../shared/database/repositories/item.repository';
+import type { Item } from '../../shared/domain/item';
+import type { MetadataPatch } from '../../shared/domain/metadata/metadata-patch';
+import {
+  createFormInput,
+  extractEdits,
+  type ItemFormInput,
+  type ItemFormOutput,
+  itemFormSchema,
+} from './item-form';
+
+const resolver = zodResolver(itemFormSchema);
+
+export type ItemFormControl = Control<ItemFormInput, unknown, ItemFormOutput>;
+
+interface ItemFormState {
+  control: ItemFormControl;
+  hasUnsavedChanges: boolean;
+  isSaving: boolean;
+  saveEdits: () => void;
+}
+
+export function useItemForm(item: Item): ItemFormState {
+  const navigation = useNavigation();
+  const write = useDatabaseWrite();
+  // A lookup or a sync during the edit must neither reset the form nor count as an edit.
+  const [initialItem] = useState(item);
+  const [isSaved, setIsSaved] = useState(false);
+  const { control, handleSubmit, formState } = useForm({
+    resolver,
+    defaultValues: createFormInput(initialItem),
+  });
+
+  // The discard guard must be off before the screen closes.
+  useEffect(() => {
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
+
+  const submitForm = handleSubmit(async (output) => {
+    const edits = extractEdits(output, initialItem);
+    const patches: MetadataPatch[] = [{ provenance: 'user', values: edits }];
+    if (edits.title !== undefined) {
+      // These were inferred from the previous title, and would disappear with it.
+      const { authors, series, seriesIndex } = initialItem.inferredValues;
+      patches.unshift({ provenance: 'fileName', values: { authors, series, seriesIndex } });
+    }
+    setIsSaved(await write((context) => patchItemMetadata(context, { itemId: item.id, patches })));
+  });
+  return {
+    control,
+    hasUnsavedChanges: formState.isDirty && !isSaved,
+    isSaving: formState.isSubmitting,
+    saveEdits: () => void submitForm(),
+  };
+}
