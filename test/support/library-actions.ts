@@ -11,8 +11,19 @@ function getCellTitle(page: Page, title: string) {
   return page.getByTestId('cell-title').and(page.getByText(title, { exact: true }));
 }
 
-export function getItemTitles(page: Page) {
-  return getItemCells(page).getByTestId('cell-title');
+/** Returns the titles in display order, which differs from DOM order in a list that recycles rows. */
+export function listItemTitles(page: Page) {
+  return getItemCells(page)
+    .getByTestId('cell-title')
+    .evaluateAll((titles) =>
+      titles
+        .sort((left, right) => left.getBoundingClientRect().top - right.getBoundingClientRect().top)
+        .map((title) => title.textContent),
+    );
+}
+
+export function tapButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true }).tap();
 }
 
 export function getCollectionCell(page: Page, name: string) {

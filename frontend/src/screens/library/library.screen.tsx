@@ -12,8 +12,9 @@ import { usePagedListStyles } from '../../shared/components/paged-list/paged-lis
 import { ScreenLayout } from '../../shared/components/screen-layout/screen-layout.component';
 import { StatusView } from '../../shared/components/status-view/status-view.component';
 import { SearchField } from '../../shared/components/text-field/search-field.component';
-import { useAppDispatch } from '../../shared/context/store.hooks';
+import { useAppDispatch, useAppSelector } from '../../shared/context/store.hooks';
 import { importSheetOpened, rescanRequested } from '../../shared/services/import/import.actions';
+import { selectIsRescanning } from '../../shared/services/import/import.slice';
 import { ItemList } from '../../shared/widgets/item-list/item-list.component';
 import { BulkActionToolbar } from '../../shared/widgets/item-selection/bulk-action-toolbar.component';
 import { SelectionButtons } from '../../shared/widgets/item-selection/selection-buttons.component';
@@ -30,6 +31,7 @@ export function LibraryScreen(): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { filters, changeFilters, list, selection, startedEntries, isLibraryEmpty } = useLibrary();
+  const isRescanning = useAppSelector(selectIsRescanning);
   const { isSelecting } = selection;
   const { filter } = list.query;
 
@@ -103,6 +105,7 @@ export function LibraryScreen(): ReactElement {
             selection={selection}
             header={header}
             emptyState={emptyState}
+            isRefreshing={isRescanning}
             onRefresh={() => dispatch(rescanRequested())}
           />
         </>

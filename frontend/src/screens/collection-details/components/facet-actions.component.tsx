@@ -42,7 +42,9 @@ export function FacetActions({
     { skip: !isRenaming || targetKey === createFacetKey({ facet, label: name }) },
   );
 
-  const submitName = handleSubmit(async ({ label }) => {
+  const submitName = handleSubmit(async (values) => {
+    // A merge keeps the target's spelling.
+    const label = mergeTarget ?? values.label;
     if (label === name || (await write((context) => renameFacet(context, { facet, key, label }))))
       setIsRenaming(false);
   });

@@ -23,6 +23,7 @@ export interface PagedListProps<Entry> {
   sections?: readonly IndexSection[];
   header?: ReactElement;
   emptyState?: ReactElement;
+  isRefreshing?: boolean;
   onRefresh?: () => void;
 }
 
@@ -37,6 +38,7 @@ export function PagedList<Entry>({
   sections,
   header,
   emptyState,
+  isRefreshing = false,
   onRefresh,
 }: PagedListProps<Entry>): ReactElement {
   const styles = usePagedListStyles();
@@ -94,7 +96,7 @@ export function PagedList<Entry>({
         showsVerticalScrollIndicator={!sections}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={Keyboard.dismiss}
-        refreshing={false}
+        refreshing={isRefreshing}
         onRefresh={onRefresh}
       />
       {sections && <SectionIndexBar sections={sections} onSelect={scrollToEntry} />}

@@ -10,7 +10,7 @@ import type { ItemListModel } from './item-list.hooks';
 
 interface ItemListProps extends Pick<
   PagedListProps<LibraryEntry>,
-  'header' | 'emptyState' | 'onRefresh'
+  'header' | 'emptyState' | 'isRefreshing' | 'onRefresh'
 > {
   list: ItemListModel;
   selection: Pick<ItemSelection, 'isSelecting' | 'selectedIds' | 'toggleItem'>;

@@ -5,7 +5,7 @@ import { useServices } from '../../context/services.context';
 import { useAppDispatch } from '../../context/store.hooks';
 import { listItemIds } from '../../database/queries/library.queries';
 import type { LibraryQuery } from '../../domain/library/library-query';
-import { noticeShown } from '../../services/notices/notices.slice';
+import { noticeDismissed, noticeShown } from '../../services/notices/notices.slice';
 
 const NO_IDS: ReadonlySet<string> = new Set();
 
@@ -30,7 +30,11 @@ export function useItemSelection(): ItemSelection {
   return {
     isSelecting: selectedIds !== null,
     selectedIds: selectedIds ?? NO_IDS,
-    startSelection: useCallback(() => setSelectedIds(NO_IDS), []),
+    startSelection: useCallback(() => {
+      // A notice would cover the bulk actions.
+      dispatch(noticeDismissed());
+      setSelectedIds(NO_IDS);
+    }, [dispatch]),
     endSelection,
     toggleItem: useCallback(({ id }) => {
       setSelectedIds((previousIds) => {
