@@ -11,6 +11,7 @@
       #root {
         height: 100%;
         margin: 0;
+        overscroll-behavior: none;
       }
       body {
         overflow: hidden;

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import Radar from 'lucide-react-native/icons/radar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,22 +9,16 @@ import {
   LoadingView,
   StatusView,
 } from '../../shared/components/status-view/status-view.component';
+import { useFocusedQueryOptions } from '../../shared/context/focused-query.hooks';
 import { useGetRadarQuery } from '../../shared/services/radar/radar.api';
 import { RadarCard } from './radar-card.component';
 import { useHideFromRadar } from './radar.hooks';
-
-/** Eligibility changes with time alone, for example while the app is suspended on this tab. */
-const REFRESH_INTERVAL_MS = 60_000;
 
 export function RadarScreen(): ReactElement {
   const { t } = useTranslation(['radar', 'common']);
   const navigation = useNavigation();
   const hideItem = useHideFromRadar();
-  const { data, isError, refetch } = useGetRadarQuery(undefined, {
-    skip: !useIsFocused(),
-    refetchOnMountOrArgChange: true,
-    pollingInterval: REFRESH_INTERVAL_MS,
-  });
+  const { data, isError, refetch } = useGetRadarQuery(undefined, useFocusedQueryOptions());
 
   function renderStatus(): ReactElement | null {
     if (isError) return <LoadErrorView onRetry={refetch} />;
