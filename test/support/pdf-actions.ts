@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import type { Point } from './gestures';
 import { importFiles } from './import-files';
 import { getItemCells } from './library-actions';
-import { closeSheet, openReaderSheet, waitForReader } from './reader-actions';
+import { closeSheet, openReaderSheet, showReaderBars, waitForReader } from './reader-actions';
 
 export const PDF_FRAME_SELECTOR = 'iframe[title="PDF pages"]';
 
@@ -85,4 +85,11 @@ export async function changePdfAppearance(page: Page, ...names: string[]) {
   for (const name of names)
     await sheet.getByRole('radio', { name }).or(sheet.getByRole('switch', { name })).tap();
   await closeSheet(page);
+}
+
+export async function tapScrubber(page: Page, fraction: number) {
+  await showReaderBars(page);
+  const slider = page.getByRole('slider', { name: 'Position' });
+  const { width, height } = await getBox(slider);
+  await slider.tap({ position: { x: 4 + (width - 8) * fraction, y: height / 2 } });
 }
