@@ -13,21 +13,32 @@ export async function getDirectoryHandle(
   return directory;
 }
 
-export async function resolveParent(
+/** Resolving a directory costs one round trip to the browser process per path segment. */
+const directoriesByPath = new Map<string, FileSystemDirectoryHandle>();
+
+/** Runs `operation` on the parent directory of `path`. With `create`, a missing parent is created. */
+export async function accessEntry<Result>(
   path: string,
+  operation: (directory: FileSystemDirectoryHandle, name: string) => Promise<Result>,
   options?: { create: boolean },
-): Promise<{ directory: FileSystemDirectoryHandle; name: string }> {
+): Promise<Result> {
   const segments = path.split('/');
   const name = segments.pop() as string;
-  return { directory: await getDirectoryHandle(segments, options), name };
+  const directoryPath = segments.join('/');
+  const cachedDirectory = directoriesByPath.get(directoryPath);
+  // The cached directory may have been removed.
+  const result = cachedDirectory ? await ignoreNotFound(operation(cachedDirectory, name)) : null;
+  if (result !== null) return result;
+  const directory = await getDirectoryHandle(segments, options);
+  directoriesByPath.set(directoryPath, directory);
+  return operation(directory, name);
 }
 
-export async function getFileHandle(
+export function getFileHandle(
   path: string,
   options?: { create: boolean },
 ): Promise<FileSystemFileHandle> {
-  const { directory, name } = await resolveParent(path, options);
-  return directory.getFileHandle(name, options);
+  return accessEntry(path, (directory, name) => directory.getFileHandle(name, options), options);
 }
 
 export async function getStoredFile(path: string): Promise<File> {

@@ -1,12 +1,13 @@
 import type { FileStorage, StoredEntry } from '@endleaf/frontend/src/shared/bridge/file-storage';
 import { createSHA256 } from 'hash-wasm';
+import { LRUCache } from 'lru-cache';
 import { exposeWorkerFunctions } from '../worker-rpc';
 import {
+  accessEntry,
   getDirectoryHandle,
   getFileHandle,
   getStoredFile,
   ignoreNotFound,
-  resolveParent,
 } from './opfs';
 
 export interface StorageFunctions extends Omit<FileStorage, 'getUri'> {
@@ -15,76 +16,101 @@ export interface StorageFunctions extends Omit<FileStorage, 'getUri'> {
 }
 
 const CHUNK_BYTES = 4 * 1024 * 1024;
+const WRITE_CACHE_BYTES = 4 * CHUNK_BYTES;
 
-/** Reuses one buffer, so that memory does not depend on when the garbage collector runs. */
-async function forEachChunk(blob: Blob, consumeChunk: (chunk: Uint8Array) => void): Promise<void> {
-  const reader = blob.stream().getReader({ mode: 'byob' });
-  let buffer = new ArrayBuffer(Math.max(1, Math.min(blob.size, CHUNK_BYTES)));
-  for (;;) {
-    const { done, value } = await reader.read(new Uint8Array(buffer));
-    if (done) return;
-    consumeChunk(value);
-    buffer = value.buffer;
-  }
-}
+/**
+ * The content of small files between their write and their move. Each OPFS read costs several
+ * round trips to the browser process, where a phone reads from the kernel's page cache.
+ */
+const writeCache = new LRUCache<string, Uint8Array<ArrayBuffer>>({
+  maxSize: WRITE_CACHE_BYTES,
+  sizeCalculation: (bytes) => bytes.length + 1,
+});
 
 /** Chromium never settles `createSyncAccessHandle` if the file handle is collected meanwhile. */
 const retainedHandles = new Set<FileSystemFileHandle>();
 
+/** Uses slices, because Chromium can collect a blob's stream during a read, which then never settles. */
+async function forEachChunk(
+  blob: Blob,
+  consumeChunk: (chunk: Uint8Array, offset: number) => void,
+): Promise<void> {
+  for (let offset = 0; offset < blob.size; offset += CHUNK_BYTES) {
+    const buffer = await blob.slice(offset, offset + CHUNK_BYTES).arrayBuffer();
+    consumeChunk(new Uint8Array(buffer), offset);
+    // Frees the memory without waiting for the garbage collector.
+    buffer.transfer(0);
+  }
+}
+
+async function writeFromOffset(
+  { path, offset }: { path: string; offset: number },
+  writeContent: (handle: FileSystemSyncAccessHandle) => unknown,
+): Promise<void> {
+  writeCache.delete(path);
+  const fileHandle = await getFileHandle(path, { create: true });
+  retainedHandles.add(fileHandle);
+  const accessHandle = await fileHandle
+    .createSyncAccessHandle()
+    .finally(() => retainedHandles.delete(fileHandle));
+  try {
+    if (accessHandle.getSize() > offset) accessHandle.truncate(offset);
+    await writeContent(accessHandle);
+  } finally {
+    accessHandle.close();
+  }
+}
+
+async function writeBytes(path: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
+  await writeFromOffset({ path, offset: 0 }, (handle) => handle.write(bytes, { at: 0 }));
+  writeCache.set(path, bytes);
+}
+
 const functions: StorageFunctions = {
   async writeBlob({ path, blob, offset = 0 }) {
-    const fileHandle = await getFileHandle(path, { create: true });
-    retainedHandles.add(fileHandle);
-    const accessHandle = await fileHandle
-      .createSyncAccessHandle()
-      .finally(() => retainedHandles.delete(fileHandle));
-    try {
-      accessHandle.truncate(offset);
-      let position = offset;
-      await forEachChunk(
-        blob,
-        (chunk) => (position += accessHandle.write(chunk, { at: position })),
-      );
-    } finally {
-      accessHandle.close();
-    }
+    if (offset === 0 && blob.size <= CHUNK_BYTES)
+      return writeBytes(path, new Uint8Array(await blob.arrayBuffer()));
+    await writeFromOffset({ path, offset }, (handle) =>
+      forEachChunk(blob, (chunk, chunkOffset) => handle.write(chunk, { at: offset + chunkOffset })),
+    );
   },
   writeFile: ({ path, content, encoding }) =>
-    functions.writeBlob({
+    writeBytes(
       path,
-      blob: new Blob([encoding === 'base64' ? Uint8Array.fromBase64(content) : content]),
-    }),
-  getFileSize: async ({ path }) => (await ignoreNotFound(getStoredFile(path)))?.size ?? null,
+      encoding === 'base64' ? Uint8Array.fromBase64(content) : new TextEncoder().encode(content),
+    ),
+  getFileSize: async ({ path }) =>
+    writeCache.get(path)?.length ?? (await ignoreNotFound(getStoredFile(path)))?.size ?? null,
   async computeFileHash({ path }) {
-    const file = await getStoredFile(path);
     // Web Crypto is several times faster, but has no incremental interface.
-    if (file.size <= CHUNK_BYTES)
-      return new Uint8Array(
-        await crypto.subtle.digest('SHA-256', await file.arrayBuffer()),
-      ).toHex();
+    const bytes = writeCache.get(path);
+    if (bytes) return new Uint8Array(await crypto.subtle.digest('SHA-256', bytes)).toHex();
     const hasher = await createSHA256();
-    await forEachChunk(file, (chunk) => hasher.update(chunk));
+    await forEachChunk(await getStoredFile(path), (chunk) => hasher.update(chunk));
     return hasher.digest('hex');
   },
   async readRange({ path, offset, length }) {
-    const file = await getStoredFile(path);
-    return new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()).toBase64();
+    const bytes =
+      writeCache.get(path)?.subarray(offset, offset + length) ??
+      new Uint8Array(
+        await (await getStoredFile(path)).slice(offset, offset + length).arrayBuffer(),
+      );
+    return bytes.toBase64();
   },
   async moveFile({ sourcePath, targetPath }) {
-    const [source, target] = await Promise.all([
-      getFileHandle(sourcePath),
-      resolveParent(targetPath, { create: true }),
-    ]);
+    writeCache.delete(sourcePath);
+    writeCache.delete(targetPath);
+    const source = await getFileHandle(sourcePath);
     // OPFS locks the target during a move and rejects a concurrent move to it.
     await navigator.locks.request(`move/${targetPath}`, () =>
-      source.move(target.directory, target.name),
+      accessEntry(targetPath, (directory, name) => source.move(directory, name), { create: true }),
     );
   },
   async removePath({ path }) {
+    for (const key of [...writeCache.keys()])
+      if (`${key}/`.startsWith(`${path}/`)) writeCache.delete(key);
     await ignoreNotFound(
-      resolveParent(path).then(({ directory, name }) =>
-        directory.removeEntry(name, { recursive: true }),
-      ),
+      accessEntry(path, (directory, name) => directory.removeEntry(name, { recursive: true })),
     );
   },
   async listDirectory({ path }) {
