@@ -1,9 +1,15 @@
 import { expect, type Page } from '@playwright/test';
 import { type ImportedFile, importFiles } from './import-files';
 import { getItemCells } from './library-actions';
-import { openReaderSheet, waitForReader, waitForSheetToClose } from './reader-actions';
+import {
+  getStoredPosition,
+  scrubToFraction,
+  openReaderSheet,
+  waitForReader,
+  waitForSheetToClose,
+} from './reader-actions';
 
-export const BOOK_FRAME_SELECTOR = 'iframe[title="Book page"]';
+const BOOK_FRAME_SELECTOR = 'iframe[title="Book page"]';
 
 /** Imports one file into an empty library and opens it. */
 export async function importAndOpenBook(page: Page, file: ImportedFile) {
@@ -88,6 +94,19 @@ export function expectVisibleText(page: Page, expectedText: string) {
 export function tapPageEdge(page: Page, side: 'left' | 'right') {
   const { width, height } = page.viewportSize()!;
   return page.touchscreen.tap(side === 'left' ? 1 : width - 1, height / 2);
+}
+
+/** The slider's thumb has a width, so the first drag can be a little off. Later drags correct it. */
+export async function scrubToPercent(page: Page, expectedPercent: number) {
+  let fraction = expectedPercent / 100;
+  await expect(async () => {
+    const previousPosition = await getStoredPosition(page);
+    await scrubToFraction(page, fraction);
+    await expect.poll(() => getStoredPosition(page)).not.toEqual(previousPosition);
+    const { percent } = (await getStoredPosition(page))!;
+    fraction += (expectedPercent - percent) / 100;
+    expect(Math.round(percent)).toBe(expectedPercent);
+  }).toPass({ intervals: [0], timeout: 30_000 });
 }
 
 /** Searches the book, and jumps to the first match. */

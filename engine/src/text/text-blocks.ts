@@ -59,11 +59,18 @@ function isCode(lines: SourceLine[]): boolean {
   return countMatches(CODE_SYNTAX) >= minCount || countMatches(TABLE_SYNTAX) >= minCount;
 }
 
+/** In verse, a line starts with a capital even where no sentence does. */
+function isCapitalizedVerse(lines: SourceLine[]): boolean {
+  return (
+    lines.length > 2 &&
+    lines.every(({ text }) => CAPITALIZED_START.test(text) && /\p{Ll}/u.test(text)) &&
+    !lines.every(({ text }) => SENTENCE_END.test(text))
+  );
+}
+
 /** Groups the lines that a hard wrap separated. */
 function joinWrappedLines(lines: SourceLine[], wrapWidth: number | null): SourceLine[][] {
-  const isVerse =
-    lines.length > 2 &&
-    lines.every(({ text }) => CAPITALIZED_START.test(text) && /\p{Ll}/u.test(text));
+  const isVerse = isCapitalizedVerse(lines);
   const runs: SourceLine[][] = [];
   for (const line of lines) {
     const run = runs.at(-1) ?? [];

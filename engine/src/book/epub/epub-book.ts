@@ -4,8 +4,10 @@ import type { RangeReader } from '../../host/range-reader';
 import { decodeXml } from '../../metadata/decode-xml';
 import type { Book, BookContentsEntry, BookSection } from '../model/book.types';
 import { SectionText } from '../model/section-text';
-import { getPathKey, openEpubArchive } from './epub-archive';
+import { openEpubArchive } from './epub-archive';
+import { getPathKey } from './epub-paths';
 import { createCfi, createSectionFinder, resolveEpubLocator } from './epub-locators';
+import { expandFencedMath } from './legacy-mathml';
 import { createImageDocument, parseSection, repairXml } from './parse-section';
 import { sanitizeSection } from './sanitize-section';
 
@@ -84,6 +86,7 @@ export async function openEpubBook(
       const loadedDocument = await loadDocument(path);
       const { documentElement: root, body } = loadedDocument ?? parseSection('');
       sanitizeSection(root, path);
+      expandFencedMath(root);
       const text = new SectionText(body);
       return {
         index,

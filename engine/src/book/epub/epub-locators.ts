@@ -10,7 +10,7 @@ import {
 } from 'foliate-js/epubcfi.js';
 import type { Book } from '../model/book.types';
 import type { SectionText, TextSpan } from '../model/section-text';
-import { getPathKey } from './epub-archive';
+import { getPathKey } from './epub-paths';
 
 function getCommonPath(cfi: ParsedCfi): CfiPath {
   return 'parent' in cfi ? cfi.parent : cfi;

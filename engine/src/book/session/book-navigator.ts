@@ -49,10 +49,16 @@ export class BookNavigator {
 
   async goTo(bookTarget: BookTarget, cause: 'jump' | 'link'): Promise<void> {
     const target = this.resolveTarget(bookTarget);
-    if (target)
-      await this.enqueueTask(async () =>
-        this.moveAnchor(await this.renderer.showPosition(target), cause),
+    if (!target) return;
+    await this.enqueueTask(async () => {
+      const position = await this.renderer.showPosition(target);
+      // A percentage names no passage, so the position is the start of the page that it leads to.
+      const firstSpan = 'percent' in bookTarget ? this.renderer.listVisibleSpans()[0] : undefined;
+      this.moveAnchor(
+        firstSpan ? { content: firstSpan.content, offset: firstSpan.start } : position,
+        cause,
       );
+    });
   }
 
   turnPage(step: Step): Promise<void> {

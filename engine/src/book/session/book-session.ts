@@ -6,7 +6,7 @@ import type {
 } from '@endleaf/contracts/engine/book';
 import type { LocationChange, ReaderLocation } from '@endleaf/contracts/engine/reader';
 import type { DocumentHost } from '../../host/connect-document';
-import { isExternalUrl } from '../epub/epub-archive';
+import { isExternalUrl } from '../epub/epub-paths';
 import { extractFootnote, isNoteReference } from '../epub/footnotes';
 import { LINK_ATTRIBUTE } from '../epub/sanitize-section';
 import { ImageViewer } from '../input/image-viewer';

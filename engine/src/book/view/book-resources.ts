@@ -1,6 +1,6 @@
 import { encodeBase64 } from '../../host/base64';
 import { decodeXml } from '../../metadata/decode-xml';
-import { resolveReference } from '../epub/epub-archive';
+import { resolveReference } from '../epub/epub-paths';
 import type { Book } from '../model/book.types';
 import { rewritePublisherCss } from './publisher-css';
 

@@ -5,6 +5,8 @@ import { FONT_FAMILIES } from './reader-fonts';
 import reflowableCss from './reflowable.css';
 
 export const OVERFLOW_ATTRIBUTE = 'data-endleaf-overflow';
+/** Vertical text needs room between its lines for ruby. */
+const RUBY_LINE_HEIGHT = 0.25;
 const FONT_SAMPLE_COUNT = 15;
 /** A shorter section, such as a title page, may have no body text. */
 const MIN_BODY_TEXT_LENGTH = 1000;
@@ -86,7 +88,7 @@ export function applyReflowableStyles(
     'font-family': traits.isVertical && font !== 'sans' ? 'serif' : FONT_FAMILIES[font],
     'font-size': `${fontSize}px`,
     'font-scale': '1',
-    'line-height': String(lineHeight),
+    'line-height': String(lineHeight + (traits.isVertical ? RUBY_LINE_HEIGHT : 0)),
     'text-align': isJustified ? 'justify' : 'start',
     'paragraph-align': isJustified ? 'justify' : 'left',
     hyphens: isJustified ? 'auto' : 'manual',

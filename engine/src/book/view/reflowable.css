@@ -132,6 +132,15 @@
     overflow: auto !important;
   }
 
+  [data-endleaf-overflow]::-webkit-scrollbar {
+    width: 3px;
+    height: 3px;
+  }
+
+  [data-endleaf-overflow]::-webkit-scrollbar-thumb {
+    background: color-mix(in srgb, var(--endleaf-text-color) 40%, transparent);
+  }
+
   math[data-endleaf-overflow] {
     display: block math !important;
   }
@@ -161,6 +170,11 @@
 
   [data-endleaf-dark] html|*:not(:empty) {
     background-image: none !important;
+  }
+
+  ::selection {
+    background-color: rgb(74 144 226 / 45%) !important;
+    color: var(--endleaf-text-color) !important;
   }
 
   a[href] {

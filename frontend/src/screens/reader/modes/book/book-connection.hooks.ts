@@ -5,12 +5,13 @@ import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { useServices } from '../../../../shared/context/services.context';
+import { grantBookSource } from '../../../../shared/services/engine/book-source';
 import type { EngineConnection } from '../../../../shared/services/engine/engine-connection';
+import { monitorLiveness } from '../../../../shared/services/engine/liveness-monitor';
 import { ANNOTATION_SWATCHES } from '../../../../shared/theme/palettes';
 import type { EngineHostProps } from '../../../../shared/widgets/engine-host/engine-host.component';
 import type { ReadingModeProps } from '../reading-mode';
 import { useBookAppearance } from './book-appearance.hooks';
-import { monitorLiveness } from './liveness-monitor';
 
 /** After this many crashes or hangs in a row, the reader stops restarting the engine. */
 const MAX_FAILURE_COUNT = 3;
@@ -81,15 +82,8 @@ export function useBookConnection({
   }
 
   async function openBook(connection: EngineConnection<BookContract>): Promise<void> {
-    const { parser, encoding } = item.contentInfo;
-    const { file } = connection.grantFile({ path: item.fileUri, sizeBytes: item.sizeBytes });
     const { location, ...openedBook } = await connection.callMethod('openBook', {
-      source: {
-        file,
-        format: parser === 'txt' ? 'txt' : 'epub',
-        encoding,
-        language: item.language ?? undefined,
-      },
+      source: grantBookSource(connection, item),
       locator: shell.getCurrentLocator(),
       appearance,
       marks,
