@@ -1,4 +1,4 @@
-import { App } from '@endleaf/frontend/src/app/app.component';
+import { App } from '@endleaf/frontend/src/root/app.component';
 import type { AppRuntime } from '@endleaf/frontend/src/shared/store/start-runtime';
 import { registerRootComponent } from 'expo';
 import { createPreviewAdapters } from './adapters/create-preview-adapters';

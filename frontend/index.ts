@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
-import { App } from './src/app/app.component';
+import { App } from './src/root/app.component';
 import { createNativeAdapters } from './src/native/create-native-adapters';
 
 void preventAutoHideAsync();
