@@ -2,10 +2,12 @@ import { computeItemId, type ItemFormat } from '@endleaf/contracts/item';
 import type { ItemKind, MetadataValues } from '@endleaf/contracts/metadata';
 import type { WriteContext } from '@endleaf/frontend/src/shared/database/database.types';
 import type { ItemState } from '@endleaf/frontend/src/shared/database/queries/item.queries';
-import { saveAnnotation } from '@endleaf/frontend/src/shared/database/repositories/annotation.repository';
+import { listRadarItems } from '@endleaf/frontend/src/shared/database/queries/radar.queries';
+import { storeAnnotations } from '@endleaf/frontend/src/shared/database/repositories/annotation.repository';
 import { replaceRows } from '@endleaf/frontend/src/shared/database/repositories/bulk-statements';
 import { storeItemStates } from '@endleaf/frontend/src/shared/database/repositories/item-projection';
 import { applyMetadataPatches } from '@endleaf/frontend/src/shared/domain/metadata/metadata-patch';
+import { writeAnnotationExport } from '@endleaf/frontend/src/shared/services/notes/annotation-export.service';
 import { organizeAllItems } from '@endleaf/frontend/src/shared/services/organizer/organize-items';
 import { editItemValues } from '@endleaf/frontend/src/shared/database/repositories/item-edit.repository';
 import type { AppRuntime } from '@endleaf/frontend/src/shared/store/start-runtime';
@@ -28,11 +30,16 @@ export interface ItemSeed extends Partial<MetadataValues> {
   noteText?: string;
 }
 
+type NoteSeed = Record<'itemId' | 'quote' | 'noteText', string>;
+
 export interface LibraryAutomation {
   /** Resolves to the ids of the items once they are organised. */
   seedItems(seeds: readonly ItemSeed[]): Promise<string[]>;
   /** Resolves to the milliseconds from a user's edit until the library is organised again. */
   measureEdit(edit: Parameters<typeof editItemValues>[1]): Promise<number>;
+  measureRadar(): Promise<number>;
+  /** Adds `notes`, and then times the Markdown export of the whole library. */
+  measureExport(notes: readonly NoteSeed[]): Promise<number>;
 }
 
 function createItemState(
@@ -64,6 +71,23 @@ function createItemState(
       updatedAt: addedAt,
     },
   };
+}
+
+function storeNoteSeeds(context: WriteContext, notes: readonly NoteSeed[]): Promise<void> {
+  const { now } = context;
+  const defaults = {
+    kind: 'note',
+    colour: 'yellow',
+    locator: '1',
+    percent: 0,
+    sectionLabel: '',
+    deleted: false,
+  } as const;
+  const times = { createdAt: now, updatedAt: now, noteUpdatedAt: now, colourUpdatedAt: now };
+  return storeAnnotations(
+    context,
+    notes.map((note) => ({ ...defaults, ...note, id: context.generateUuid(), ...times })),
+  );
 }
 
 /** Stores up to 1,000 items and returns their ids. */
@@ -100,39 +124,52 @@ export async function storeItemSeeds(
       status: percent === 100 ? ('finished' as const) : ('reading' as const),
     })),
   );
-  for (const { itemId, noteText, title } of items) {
-    if (noteText === undefined) continue;
-    const anchor = { locator: '1', percent: 0, sectionLabel: '', quote: title };
-    await saveAnnotation(context, {
-      ...anchor,
-      id: context.generateUuid(),
-      itemId,
-      noteText,
-      colour: 'yellow',
-    });
-  }
+  await storeNoteSeeds(
+    context,
+    items.flatMap(({ itemId, noteText, title }) =>
+      noteText ? [{ itemId, noteText, quote: title }] : [],
+    ),
+  );
   return items.map(({ itemId }) => itemId);
 }
 
-export function createLibraryAutomation({ services: { database } }: AppRuntime): LibraryAutomation {
+async function measureDuration(operation: () => Promise<unknown>): Promise<number> {
+  const startTime = performance.now();
+  await operation();
+  return performance.now() - startTime;
+}
+
+export function createLibraryAutomation({ services }: AppRuntime): LibraryAutomation {
+  const { database, adapters } = services;
+
+  async function writeBatches<Seed, Result>(
+    seeds: readonly Seed[],
+    storeBatch: (context: WriteContext, batch: readonly Seed[]) => Promise<Result>,
+  ): Promise<Result[]> {
+    const results: Result[] = [];
+    for (let offset = 0; offset < seeds.length; offset += BATCH_SIZE) {
+      const batch = seeds.slice(offset, offset + BATCH_SIZE);
+      results.push(await database.write((context) => storeBatch(context, batch)));
+    }
+    return results;
+  }
+
   return {
     async seedItems(seeds) {
-      const itemIds: string[] = [];
-      for (let offset = 0; offset < seeds.length; offset += BATCH_SIZE) {
-        itemIds.push(
-          ...(await database.write((context) =>
-            storeItemSeeds(context, seeds.slice(offset, offset + BATCH_SIZE)),
-          )),
-        );
-      }
+      const itemIds = await writeBatches(seeds, storeItemSeeds);
       await organizeAllItems(database);
-      return itemIds;
+      return itemIds.flat();
     },
-    async measureEdit(edit) {
-      const startTime = performance.now();
-      await database.write((context) => editItemValues(context, edit));
-      await organizeAllItems(database);
-      return performance.now() - startTime;
+    measureEdit: (edit) =>
+      measureDuration(async () => {
+        await database.write((context) => editItemValues(context, edit));
+        await organizeAllItems(database);
+      }),
+    measureRadar: () =>
+      measureDuration(() => listRadarItems(database.db, { now: adapters.clock.getTime() })),
+    async measureExport(notes) {
+      await writeBatches(notes, storeNoteSeeds);
+      return measureDuration(() => writeAnnotationExport(services, {}));
     },
   };
 }

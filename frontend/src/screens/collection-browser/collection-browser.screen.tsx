@@ -57,7 +57,6 @@ export function CollectionBrowserScreen({
   const content = page ? (
     <PagedList
       page={page}
-      query={query}
       columnCount={1}
       rowHeight={Math.round(ROW_HEIGHT * fontScale)}
       renderEntry={renderEntry}

@@ -23,7 +23,7 @@ export interface LibraryFilters {
 
 export const NO_FILTERS: LibraryFilters = { searchText: '', kind: 'all', readStatus: 'all' };
 
-interface LibraryModel {
+export interface LibraryModel {
   filters: LibraryFilters;
   changeFilters: (changes: Partial<LibraryFilters>) => void;
   list: ItemListModel;

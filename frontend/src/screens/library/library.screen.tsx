@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
-import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../shared/components/button/button.component';
@@ -12,58 +11,19 @@ import { usePagedListStyles } from '../../shared/components/paged-list/paged-lis
 import { ScreenLayout } from '../../shared/components/screen-layout/screen-layout.component';
 import { StatusView } from '../../shared/components/status-view/status-view.component';
 import { SearchField } from '../../shared/components/text-field/search-field.component';
-import { useAppDispatch, useAppSelector } from '../../shared/context/store.hooks';
-import { importSheetOpened, rescanRequested } from '../../shared/services/import/import.actions';
-import { selectIsRescanning } from '../../shared/services/import/import.slice';
-import { ItemList } from '../../shared/widgets/item-list/item-list.component';
+import { useAppDispatch } from '../../shared/context/store.hooks';
+import { importSheetOpened } from '../../shared/services/import/import.actions';
 import { BulkActionToolbar } from '../../shared/widgets/item-selection/bulk-action-toolbar.component';
 import { SelectionButtons } from '../../shared/widgets/item-selection/selection-buttons.component';
-import { ContinueReading } from './components/continue-reading.component';
 import { ImportIndicator } from './components/import-indicator.component';
-import { KindChips } from './components/kind-chips.component';
-import { LibraryToolbar } from './components/library-toolbar.component';
-import { NoteMatches } from './components/note-matches.component';
-import { NO_FILTERS, useLibrary } from './library.hooks';
+import { LibraryList } from './components/library-list.component';
+import { useLibrary } from './library.hooks';
 
-export function LibraryScreen(): ReactElement {
+const HeaderButtons = memo(function HeaderButtons(): ReactElement {
   const { t } = useTranslation('library');
-  const styles = usePagedListStyles();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const { filters, changeFilters, list, selection, startedEntries, isLibraryEmpty } = useLibrary();
-  const isRescanning = useAppSelector(selectIsRescanning);
-  const { isSelecting } = selection;
-  const { filter } = list.query;
-
-  const header = (
-    <>
-      <KindChips kind={filters.kind} onChange={changeFilters} />
-      {!isSelecting && filter.searchText ? <NoteMatches filter={filter} /> : null}
-      {!isSelecting && startedEntries && <ContinueReading entries={startedEntries} />}
-      <LibraryToolbar
-        itemCount={list.page?.itemCount ?? 0}
-        readStatus={filters.readStatus}
-        onChange={changeFilters}
-        onSelect={isSelecting ? undefined : selection.startSelection}
-      />
-    </>
-  );
-  const emptyState = (
-    <StatusView
-      icon={SearchX}
-      title={t('noMatchesTitle')}
-      message={t(filter.searchText ? 'noSearchMatches' : 'noFilterMatches')}
-    >
-      <Button
-        variant="secondary"
-        label={t('showEverything')}
-        onPress={() => changeFilters(NO_FILTERS)}
-      />
-    </StatusView>
-  );
-  const actions = isSelecting ? (
-    <SelectionButtons selection={selection} list={list} />
-  ) : (
+  return (
     <>
       <ToolbarButton
         icon={NotebookPen}
@@ -78,11 +38,25 @@ export function LibraryScreen(): ReactElement {
       />
     </>
   );
+});
 
+export function LibraryScreen(): ReactElement {
+  const { t } = useTranslation('library');
+  const styles = usePagedListStyles();
+  const dispatch = useAppDispatch();
+  const { filters, isLibraryEmpty, ...listProps } = useLibrary();
+  const { list, selection, changeFilters } = listProps;
+  const { isSelecting } = selection;
   return (
     <ScreenLayout
       title={isSelecting ? t('selection.title', { count: selection.selectedIds.size }) : t('title')}
-      actions={actions}
+      actions={
+        isSelecting && list.page ? (
+          <SelectionButtons selection={selection} page={list.page} />
+        ) : (
+          <HeaderButtons />
+        )
+      }
     >
       <ImportIndicator />
       {isLibraryEmpty ? (
@@ -100,14 +74,7 @@ export function LibraryScreen(): ReactElement {
               />
             </View>
           )}
-          <ItemList
-            list={list}
-            selection={selection}
-            header={header}
-            emptyState={emptyState}
-            isRefreshing={isRescanning}
-            onRefresh={() => dispatch(rescanRequested())}
-          />
+          <LibraryList kind={filters.kind} readStatus={filters.readStatus} {...listProps} />
         </>
       )}
       {isSelecting && <BulkActionToolbar selection={selection} />}

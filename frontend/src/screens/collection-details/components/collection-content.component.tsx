@@ -70,7 +70,7 @@ export function CollectionContent({ collection }: { collection: CollectionDetail
       <ScreenLayout
         title={t('library:selection.title', { count })}
         onBack={selection.endSelection}
-        actions={<SelectionButtons selection={selection} list={list} />}
+        actions={list.page && <SelectionButtons selection={selection} page={list.page} />}
       >
         <ItemList list={list} selection={selection} />
         {isManual && (

@@ -47,7 +47,6 @@ export function ReorderList({
     <>
       <PagedList
         page={page}
-        query={list.query}
         columnCount={1}
         rowHeight={rowHeight}
         onVisibleIndexChange={list.onVisibleIndexChange}

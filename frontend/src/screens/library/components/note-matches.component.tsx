@@ -3,30 +3,23 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { AppText } from '../../../shared/components/app-text/app-text.component';
-import {
-  useFocusedQueryOptions,
-  useRetainedData,
-} from '../../../shared/context/focused-query.hooks';
-import type { ItemFilter } from '../../../shared/domain/library/library-query';
-import { useListNoteMatchesQuery } from '../../../shared/services/library/library.api';
+import type { NoteMatch } from '../../../shared/database/queries/library.queries';
 import { useLibraryStyles } from '../library.styles';
 import { CardCarousel } from './card-carousel.component';
 
 /** The notes that match the search text. Each opens the reader at its passage. */
 export const NoteMatches = memo(function NoteMatches({
-  filter,
+  notes,
 }: {
-  filter: ItemFilter;
+  notes: readonly NoteMatch[];
 }): ReactElement {
   const { t } = useTranslation('library');
   const styles = useLibraryStyles();
   const navigation = useNavigation();
-  const result = useListNoteMatchesQuery({ filter }, useFocusedQueryOptions());
-  const notes = useRetainedData(result);
   return (
     <CardCarousel
       title={t('noteMatches')}
-      cards={notes ?? []}
+      cards={notes}
       onPress={({ itemId, locator }) => {
         Keyboard.dismiss();
         navigation.navigate('Reader', { itemId, locator });

@@ -2,7 +2,8 @@ import { useCallback, useState } from 'react';
 import type { PageRange } from '../../domain/library/list-page';
 
 /** The loaded range extends one step before the visible entries and two steps after them. */
-const STEP_ROW_COUNT = 20;
+const STEP_ROW_COUNT = 10;
+const MIN_STEP_SIZE = 24;
 
 export interface PageRangeControls {
   range: PageRange;
@@ -11,7 +12,7 @@ export interface PageRangeControls {
 
 /** Tracks the range of entries to load. A `query` with a new identity starts at the top. */
 export function usePageRange(query: object, columnCount: number): PageRangeControls {
-  const stepSize = STEP_ROW_COUNT * columnCount;
+  const stepSize = Math.max(MIN_STEP_SIZE, STEP_ROW_COUNT * columnCount);
   const [anchorIndex, setAnchorIndex] = useState(0);
   const [anchorQuery, setAnchorQuery] = useState(query);
   if (query !== anchorQuery) {

@@ -9,12 +9,11 @@ import { SectionIndexBar } from './section-index-bar.component';
 /** A shorter list has no alphabet index. */
 export const MIN_INDEXED_ENTRY_COUNT = 20;
 
+const DRAW_DISTANCE = 250;
 const POSITION_MAINTENANCE = { disabled: true };
 
 export interface PagedListProps<Entry> {
   page: ListPage<Entry>;
-  /** The list returns to its top when this gets a new identity. */
-  query: object;
   columnCount: number;
   /** Rows that are not loaded have this height too, so that scroll offsets are stable. */
   rowHeight: number;
@@ -30,7 +29,6 @@ export interface PagedListProps<Entry> {
 /** Scrolls through `page.totalCount` entries, of which only `page.entries` are in memory. */
 export function PagedList<Entry>({
   page,
-  query,
   columnCount,
   rowHeight,
   renderEntry,
@@ -44,7 +42,11 @@ export function PagedList<Entry>({
   const styles = usePagedListStyles();
   const listRef = useRef<FlashListRef<number>>(null);
   useScrollToTop(listRef);
-  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [query]);
+  const queryKey = JSON.stringify(page.query);
+  useEffect(() => {
+    if (listRef.current?.getAbsoluteLastScrollOffset())
+      listRef.current.scrollToTop({ animated: false });
+  }, [queryKey]);
 
   const hasIndex = sections !== undefined;
   const rowCount = Math.ceil(page.totalCount / columnCount);
@@ -86,6 +88,7 @@ export function PagedList<Entry>({
         ref={listRef}
         testID="paged-list"
         data={rowIndexes}
+        drawDistance={DRAW_DISTANCE}
         renderItem={renderRow}
         onScroll={reportVisibleIndex}
         maintainVisibleContentPosition={POSITION_MAINTENANCE}

@@ -104,6 +104,7 @@ export async function getFacetPage(
   query: FacetQuery & PageRange,
 ): Promise<ListPage<FacetCollection>> {
   return {
+    query: { facet: query.facet, searchText: query.searchText },
     totalCount: await countFacetCollections(db, query),
     offset: query.offset,
     entries: await listFacetCollections(db, query),

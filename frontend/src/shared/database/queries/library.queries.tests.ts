@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { createSeededLibrary } from '../../../../../test/support/seeded-library';
 import { LIBRARY_SORTS } from '../../domain/library/library-query';
-import { listLibrarySections, listNoteMatches } from './library.queries';
+import { listLibrarySections } from './library.queries';
 
 describe('search', () => {
   const pendingLibrary = createSeededLibrary([
@@ -53,17 +53,17 @@ describe('search', () => {
   });
 
   test('a matching note has its excerpt and locator', async () => {
-    const { db, now } = await pendingLibrary;
-    expect(await listNoteMatches(db, { filter: { searchText: 'stras' }, now })).toMatchObject([
+    const { getPage } = await pendingLibrary;
+    expect((await getPage({ filter: { searchText: 'stras' } })).noteMatches).toMatchObject([
       {
         itemTitle: 'To Be or Not?',
         locator: '1',
         excerpt: { prefix: 'Compare with the ', match: 'Straße', suffix: ' scene' },
       },
     ]);
-    expect(
-      await listNoteMatches(db, { filter: { searchText: 'stras', kind: 'comic' }, now }),
-    ).toEqual([]);
+    expect((await getPage({ filter: { searchText: 'stras', kind: 'comic' } })).noteMatches).toEqual(
+      [],
+    );
   });
 });
 

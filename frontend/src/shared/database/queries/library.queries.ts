@@ -28,7 +28,7 @@ const MAX_NOTE_MATCH_COUNT = 12;
 export interface LibraryPage extends ListPage<LibraryEntry> {
   /** Exceeds `totalCount` when volumes are stacked. */
   itemCount: number;
-  /** The query that produced this page. */
+  noteMatches: NoteMatch[];
   query: LibraryQuery;
 }
 
@@ -105,15 +105,18 @@ export async function getLibraryPage(
   db: QueryBuilder,
   query: AtTime<LibraryQuery & PageRange>,
 ): Promise<LibraryPage> {
-  const itemCount = await countItems(db, query);
+  const { filter, sort, isGroupedBySeries, offset, limit } = query;
+  const entries = await listLibraryEntries(db, query);
+  const isComplete = offset === 0 && entries.length < limit;
+  const itemCount = isComplete && !isGroupedBySeries ? entries.length : await countItems(db, query);
+  const stackSource = sql`FROM (SELECT DISTINCT coalesce(seriesKey, rowId) FROM items WHERE ${compileItemFilter(query)})`;
   return {
+    query: { filter, sort, isGroupedBySeries },
+    totalCount: isGroupedBySeries ? await countRows(db, stackSource) : itemCount,
+    offset,
+    entries,
     itemCount,
-    query: { filter: query.filter, sort: query.sort },
-    totalCount: query.isGroupedBySeries
-      ? await countRows(db, compileEntrySource(query))
-      : itemCount,
-    offset: query.offset,
-    entries: itemCount === 0 ? [] : await listLibraryEntries(db, query),
+    noteMatches: await listNoteMatches(db, query),
   };
 }
 
@@ -143,7 +146,7 @@ export async function listItemIds(
 }
 
 /** Returns the newest notes that match `filter.searchText`, on items that satisfy the rest of it. */
-export async function listNoteMatches(
+async function listNoteMatches(
   db: QueryBuilder,
   { filter: { searchText = '', ...filter }, now }: AtTime<{ filter: ItemFilter }>,
 ): Promise<NoteMatch[]> {

@@ -105,6 +105,6 @@ export const ITEM_SCHEMA_V1: readonly string[] = [
     PRIMARY KEY (originKey, itemId)
   ) WITHOUT ROWID`,
   // createSearchText has already folded and split the text, so the tokenizer only splits at spaces.
-  "CREATE VIRTUAL TABLE itemSearch USING fts5(text, tokenize = 'ascii')",
+  "CREATE VIRTUAL TABLE itemSearch USING fts5(text, tokenize = 'ascii', prefix = '1')",
   'CREATE TABLE itemCleanups (itemId TEXT PRIMARY KEY) WITHOUT ROWID',
 ];

@@ -5,6 +5,8 @@ export interface PageRange {
 
 /** A contiguous part of an ordered list. */
 export interface ListPage<Entry> {
+  /** The filter and order of the list. */
+  query: object;
   totalCount: number;
   offset: number;
   entries: Entry[];

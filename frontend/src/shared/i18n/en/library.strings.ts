@@ -32,7 +32,6 @@ export const library = {
   showAs: { grid: 'Show as grid', list: 'Show as list' },
   percentRead: '{{percent}}% read',
   finishedBadge: 'Read',
-  seriesPosition: '{{series}} #{{index}}',
   syncStates: { uploading: 'Uploading', synced: 'Synced', error: 'Upload failed' },
   selection: {
     start: 'Select',

@@ -3,7 +3,6 @@ import {
   getLibraryPage,
   listLibraryEntries,
   listLibrarySections,
-  listNoteMatches,
 } from '../../database/queries/library.queries';
 import type { ItemFilter } from '../../domain/library/library-query';
 import { databaseApi } from '../../store/database-api';
@@ -20,28 +19,20 @@ function listFilterTopics(
   return topics;
 }
 
-export const {
-  useGetLibraryPageQuery,
-  useListLibraryEntriesQuery,
-  useListLibrarySectionsQuery,
-  useListNoteMatchesQuery,
-} = databaseApi.injectEndpoints({
-  endpoints: (build) => ({
-    getLibraryPage: build.query({
-      queryFn: wrapTimedQuery(getLibraryPage),
-      providesTags: listFilterTopics,
+export const { useGetLibraryPageQuery, useListLibraryEntriesQuery, useListLibrarySectionsQuery } =
+  databaseApi.injectEndpoints({
+    endpoints: (build) => ({
+      getLibraryPage: build.query({
+        queryFn: wrapTimedQuery(getLibraryPage),
+        providesTags: listFilterTopics,
+      }),
+      listLibraryEntries: build.query({
+        queryFn: wrapTimedQuery(listLibraryEntries),
+        providesTags: listFilterTopics,
+      }),
+      listLibrarySections: build.query({
+        queryFn: wrapTimedQuery(listLibrarySections),
+        providesTags: listFilterTopics,
+      }),
     }),
-    listLibraryEntries: build.query({
-      queryFn: wrapTimedQuery(listLibraryEntries),
-      providesTags: listFilterTopics,
-    }),
-    listLibrarySections: build.query({
-      queryFn: wrapTimedQuery(listLibrarySections),
-      providesTags: listFilterTopics,
-    }),
-    listNoteMatches: build.query({
-      queryFn: wrapTimedQuery(listNoteMatches),
-      providesTags: listFilterTopics,
-    }),
-  }),
-});
+  });

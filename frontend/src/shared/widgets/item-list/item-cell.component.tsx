@@ -1,6 +1,4 @@
-import type { TFunction } from 'i18next';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/app-text/app-text.component';
 import { Touchable } from '../../components/touchable/touchable.component';
@@ -8,6 +6,7 @@ import type { LibraryEntry } from '../../domain/library/library-query';
 import type { ItemLayout } from '../../services/library/library.preferences';
 import { EntryCover } from './entry-cover.component';
 import { EntryProgress } from './entry-progress.component';
+import { describeEntry, describeSeries } from './entry-text';
 import { ROW_COVER_WIDTH, useItemCellStyles } from './item-cell.styles';
 
 interface ItemCellProps extends LibraryEntry {
@@ -19,16 +18,6 @@ interface ItemCellProps extends LibraryEntry {
   onLongPress?: (entry: LibraryEntry) => void;
 }
 
-function describeSeries(
-  t: TFunction<'library'>,
-  { series, seriesIndex, volumeCount }: LibraryEntry,
-): string | null {
-  if (volumeCount > 1) return t('volumeCount', { count: volumeCount });
-  return series === null || seriesIndex === null
-    ? series
-    : t('seriesPosition', { series, index: seriesIndex });
-}
-
 export const ItemCell = memo(function ItemCell({
   layout,
   width,
@@ -37,20 +26,10 @@ export const ItemCell = memo(function ItemCell({
   onLongPress,
   ...entry
 }: ItemCellProps): ReactElement {
-  const { t } = useTranslation('library');
   const styles = useItemCellStyles();
-  const { title, authorLine, percent, readStatus, syncState } = entry;
+  const { title, authorLine, percent, readStatus } = entry;
   const isGrid = layout === 'grid';
-  const seriesText = describeSeries(t, entry);
-  const labelParts = [
-    title,
-    authorLine,
-    seriesText,
-    readStatus === 'reading'
-      ? t('percentRead', { percent: Math.round(percent) })
-      : t(`readStatuses.${readStatus}`),
-    syncState !== 'local' && t(`syncStates.${syncState}`),
-  ];
+  const seriesText = describeSeries(entry);
   const progress = (
     <EntryProgress percent={percent} readStatus={readStatus} format={entry.format} />
   );
@@ -59,7 +38,7 @@ export const ItemCell = memo(function ItemCell({
       testID="item-cell"
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-checked={isSelected}
-      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-label={describeEntry(entry)}
       onPress={() => onPress(entry)}
       onLongPress={onLongPress && (() => onLongPress(entry))}
       style={[isGrid ? styles.gridCell : styles.rowCell, { width }]}

@@ -12,6 +12,7 @@ export const useItemCellStyles = defineThemedStyles(({ colors, radii, sizes, spa
     borderRadius: radii.pill,
     backgroundColor: colors.scrim,
   } as const;
+  const bar = { height: 3, borderRadius: radii.pill };
   return {
     gridCell: { alignSelf: 'flex-start' },
     rowCell: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
@@ -23,7 +24,9 @@ export const useItemCellStyles = defineThemedStyles(({ colors, radii, sizes, spa
       paddingVertical: spacing.xxs,
     },
     gridText: { paddingTop: spacing.xxs },
-    progressBar: { flex: 1 },
+    progressTrack: { ...bar, flex: 1, backgroundColor: colors.divider },
+    progressFill: { ...bar, backgroundColor: colors.accent },
+    finishedFill: { ...bar, backgroundColor: colors.success },
     stack: { justifyContent: 'flex-end' },
     stackLayer: {
       position: 'absolute',

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useListMetrics } from '../../components/paged-list/list-metrics.hooks';
 import { usePageRange } from '../../components/paged-list/page-range.hooks';
 import { MIN_INDEXED_ENTRY_COUNT } from '../../components/paged-list/paged-list.component';
@@ -16,10 +17,8 @@ import { COVER_ASPECT_RATIO, SPACING, TYPOGRAPHY } from '../../theme/tokens';
 const MIN_PHONE_CELL_WIDTH = 100;
 const MIN_TABLET_CELL_WIDTH = 124;
 const TABLET_CONTENT_WIDTH = 900;
-const NO_SECTIONS: IndexSection[] = [];
 
 export interface ItemListModel {
-  query: LibraryQuery;
   /** While another query or range loads, this is the previous result. */
   page: LibraryPage | undefined;
   sections: IndexSection[] | undefined;
@@ -76,16 +75,30 @@ export function useItemList({
   const cellsWidth =
     contentWidth - (hasIndex ? INDEX_GUTTER_WIDTH : 0) - (columnCount - 1) * SPACING.md;
   const cellWidth = Math.floor(cellsWidth / columnCount);
-  return {
-    query,
-    page,
-    sections: hasIndex ? (sections ?? NO_SECTIONS) : undefined,
-    isError: result.isError,
-    refetch: result.refetch,
-    layout,
-    columnCount,
-    cellWidth,
-    rowHeight: computeRowHeight(layout, cellWidth, fontScale),
-    onVisibleIndexChange: setVisibleIndex,
-  };
+  const { isError, refetch } = result;
+  return useMemo(
+    () => ({
+      page,
+      sections: hasIndex ? (sections ?? []) : undefined,
+      isError,
+      refetch,
+      layout,
+      columnCount,
+      cellWidth,
+      rowHeight: computeRowHeight(layout, cellWidth, fontScale),
+      onVisibleIndexChange: setVisibleIndex,
+    }),
+    [
+      cellWidth,
+      columnCount,
+      fontScale,
+      hasIndex,
+      isError,
+      layout,
+      page,
+      refetch,
+      sections,
+      setVisibleIndex,
+    ],
+  );
 }

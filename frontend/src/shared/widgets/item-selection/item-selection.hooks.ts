@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHardwareBack } from '../../context/hardware-back.hooks';
 import { useServices } from '../../context/services.context';
@@ -25,28 +25,31 @@ export function useItemSelection(): ItemSelection {
   const { database, adapters } = useServices();
   const dispatch = useAppDispatch();
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
-  const endSelection = useCallback(() => setSelectedIds(null), []);
-  useHardwareBack(selectedIds && endSelection);
-  return {
-    isSelecting: selectedIds !== null,
-    selectedIds: selectedIds ?? NO_IDS,
-    startSelection: useCallback(() => {
-      // A notice would cover the bulk actions.
-      dispatch(noticeDismissed());
-      setSelectedIds(NO_IDS);
-    }, [dispatch]),
-    endSelection,
-    toggleItem: useCallback(({ id }) => {
-      setSelectedIds((previousIds) => {
-        const ids = new Set(previousIds);
-        return ids.delete(id) ? ids : ids.add(id);
-      });
-    }, []),
-    selectAll(query) {
-      listItemIds(database.db, { ...query, now: adapters.clock.getTime() }).then(
-        (itemIds) => setSelectedIds((previousIds) => previousIds && new Set(itemIds)),
-        () => dispatch(noticeShown({ message: t('loadFailedTitle') })),
-      );
-    },
-  };
+  const actions = useMemo<Omit<ItemSelection, 'isSelecting' | 'selectedIds'>>(
+    () => ({
+      startSelection() {
+        // A notice would cover the bulk actions.
+        dispatch(noticeDismissed());
+        setSelectedIds(NO_IDS);
+      },
+      endSelection: () => setSelectedIds(null),
+      toggleItem: ({ id }) =>
+        setSelectedIds((previousIds) => {
+          const ids = new Set(previousIds);
+          return ids.delete(id) ? ids : ids.add(id);
+        }),
+      selectAll(query) {
+        listItemIds(database.db, { ...query, now: adapters.clock.getTime() }).then(
+          (itemIds) => setSelectedIds((previousIds) => previousIds && new Set(itemIds)),
+          () => dispatch(noticeShown({ message: t('loadFailedTitle') })),
+        );
+      },
+    }),
+    [adapters, database, dispatch, t],
+  );
+  useHardwareBack(selectedIds && actions.endSelection);
+  return useMemo(
+    () => ({ ...actions, isSelecting: selectedIds !== null, selectedIds: selectedIds ?? NO_IDS }),
+    [actions, selectedIds],
+  );
 }

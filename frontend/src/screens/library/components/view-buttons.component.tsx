@@ -13,40 +13,34 @@ import { SettingRow } from '../../../shared/components/setting-row/setting-row.c
 import { usePreferences } from '../../../shared/context/preferences.hooks';
 import { LIBRARY_SORTS } from '../../../shared/domain/library/library-query';
 import { libraryPreferences } from '../../../shared/services/library/library.preferences';
-import { ListToolbar } from '../../../shared/widgets/item-list/list-toolbar.component';
 import type { LibraryFilters } from '../library.hooks';
 
 const STATUS_OPTIONS = ['all', ...READ_STATUSES] as const;
 
-interface LibraryToolbarProps extends Pick<LibraryFilters, 'readStatus'> {
-  itemCount: number;
+interface ViewButtonsProps extends Pick<LibraryFilters, 'readStatus'> {
   onChange: (changes: Pick<LibraryFilters, 'readStatus'>) => void;
   /** Absent in selection mode. */
   onSelect?: () => void;
 }
 
-export const LibraryToolbar = memo(function LibraryToolbar({
-  itemCount,
+export const ViewButtons = memo(function ViewButtons({
   readStatus,
   onChange,
   onSelect,
-}: LibraryToolbarProps): ReactElement {
+}: ViewButtonsProps): ReactElement {
   const { t } = useTranslation('library');
   const { values, changeValues } = usePreferences(libraryPreferences);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const otherLayout = values.layout === 'grid' ? 'list' : 'grid';
   const isFiltered = readStatus !== 'all';
-  const countText = t('itemCount', { count: itemCount });
   return (
-    <ListToolbar
-      text={isFiltered ? `${countText} · ${t(`readStatuses.${readStatus}`)}` : countText}
-    >
+    <>
       {onSelect && (
         <ToolbarButton
           icon={CircleCheck}
           label={t('selection.start')}
           color="textSecondary"
-          disabled={itemCount === 0}
+
           onPress={onSelect}
         />
       )}
@@ -92,6 +86,6 @@ export const LibraryToolbar = memo(function LibraryToolbar({
           onValueChange={(isGroupedBySeries) => changeValues({ isGroupedBySeries })}
         />
       </BottomSheet>
-    </ListToolbar>
+    </>
   );
 });

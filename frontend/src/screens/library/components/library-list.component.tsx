@@ -1,0 +1,72 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../shared/components/button/button.component';
+import { StatusView } from '../../../shared/components/status-view/status-view.component';
+import { useAppDispatch, useAppSelector } from '../../../shared/context/store.hooks';
+import { rescanRequested } from '../../../shared/services/import/import.actions';
+import { selectIsRescanning } from '../../../shared/services/import/import.slice';
+import { ItemList } from '../../../shared/widgets/item-list/item-list.component';
+import { ListToolbar } from '../../../shared/widgets/item-list/list-toolbar.component';
+import { type LibraryFilters, type LibraryModel, NO_FILTERS } from '../library.hooks';
+import { ContinueReading } from './continue-reading.component';
+import { KindChips } from './kind-chips.component';
+import { NoteMatches } from './note-matches.component';
+import { ViewButtons } from './view-buttons.component';
+
+type LibraryListProps = Omit<LibraryModel, 'filters' | 'isLibraryEmpty'> &
+  Omit<LibraryFilters, 'searchText'>;
+
+/** No property depends on the typed text, so a keystroke renders the list once, with its results. */
+export const LibraryList = memo(function LibraryList({
+  kind,
+  readStatus,
+  changeFilters,
+  list,
+  selection,
+  startedEntries,
+}: LibraryListProps): ReactElement {
+  const { t } = useTranslation('library');
+  const dispatch = useAppDispatch();
+  const isRescanning = useAppSelector(selectIsRescanning);
+  const { isSelecting } = selection;
+  const { page } = list;
+  const statusSuffix = readStatus === 'all' ? '' : ` · ${t(`readStatuses.${readStatus}`)}`;
+  const header = page && (
+    <>
+      <KindChips kind={kind} onChange={changeFilters} />
+      {!isSelecting && page.noteMatches.length > 0 && <NoteMatches notes={page.noteMatches} />}
+      {!isSelecting && startedEntries && <ContinueReading entries={startedEntries} />}
+      <ListToolbar text={`${t('itemCount', { count: page.itemCount })}${statusSuffix}`}>
+        <ViewButtons
+          readStatus={readStatus}
+          onChange={changeFilters}
+          onSelect={isSelecting ? undefined : selection.startSelection}
+        />
+      </ListToolbar>
+    </>
+  );
+  const emptyState = (
+    <StatusView
+      icon={SearchX}
+      title={t('noMatchesTitle')}
+      message={t(page?.query.filter.searchText ? 'noSearchMatches' : 'noFilterMatches')}
+    >
+      <Button
+        variant="secondary"
+        label={t('showEverything')}
+        onPress={() => changeFilters(NO_FILTERS)}
+      />
+    </StatusView>
+  );
+  return (
+    <ItemList
+      list={list}
+      selection={selection}
+      header={header}
+      emptyState={emptyState}
+      isRefreshing={isRescanning}
+      onRefresh={() => dispatch(rescanRequested())}
+    />
+  );
+});
