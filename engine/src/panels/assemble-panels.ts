@@ -19,6 +19,7 @@ const MIN_CREDIBLE_SIDE = 0.2;
 const MIN_BANNER_HEIGHT = 0.08;
 const BORDERLESS_MARGIN = 0.012;
 const MIN_CAPTION_SPAN = 0.75;
+const MIN_NESTED_FRACTION = 0.7;
 const MAX_ADDED_OVERLAP = 0.04;
 /** A caption between two panels usually introduces the later one. */
 const PRECEDING_PANEL_PENALTY = 0.02;
@@ -50,6 +51,21 @@ function isPanel(block: Block, blocks: Block[], unit: number): boolean {
   );
 }
 
+/** A block inside the box of another is a balloon or figure of that panel. */
+function mergeNestedBlocks(blocks: Block[]): Block[] {
+  const mergedBlocks: Block[] = [];
+  for (const block of [...blocks].sort(
+    (first, second) => getArea(second.box) - getArea(first.box),
+  )) {
+    const container = mergedBlocks.find(
+      ({ box }) => computeContainedFraction(block.box, box) >= MIN_NESTED_FRACTION,
+    );
+    if (container) container.box = uniteBoxes(container.box, block.box);
+    else mergedBlocks.push({ ...block });
+  }
+  return mergedBlocks;
+}
+
 function isBefore(panel: Box, caption: Box, isRightToLeft: boolean): boolean {
   const centerX = (caption.left + caption.right) / 2;
   return (
@@ -74,6 +90,7 @@ function isLayoutCredible(panelBlocks: Block[], unit: number): boolean {
       (kind === 'framed' || kind === 'borderless') &&
       Math.min(getWidth(box), getHeight(box)) >= unit * MIN_CREDIBLE_SIDE,
   );
+  if (largeBlocks.length <= panelBlocks.length / 3) return false;
   return largeBlocks.length >= 3 || largeBlocks.filter(({ kind }) => kind === 'framed').length >= 2;
 }
 
@@ -82,7 +99,7 @@ function isLayoutCredible(panelBlocks: Block[], unit: number): boolean {
  * when the layout is doubtful.
  */
 export function assemblePanels(blocks: Block[], unit: number, isRightToLeft: boolean): Box[] {
-  const panelBlocks = blocks.filter((block) => isPanel(block, blocks, unit));
+  const panelBlocks = mergeNestedBlocks(blocks.filter((block) => isPanel(block, blocks, unit)));
   if (!isLayoutCredible(panelBlocks, unit)) return [];
   const panelArea = panelBlocks.map((block) => block.box).reduce(uniteBoxes);
   const frames = panelBlocks.map(({ box, kind }) =>
@@ -92,7 +109,7 @@ export function assemblePanels(blocks: Block[], unit: number, isRightToLeft: boo
   const captionAreas = panels.map(() => 0);
 
   const captions = blocks
-    .filter((block) => !panelBlocks.includes(block) && !isBanner(block, blocks, unit))
+    .filter((block) => !isPanel(block, blocks, unit) && !isBanner(block, blocks, unit))
     .map((block) => ({
       ...block,
       gap: Math.min(...panels.map((panel) => computeGap(block.box, panel))),

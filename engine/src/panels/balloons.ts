@@ -1,4 +1,13 @@
-import { type Box, expandBox, getArea, getHeight, getWidth, intersectBoxes, scaleBox } from './box';
+import {
+  type Box,
+  expandBox,
+  getArea,
+  getHeight,
+  getWidth,
+  intersectBoxes,
+  scaleBox,
+  uniteBoxes,
+} from './box';
 import {
   computePixelDifference,
   getPageBox,
@@ -12,6 +21,7 @@ const FILL_TOLERANCE = 32;
 const MIN_BALLOON_SIDE = 0.025;
 const MAX_BALLOON_AREA = 0.2;
 const MIN_BALLOON_DENSITY = 0.4;
+const OPEN_BALLOON_RADIUS = 0.1;
 const WORD_GAP = 0.01;
 
 /** Flood-fills the area that has the colour of `seedIndex`, and marks it in `visited`. */
@@ -47,29 +57,44 @@ function fillArea(
   return { box, pixelCount };
 }
 
-/** Returns the compact areas of one colour that cuts pass through: balloons and caption boxes. */
+function getPixelBox(index: number, width: number): Box {
+  const top = Math.floor(index / width);
+  return { left: index % width, top, right: (index % width) + 1, bottom: top + 1 };
+}
+
+function isFlat({ data, width }: PageImage, index: number): boolean {
+  return [-1, 1, -width, width].every(
+    (step) => computePixelDifference(data, index, index + step) <= FILL_TOLERANCE / 2,
+  );
+}
+
+/** Returns the areas of one colour that cuts pass through: balloons and caption boxes. */
 export function findCutBalloons(
   image: PageImage,
   backgroundMask: Uint8Array,
-  blockedIndices: number[],
+  crossings: number[][],
 ): Box[] {
   const unit = getPageUnit(image);
   const visited = backgroundMask.slice();
   const balloons: Box[] = [];
-  for (const seedIndex of blockedIndices) {
+  for (const crossing of crossings) {
     // A seed on a blurred outline would fill only a part of the balloon.
-    const isFlat = [-1, 1, -image.width, image.width].every(
-      (step) =>
-        computePixelDifference(image.data, seedIndex, seedIndex + step) <= FILL_TOLERANCE / 2,
-    );
-    if (visited[seedIndex] || !isFlat) continue;
-    const { box, pixelCount } = fillArea(image, visited, seedIndex);
-    if (
-      Math.min(getWidth(box), getHeight(box)) >= unit * MIN_BALLOON_SIDE &&
-      getArea(box) <= unit ** 2 * MAX_BALLOON_AREA &&
-      pixelCount >= getArea(box) * MIN_BALLOON_DENSITY
-    ) {
-      balloons.push(box);
+    let seeds = crossing.filter((index) => !visited[index] && isFlat(image, index));
+    while (seeds.length > 0) {
+      const { box, pixelCount } = fillArea(image, visited, seeds[0]!);
+      const seedBox = seeds
+        .filter((index) => visited[index])
+        .map((index) => getPixelBox(index, image.width))
+        .reduce(uniteBoxes);
+      seeds = seeds.filter((index) => !visited[index]);
+      if (Math.min(getWidth(box), getHeight(box)) < unit * MIN_BALLOON_SIDE) continue;
+      const isCompact =
+        getArea(box) <= unit ** 2 * MAX_BALLOON_AREA &&
+        pixelCount >= getArea(box) * MIN_BALLOON_DENSITY;
+      // The fill leaks out of a balloon whose outline is open, so its extent is estimated.
+      balloons.push(
+        isCompact ? box : intersectBoxes(box, expandBox(seedBox, unit * OPEN_BALLOON_RADIUS)),
+      );
     }
   }
   return balloons;

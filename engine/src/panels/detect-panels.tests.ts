@@ -8,7 +8,7 @@ import {
   DrawnPage,
   WHITE,
 } from '../../../test/support/drawn-page';
-import { type Box, computeContainedFraction } from './box';
+import { type Box, computeContainedFraction, expandBox } from './box';
 import { detectPanels } from './detect-panels';
 import { getAnalysisSize } from './page-image';
 
@@ -93,10 +93,6 @@ describe('panels', () => {
 
   test.each<[string, Box[]]>([
     ['stacked beside a tall panel', [GRID[0], GRID[2], createBox(305, 60, 560, 780)]],
-    [
-      'that bleed off the page',
-      [createBox(0, 0, 600, 400), createBox(0, 410, 250, 850), createBox(260, 410, 600, 850)],
-    ],
 
     [
       'that share their frames',
@@ -115,6 +111,40 @@ describe('panels', () => {
     const { panels } = detectBoxes(new DrawnPage().drawPanels(boxes));
     expect(new Set(panels)).toEqual(new Set(boxes));
     expect([panels[0], panels[4]]).toEqual([boxes[0], boxes[4]]);
+  });
+
+  test('separates a panel from a taller panel that it touches', () => {
+    const boxes = [createBox(40, 110, 305, 360), GRID[1], createBox(40, 420, 560, 780)];
+    expectPanels(
+      new DrawnPage().drawPanels(boxes).fillBox(createBox(290, 112, 320, 358), ARTWORK),
+      boxes,
+      false,
+      10,
+    );
+  });
+
+  test('keeps a balloon in its panel when the panel is open to the margin', () => {
+    const boxes = [createBox(40, 0, 560, 410), GRID[2], GRID[3]];
+    const page = new DrawnPage().drawPanels(boxes).fillBox(createBox(42, 0, 558, 408), WHITE);
+    expectPanels(
+      page.drawBalloon(createBox(70, 60, 220, 300)).drawBalloon(createBox(380, 60, 530, 300)),
+      boxes,
+    );
+  });
+
+  test('finds panels that bleed off the page', () => {
+    const boxes = [
+      createBox(0, 0, 600, 400),
+      createBox(0, 410, 250, 850),
+      createBox(260, 410, 600, 850),
+    ];
+    expectPanels(
+      boxes.reduce(
+        (page, box) => page.fillBox(box, ARTWORK).drawText(expandBox(box, -20)),
+        new DrawnPage(),
+      ),
+      boxes,
+    );
   });
 
   test('follows a slanted gutter', () => {

@@ -3,7 +3,7 @@ import { assemblePanels } from './assemble-panels';
 import { type Box, getHeight, getWidth } from './box';
 import { type PageImage, type Size } from './page-image';
 import { findLayout, type PageLayout } from './page-layout';
-import { listPaperColors, type PaperColor } from './paper-color';
+import { listPaperColors } from './paper-color';
 import { sortInReadingOrder } from './reading-order';
 import { type Segmentation, segmentPage } from './segmentation';
 import { computeViewRegions } from './view-regions';
@@ -21,19 +21,15 @@ interface PageAnalysis {
   layout: PageLayout;
 }
 
-function analyzePage(image: PageImage, color: PaperColor): PageAnalysis {
-  const page = segmentPage(image, color);
-  return { page, layout: findLayout(page) };
-}
-
 /** Returns the layout for the paper colour that explains the most frames. */
-function findBestLayout(image: PageImage): PageAnalysis {
-  const [firstColor, ...otherColors] = listPaperColors(image);
-  let best = analyzePage(image, firstColor!);
-  for (const color of otherColors) {
-    if (best.layout.frameLength >= best.page.unit * CONCLUSIVE_FRAME_LENGTH) break;
-    const other = analyzePage(image, color);
-    if (other.layout.frameLength > best.layout.frameLength * MIN_IMPROVEMENT_RATIO) best = other;
+function findBestLayout(image: PageImage): PageAnalysis | null {
+  let best: PageAnalysis | null = null;
+  for (const color of listPaperColors(image)) {
+    const page = segmentPage(image, color);
+    const layout = findLayout(page);
+    if (!best || layout.frameLength > best.layout.frameLength * MIN_IMPROVEMENT_RATIO)
+      best = { page, layout };
+    if (best.layout.frameLength >= page.unit * CONCLUSIVE_FRAME_LENGTH) break;
   }
   return best;
 }
@@ -52,7 +48,9 @@ export function detectPanels(
   image: PageImage,
   { isRightToLeft }: { isRightToLeft: boolean },
 ): PanelDetection {
-  const { page, layout } = findBestLayout(image);
+  const analysis = findBestLayout(image);
+  if (!analysis) return { panels: [], viewRegions: [] };
+  const { page, layout } = analysis;
   const panels = sortInReadingOrder(
     assemblePanels(layout.blocks, page.unit, isRightToLeft),
     image,

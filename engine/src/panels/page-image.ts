@@ -17,10 +17,10 @@ const MAX_ANALYSIS_SIDE = 16_000;
 
 /**
  * Returns the length that relative sizes refer to: the width of a portrait page or vertical strip,
- * and about the width of one page of a spread.
+ * about one page of a spread, and two panel heights of a newspaper strip.
  */
 export function getPageUnit({ width, height }: Size): number {
-  return Math.min(width, height * 0.75);
+  return Math.min(width, height * (width > 2 * height ? 2 : 0.75));
 }
 
 export function getPageBox({ width, height }: Size): Box {

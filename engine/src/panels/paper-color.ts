@@ -8,6 +8,9 @@ const SAMPLE_STEP = 16;
 const SCAN_EDGE_FRACTION = 0.04;
 const MAX_BLANK_DIFFERENCE = 32;
 const MAX_BLANK_STEP_COUNT = 1;
+const SPARSE_SAMPLE_STEP = 97;
+/** A wider range in every channel is a gradient in the artwork. */
+const MAX_PAPER_RANGE = 64;
 const DARK_LEVEL = 80;
 const SIMILAR_COLOR_DIFFERENCE = 12;
 
@@ -44,12 +47,20 @@ function computeByteQuantile(values: number[], fraction: number): number {
   return histogram.findIndex((count) => (remainingCount -= count) < 0);
 }
 
-function sampleBrightestPixels(image: PageImage): number[] {
+/** Returns the brightest and the solid black pixels, for pages on which no whole line is blank. */
+function sampleExtremePixels(image: PageImage): number[][] {
   const indices: number[] = [];
-  for (let index = 0; index < image.width * image.height; index += 97) indices.push(index);
+  for (let index = 0; index < image.width * image.height; index += SPARSE_SAMPLE_STEP)
+    indices.push(index);
   const levels = indices.map((index) => getBrightness(image, index));
-  const minLevel = computeByteQuantile(levels, 0.98);
-  return indices.filter((_, sampleIndex) => levels[sampleIndex]! >= minLevel);
+  const brightLevel = computeByteQuantile(levels, 0.98);
+  const darkLevel = computeByteQuantile(levels, 0.15);
+  return [
+    indices.filter((_, sampleIndex) => levels[sampleIndex]! >= brightLevel),
+    darkLevel < DARK_LEVEL / 2
+      ? indices.filter((_, sampleIndex) => levels[sampleIndex]! <= darkLevel)
+      : [],
+  ];
 }
 
 function measureColor({ data }: PageImage, indices: number[]): PaperColor {
@@ -81,10 +92,11 @@ export function listPaperColors(image: PageImage): PaperColor[] {
   return [
     blankIndices.filter((index) => getBrightness(image, index) >= DARK_LEVEL),
     blankIndices.filter((index) => getBrightness(image, index) < DARK_LEVEL),
-    sampleBrightestPixels(image),
+    ...sampleExtremePixels(image),
   ]
     .filter((indices) => indices.length > 0)
     .map((indices) => measureColor(image, indices))
+    .filter((color) => color.some(({ low, high }) => high - low <= MAX_PAPER_RANGE))
     .filter(
       (color, index, colors) =>
         !colors.slice(0, index).some((other) => areColorsSimilar(color, other)),

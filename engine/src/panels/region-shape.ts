@@ -1,8 +1,9 @@
 import { getBoxRanges } from './axis';
-import { getHeight, getWidth } from './box';
+import { type Box, getArea, getHeight, getWidth } from './box';
 import type { FrameEdge } from './frame-edges';
-import { getAcross } from './line';
-import { computeHullArea, type Region } from './region';
+import { getAcross, shiftLine } from './line';
+import { getPageUnit, type Size } from './page-image';
+import { computeHullArea, findChord, type Region } from './region';
 
 const MIN_PANEL_SIDE = 0.08;
 const MIN_PANEL_AREA = 0.016;
@@ -10,7 +11,9 @@ const MIN_TRIANGULAR_PANEL_AREA = 0.06;
 const MAX_CAPTION_HEIGHT = 0.13;
 const MAX_CAPTION_WIDTH = 0.6;
 const MAX_LETTERING_RUN_LENGTH = 0.025;
-const SIDE_TOLERANCE = 0.02;
+const FRAME_INSET_PIXELS = 4;
+const MAX_FRAME_DEPTH = 0.05;
+const MIN_FRAME_EDGE_LENGTH = 0.1;
 
 export function isPanelSized(region: Region, unit: number): boolean {
   const width = getWidth(region.box) / unit;
@@ -25,26 +28,40 @@ export function isPanelSized(region: Region, unit: number): boolean {
   );
 }
 
-/** Returns the length in pixels of the bounding box's perimeter that straight edges follow. */
-export function measureFrame({ box }: Region, edges: FrameEdge[], unit: number): number {
-  let framedLength = 0;
+/** Returns the length in pixels of the straight edges along the outline of the region. */
+export function measureFrame(region: Region, edges: FrameEdge[], unit: number): number {
+  let frameLength = 0;
   for (const { line, contentSide, start, end } of edges) {
-    const { alongStart, alongEnd, acrossStart, acrossEnd } = getBoxRanges(line.axis, box);
-    const side = contentSide > 0 ? acrossStart : acrossEnd;
-    if (Math.abs(getAcross(line, (start + end) / 2) - side) > unit * SIDE_TOLERANCE) continue;
-    framedLength += Math.max(0, Math.min(end, alongEnd) - Math.max(start, alongStart));
+    if (end - start < unit * MIN_FRAME_EDGE_LENGTH) continue;
+    const chord = findChord(region, shiftLine(line, contentSide * FRAME_INSET_PIXELS));
+    if (!chord || chord.minDepth > unit * MAX_FRAME_DEPTH) continue;
+    const { acrossStart, acrossEnd } = getBoxRanges(line.axis, region.box);
+    const isFacingInwards =
+      ((acrossStart + acrossEnd) / 2 - getAcross(line, (start + end) / 2)) * contentSide > 0;
+    if (isFacingInwards)
+      frameLength += Math.max(0, Math.min(end, chord.end) - Math.max(start, chord.start));
   }
-  return framedLength;
+  return frameLength;
+}
+
+/** A side that bleeds off the page has no frame. */
+function measureInnerPerimeter(box: Box, { width, height }: Size): number {
+  return (
+    getWidth(box) * (Number(box.top > 0) + Number(box.bottom < height)) +
+    getHeight(box) * (Number(box.left > 0) + Number(box.right < width))
+  );
 }
 
 /** A sparse region is borderless and mostly background: loose figures or a title. */
 export type RegionShape = 'framed' | 'borderless' | 'sparse' | 'lettering';
 
-export function classifyRegion(region: Region, frameLength: number, unit: number): RegionShape {
+export function classifyRegion(region: Region, frameLength: number, size: Size): RegionShape {
+  const unit = getPageUnit(size);
   const solidity = region.pixelCount / computeHullArea(region);
   if (solidity < 0.75 && getHeight(region.box) <= unit * MAX_CAPTION_HEIGHT) return 'lettering';
-  const perimeter = 2 * (getWidth(region.box) + getHeight(region.box));
-  if (solidity >= 0.9 || frameLength >= perimeter * 0.4) return 'framed';
+  const isRectangular = region.pixelCount >= getArea(region.box) * 0.88;
+  if (isRectangular || frameLength > measureInnerPerimeter(region.box, size) * 0.45)
+    return 'framed';
   const meanRunLength = region.pixelCount / region.runs.length;
   if (meanRunLength < unit * MAX_LETTERING_RUN_LENGTH) return 'lettering';
   return solidity < 0.7 ? 'sparse' : 'borderless';

@@ -7,29 +7,14 @@ import {
   intersectBoxes,
   uniteBoxes,
 } from './box';
-import { computePixelDifference, getInteriorBox, getPageBox, type PageImage } from './page-image';
+import { hasDetail } from './detail';
+import { getInteriorBox, getPageBox, type PageImage } from './page-image';
 import type { PageLayout } from './page-layout';
 import type { Segmentation } from './segmentation';
 
 const VIEW_PADDING = 0.01;
 const MIN_SHARED_BALLOON_FRACTION = 0.3;
 const DETAIL_CELL_PIXELS = 12;
-const MIN_DETAIL_DIFFERENCE = 48;
-const MIN_DETAIL_PIXEL_COUNT = 10;
-
-function hasDetail({ data, width }: PageImage, cell: Box): boolean {
-  let count = 0;
-  for (let y = cell.top; y < cell.bottom - 2; y += 1) {
-    for (let index = y * width + cell.left; index < y * width + cell.right - 2; index += 1) {
-      const difference = Math.max(
-        computePixelDifference(data, index, index + 2),
-        computePixelDifference(data, index, index + 2 * width),
-      );
-      if (difference >= MIN_DETAIL_DIFFERENCE) count += 1;
-    }
-  }
-  return count >= MIN_DETAIL_PIXEL_COUNT;
-}
 
 /** Finds drawing outside the regions by contrast alone, in case the paper colour was misjudged. */
 function findUncoveredDetail(image: PageImage, regions: Box[]): Box[] {
@@ -70,7 +55,7 @@ export function computeViewRegions(page: Segmentation, layout: PageLayout, panel
   }
 
   for (const { box } of layout.blocks) coverBox(box);
-  for (const balloon of findCutBalloons(page.image, page.backgroundMask, layout.blockedIndices)) {
+  for (const balloon of findCutBalloons(page.image, page.backgroundMask, layout.crossings)) {
     coverBox(balloon);
     panels.forEach((panel, index) => {
       if (computeContainedFraction(balloon, panel) >= MIN_SHARED_BALLOON_FRACTION)

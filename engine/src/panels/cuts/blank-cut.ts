@@ -24,7 +24,8 @@ export function findBlankCut(page: Segmentation, { runs }: Region): Cut | null {
       }
       previous = across;
     }
-    if (intercept >= 0) return { line: { axis, intercept, slope: 0 }, blockedIndices: [] };
+    if (intercept >= 0)
+      return { line: { axis, intercept, slope: 0 }, blockedIndices: [], isRuled: false };
   }
   return null;
 }

@@ -3,7 +3,7 @@ import { findComponents, type PixelSet, type Run } from '../pixel-set';
 import { computeHullArea, createRegion, type Region } from '../region';
 import { MIN_WEAK_CUT_DEPTH } from './cut';
 
-const MIN_SOLIDITY = 0.8;
+const MIN_SOLIDITY = 0.88;
 const MAX_BOX_OVERLAP = 0.6;
 
 function isSolidPanel(component: PixelSet, unit: number): boolean {

@@ -6,6 +6,8 @@ export interface Cut {
   line: Line;
   /** Pixel indices of the content that the cut passes through. */
   blockedIndices: number[];
+  /** Whether a frame runs along most of the cut. */
+  isRuled: boolean;
 }
 
 /** A cut with weak evidence must leave this much of the page unit on both of its sides. */
@@ -33,5 +35,5 @@ export function createSegmentCut(
     const pixelIndex = getPixelIndex(axis, along, Math.round(getAcross(line, along)));
     if (page.backgroundMask[pixelIndex] === 0) blockedIndices.push(pixelIndex);
   }
-  return { line, blockedIndices };
+  return { line, blockedIndices, isRuled: false };
 }

@@ -22,7 +22,7 @@ export function divideRegion(
   let cut = findGutterCut(page, edges, region) ?? findBlankCut(page, region);
   const components =
     cut?.blockedIndices.length === 0 ? null : splitIntoComponents(region, page.unit);
-  if (components) return { parts: components, blockedIndices: [] };
+  if (components) return { parts: components, blockedIndices: [], isRuled: false };
   cut ??=
     findNotchCut(page, region) ??
     findJunctionCut(page, edges, region) ??

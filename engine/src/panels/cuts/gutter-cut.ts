@@ -10,6 +10,8 @@ const MAX_INNER_OBSTACLE_LENGTH = 0.45;
 const MAX_OUTER_OBSTACLE_LENGTH = 0.28;
 const CONCLUSIVE_SCORE = 5.9;
 const MAX_PROTRUSION_DEPTH = 0.08;
+const MAX_UNCONFIRMED_SLOPE = 0.08;
+const MIN_DEPTH_PER_BLOCKED_END = 0.12;
 const MIN_DARK_GUTTER_WIDTH = 0.008;
 
 /** Returns a positive score for a gutter, and 0 for a straight line inside artwork. */
@@ -32,8 +34,13 @@ function scoreGutter(page: Segmentation, profile: GutterProfile, chord: Chord): 
   const maxBlockedLength =
     blockedEndCount > 0 ? MAX_OUTER_OBSTACLE_LENGTH : MAX_INNER_OBSTACLE_LENGTH;
   if (profile.blockedIndices.length > page.unit * maxBlockedLength) return 0;
+  // Speed lines and perspective also make straight diagonal edges.
+  if (Math.abs(profile.line.slope) > MAX_UNCONFIRMED_SLOPE && paired < 0.6 && solid < 0.85)
+    return 0;
   const isClear = blocked + stroke === 0 && framed >= 0.3;
-  const isPaired = paired >= 0.25 + 0.2 * blockedEndCount && blocked <= 0.7;
+  // A double line that ends at a frame, close to the side of a panel, outlines a caption or an object.
+  const isOutline = chord.minDepth < page.unit * MIN_DEPTH_PER_BLOCKED_END * blockedEndCount;
+  const isPaired = !isOutline && paired >= 0.25 + 0.2 * blockedEndCount && blocked <= 0.7;
   const isAxisAligned = Math.abs(profile.line.slope) <= MAX_SKEW;
   const isOneSided =
     blockedEndCount <= Number(isAxisAligned) &&

@@ -4,11 +4,10 @@ import { locateStroke } from '../frame-stroke';
 import { getAcross, type Line, LineFit, shiftLine } from '../line';
 import type { Chord } from '../region';
 import type { Segmentation } from '../segmentation';
+import type { Cut } from './cut';
 
 /** What lies along a frame edge when it is extended across a region. Lengths are in pixels. */
-export interface GutterProfile {
-  /** Runs beside the frame, inside the gutter. */
-  line: Line;
+export interface GutterProfile extends Cut {
   length: number;
   /** Where paper meets ink on the line. */
   framedLength: number;
@@ -19,8 +18,7 @@ export interface GutterProfile {
   /** Where the frame continues as a stroke between two areas of artwork. */
   strokeLength: number;
   gutterWidth: number;
-  /** Pixel indices of the content that crosses the line. */
-  blockedIndices: number[];
+
   /** How many of the two ends are crossed by content, such as a surrounding frame. */
   blockedEndCount: number;
 }
@@ -28,6 +26,7 @@ export interface GutterProfile {
 const SEARCH_OFFSETS = [0, 1, -1, 2, -2];
 const MIN_FRAME_RUN_PIXELS = 12;
 const CLEARANCE_PIXELS = 1.5;
+const MIN_RULED_FRACTION = 0.8;
 const END_PIXELS = 5;
 const SOLID_DEPTH_PIXELS = 8;
 const MAX_GUTTER_WIDTH = 0.07;
@@ -159,6 +158,7 @@ export function measureGutter(page: Segmentation, edge: FrameEdge, chord: Chord)
     framedLength,
     strokeLength,
     solidLength,
+    isRuled: framedLength + strokeLength >= positions.length * MIN_RULED_FRACTION,
     blockedIndices,
     blockedEndCount: Number(isStartBlocked) + Number(isEndBlocked),
     ...findDominantWidth(widthCounts),

@@ -4,10 +4,12 @@ import type { Line } from '../line';
 import type { PageImage } from '../page-image';
 import { findChord, type Region } from '../region';
 import type { Segmentation } from '../segmentation';
-import { type Cut, MAX_SKEW, MIN_WEAK_CUT_DEPTH } from './cut';
+import { type Cut, MAX_SKEW } from './cut';
 
 const MIN_STROKE_LENGTH = 0.35;
 const MIN_STROKE_COVERAGE = 0.95;
+/** More than the height of a caption box, which a ruled line also separates from its picture. */
+const MIN_STROKE_DEPTH = 0.2;
 const SAMPLE_COUNT = 12;
 
 /** A quick test on a few samples, which rejects nearly every line. */
@@ -28,7 +30,7 @@ function listCandidateLines(page: Segmentation, region: Region, axis: Axis): Lin
   const { alongStart, alongEnd, acrossStart, acrossEnd } = getBoxRanges(axis, region.box);
   const length = alongEnd - alongStart;
   if (length < page.unit * MIN_STROKE_LENGTH) return [];
-  const depth = Math.round(page.unit * MIN_WEAK_CUT_DEPTH);
+  const depth = Math.round(page.unit * MIN_STROKE_DEPTH);
   const maxRise = 2 * Math.round((length * MAX_SKEW) / 2);
   const lines: Line[] = [];
   for (let rise = -maxRise; rise <= maxRise; rise += 2) {
@@ -52,7 +54,7 @@ export function findStrokeCut(page: Segmentation, region: Region): Cut | null {
     const coverage = flags.reduce((sum, flag) => sum + flag, 0) / flags.length;
     if (coverage > bestCoverage) {
       bestCoverage = coverage;
-      bestCut = { line, blockedIndices: [] };
+      bestCut = { line, blockedIndices: [], isRuled: true };
     }
   }
   return bestCut;
