@@ -5,7 +5,9 @@ import type {
 import { putDocuments, removeDocument } from './document-store';
 import { assertAccess, describeDocument, fakeProvider } from './fake-provider';
 
-function showFileInput(properties: Partial<HTMLInputElement>): Promise<File[]> {
+function showFileInput(
+  properties: Partial<Pick<HTMLInputElement, 'accept' | 'multiple' | 'webkitdirectory'>>,
+): Promise<File[]> {
   const input = Object.assign(document.createElement('input'), {
     type: 'file',
     hidden: true,

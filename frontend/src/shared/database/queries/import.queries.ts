@@ -8,7 +8,7 @@ import {
   RETRYABLE_ERROR_CODES,
 } from '../../domain/import/import-job';
 import type { WatchedDirectory } from '../../domain/import/watched-directory';
-import { decodeDeletedFlag } from '../column-types';
+import { decodeDeletedFlag, type StoredRow } from '../column-types';
 import type { QueryBuilder } from '../database.types';
 
 export async function getImportSummary(db: QueryBuilder): Promise<ImportSummary> {
@@ -82,22 +82,31 @@ export interface MatchingItem {
   deleted: boolean;
 }
 
-/** Finds the item with `fileHash` or one of `originKeys`. A deleted one is returned only last. */
-export async function findMatchingItem(
+export interface FileIdentity {
+  /** Null before the file has been copied. */
+  fileHash: string | null;
+  originKeys: string[];
+}
+
+/** Finds, for each identity, the item with its hash or an origin key. A deleted item comes last. */
+export async function findMatchingItems(
   db: QueryBuilder,
-  { fileHash, originKeys }: { fileHash: string | null; originKeys: readonly string[] },
-): Promise<MatchingItem | undefined> {
-  const itemId = fileHash === null ? null : computeItemId(fileHash);
-  const row = await db
-    .selectFrom('items')
-    .select(['id', 'fileHash', 'format', 'deleted'])
-    .where(
-      sql<boolean>`id IN (SELECT ${itemId} UNION ALL SELECT itemId FROM itemOrigins
-        WHERE originKey IN (SELECT value FROM json_each(${JSON.stringify(originKeys)})))`,
-    )
-    .orderBy(sql`+deleted`)
-    .executeTakeFirst();
-  return row && decodeDeletedFlag(row);
+  identities: readonly FileIdentity[],
+): Promise<(MatchingItem | undefined)[]> {
+  const keysByIdentity = identities.map(({ fileHash, originKeys }) =>
+    fileHash === null ? originKeys : [computeItemId(fileHash), ...originKeys],
+  );
+  const { rows } = await sql<StoredRow<MatchingItem> & { matchedKey: string }>`
+    SELECT value AS matchedKey, items.id, fileHash, format, deleted
+    FROM json_each(${JSON.stringify(keysByIdentity.flat())})
+    LEFT JOIN itemOrigins ON originKey = value
+    CROSS JOIN items ON items.id = coalesce(itemOrigins.itemId, value)`.execute(db);
+  return keysByIdentity.map((keys) => {
+    const matches = rows
+      .filter(({ matchedKey }) => keys.includes(matchedKey))
+      .map(decodeDeletedFlag);
+    return matches.find(({ deleted }) => !deleted) ?? matches[0];
+  });
 }
 
 export async function listWatchedDirectories(db: QueryBuilder): Promise<WatchedDirectory[]> {

@@ -9,6 +9,7 @@ import {
   RETRYABLE_ERROR_CODES,
 } from '../../domain/import/import-job';
 import type { WriteContext } from '../database.types';
+import { createValueList } from './bulk-statements';
 
 const INSERT_CHUNK_SIZE = 1000;
 
@@ -25,6 +26,7 @@ export interface JobTargets {
 }
 
 export interface JobUpdate {
+  jobId: string;
   state: ImportJobState;
   error?: ImportErrorCode;
   itemId?: string;
@@ -39,11 +41,11 @@ async function removeSupersededJobs(
   { db }: WriteContext,
   requests: readonly ImportRequest[],
 ): Promise<void> {
-  const originUris = JSON.stringify(requests.map(({ origin }) => origin.uri));
+  const originUris = createValueList(requests.map(({ origin }) => origin.uri));
   await sql`DELETE FROM importJobs WHERE groupName <> 'failed'
     AND NOT EXISTS (SELECT 1 FROM importJobs WHERE groupName = 'pending')`.execute(db);
   await sql`DELETE FROM importJobs WHERE state IN ('failed', 'queued')
-    AND originUri IN (SELECT value FROM json_each(${originUris}))`.execute(db);
+    AND originUri IN ${originUris}`.execute(db);
 }
 
 /** Adds one batch and returns its job ids. The queue starts on it after the commit. */
@@ -88,23 +90,21 @@ export async function claimImportJobs(
   return rows.map(({ id, request }) => ({ id, request: JSON.parse(request) as ImportRequest }));
 }
 
-export async function updateImportJob(
-  context: WriteContext,
-  { jobId, state, error, itemId, targets }: JobUpdate & { jobId: string },
-): Promise<void> {
-  await context.db
-    .updateTable('importJobs')
-    .set({
-      state,
-      error: error ?? null,
-      itemId: itemId ?? null,
-      targets: targets ? JSON.stringify(targets) : null,
-    })
-    .where('id', '=', jobId)
-    .execute();
-  if (error && ORIGIN_ERROR_CODES.includes(error)) {
+export async function updateImportJobs(context: WriteContext, updates: JobUpdate[]): Promise<void> {
+  if (updates.length === 0) return;
+  await sql`UPDATE importJobs SET state = value ->> 'state', error = value ->> 'error',
+      itemId = value ->> 'itemId', targets = value -> 'targets'
+    FROM json_each(${JSON.stringify(updates)}) WHERE importJobs.id = value ->> 'jobId'`.execute(
+    context.db,
+  );
+  const unreadJobIds = updates.flatMap(({ jobId, error }) =>
+    error && ORIGIN_ERROR_CODES.includes(error) ? jobId : [],
+  );
+  if (unreadJobIds.length > 0) {
     await sql`DELETE FROM watchedFiles
-      WHERE uri = (SELECT originUri FROM importJobs WHERE id = ${jobId})`.execute(context.db);
+      WHERE uri IN (SELECT originUri FROM importJobs WHERE id IN ${createValueList(unreadJobIds)})`.execute(
+      context.db,
+    );
   }
   context.reportChange('importJobs');
 }

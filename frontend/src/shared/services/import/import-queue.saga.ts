@@ -6,7 +6,6 @@ import {
   claimImportJobs,
   type JobUpdate,
   releaseWaitingJobs,
-  updateImportJob,
 } from '../../database/repositories/import-job.repository';
 import {
   ImportError,
@@ -16,7 +15,7 @@ import {
 import { appBackgrounded, appForegrounded } from '../../store/app.actions';
 import { networkChanged, selectNetworkState } from '../../store/network.slice';
 import type { AppServices } from '../app-services';
-import { generalPreferences } from '../preferences/general.preferences';
+import { selectIsOrganizingEnabled } from '../organizer/organizer.selectors';
 import { queueCancelled } from './import.actions';
 import {
   copyEnded,
@@ -30,15 +29,21 @@ import {
 import { getImportErrorCode } from './pipeline/import-errors';
 import { importFile } from './pipeline/import-file';
 import { getJobPaths, recoverInterruptedJobs } from './pipeline/job-files';
+import { createJobWriter, type JobWriter } from './pipeline/job-writer';
 import { createSpaceCheck, type SpaceCheck } from './pipeline/space-check';
 
-const MAX_ACTIVE_JOB_COUNT = 6;
+const MAX_COPYING_JOB_COUNT = 6;
+/** Copied files wait for the engine, so that its workers never wait for a copy or a commit. */
+const MAX_ACTIVE_JOB_COUNT = 24;
 const PROGRESS_INTERVAL_MS = 500;
 
+type JobOutcome = Omit<JobUpdate, 'jobId'>;
+
 interface ActiveJob {
+  isCopying: boolean;
   controller: AbortController;
   /** The job's state after its abort. */
-  abortUpdate?: JobUpdate;
+  abortUpdate?: JobOutcome;
   /** The system may have suspended the app during this attempt. */
   wasBackgrounded?: boolean;
 }
@@ -50,9 +55,10 @@ interface ImportQueue {
   wakeChannel: Channel<true>;
   progressChannel: Channel<ReturnType<typeof copyProgressed>>;
   hasSpace: SpaceCheck;
+  writer: JobWriter;
 }
 
-function getFailureUpdate(job: ActiveJob, error: ImportErrorCode): JobUpdate {
+function getFailureUpdate(job: ActiveJob, error: ImportErrorCode): JobOutcome {
   if (job.abortUpdate) return job.abortUpdate;
   if (error === 'waitingForNetwork') return { state: 'queued', error };
   const isInterrupted =
@@ -63,12 +69,12 @@ function getFailureUpdate(job: ActiveJob, error: ImportErrorCode): JobUpdate {
 function* runJob(queue: ImportQueue, job: ClaimedJob): SagaIterator {
   const { services } = queue;
   const { clock, crashReporter } = services.adapters;
-  const activeJob: ActiveJob = { controller: new AbortController() };
+  const activeJob: ActiveJob = { isCopying: true, controller: new AbortController() };
   const startedAt = clock.getTime();
   let reportedAt = startedAt;
   queue.activeJobs.add(activeJob);
   try {
-    const { isOrganizingEnabled } = yield* select(generalPreferences.selectValues);
+    const isOrganizingEnabled = yield* select(selectIsOrganizingEnabled);
     if (!(yield* call(queue.hasSpace, job.request.sizeBytes ?? 0))) {
       throw new ImportError(
         'storageFull',
@@ -78,9 +84,14 @@ function* runJob(queue: ImportQueue, job: ClaimedJob): SagaIterator {
     yield* call(importFile, {
       ...job,
       services,
+      writer: queue.writer,
       isOrganizingEnabled,
       paths: getJobPaths(job.id),
       signal: activeJob.controller.signal,
+      onCopied(): void {
+        activeJob.isCopying = false;
+        queue.wakeChannel.put(true);
+      },
       onProgress(copiedBytes: number): void {
         if (clock.getTime() - reportedAt < PROGRESS_INTERVAL_MS) return;
         reportedAt = clock.getTime();
@@ -91,11 +102,7 @@ function* runJob(queue: ImportQueue, job: ClaimedJob): SagaIterator {
     const code = getImportErrorCode(error);
     if (code === 'storageFull' && !activeJob.abortUpdate) yield* put(queuePaused('storageFull'));
     if (code === 'internal' && !activeJob.abortUpdate) crashReporter.reportError(error);
-    yield* call(() =>
-      services.database.write((context) =>
-        updateImportJob(context, { jobId: job.id, ...getFailureUpdate(activeJob, code) }),
-      ),
-    );
+    yield* call(queue.writer.updateJob, { jobId: job.id, ...getFailureUpdate(activeJob, code) });
   } finally {
     activeJob.controller.abort();
     queue.activeJobs.delete(activeJob);
@@ -104,11 +111,17 @@ function* runJob(queue: ImportQueue, job: ClaimedJob): SagaIterator {
   }
 }
 
-function abortActiveJobs({ activeJobs }: ImportQueue, abortUpdate: JobUpdate): void {
+function abortActiveJobs({ activeJobs }: ImportQueue, abortUpdate: JobOutcome): void {
   for (const job of activeJobs) {
     job.abortUpdate = abortUpdate;
     job.controller.abort();
   }
+}
+
+/** Returns 0 until a whole group of copies fits, so that the jobs share their transactions. */
+function getClaimLimit({ activeJobs }: ImportQueue): number {
+  if (activeJobs.size + MAX_COPYING_JOB_COUNT > MAX_ACTIVE_JOB_COUNT) return 0;
+  return MAX_COPYING_JOB_COUNT - [...activeJobs].filter(({ isCopying }) => isCopying).length;
 }
 
 function* scheduleJobs(queue: ImportQueue): SagaIterator {
@@ -116,9 +129,7 @@ function* scheduleJobs(queue: ImportQueue): SagaIterator {
   let releaseWakeLock: (() => void) | undefined;
   try {
     for (;;) {
-      const limit = (yield* select(selectPauseReason))
-        ? 0
-        : MAX_ACTIVE_JOB_COUNT - queue.activeJobs.size;
+      const limit = (yield* select(selectPauseReason)) ? 0 : getClaimLimit(queue);
       const jobs =
         limit > 0
           ? yield* call(() => database.write((context) => claimImportJobs(context, { limit })))
@@ -144,7 +155,10 @@ function* watchQueueActions(queue: ImportQueue): SagaIterator {
   yield* takeEvery(queue.progressChannel, function* (action) {
     yield* put(action);
   });
-  yield* takeEvery(queuePaused.match, () => abortActiveJobs(queue, { state: 'queued' }));
+  yield* takeEvery(queuePaused.match, ({ payload: reason }) => {
+    // On a full disk, the jobs that have room still finish.
+    if (reason === 'user') abortActiveJobs(queue, { state: 'queued' });
+  });
   yield* takeEvery(queueCancelled.match, function* () {
     abortActiveJobs(queue, { state: 'failed', error: 'cancelled' });
     yield* call(() => database.write(cancelQueuedJobs));
@@ -169,6 +183,7 @@ export function* runImportQueue(services: AppServices): SagaIterator {
     activeJobs: new Set(),
     wakeChannel: channel(buffers.sliding(1)),
     progressChannel: channel(),
+    writer: createJobWriter(services.database),
     hasSpace: createSpaceCheck(services.adapters.fileStorage),
   };
   const unsubscribe = services.database.subscribe((topics) => {

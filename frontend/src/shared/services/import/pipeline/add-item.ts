@@ -1,9 +1,6 @@
 import type { FileFacts } from '@endleaf/contracts/engine/analysis-jobs';
 import { getEngineErrorCode } from '@endleaf/contracts/engine/engine-error';
 import type { ItemFormat } from '@endleaf/contracts/item';
-import { storeComicIndex } from '../../../database/repositories/comic.repository';
-import { updateImportJob } from '../../../database/repositories/import-job.repository';
-import { insertItem } from '../../../database/repositories/item.repository';
 import { ImportError } from '../../../domain/import/import-job';
 import { createFilePatches } from '../../../domain/metadata/file-patches';
 import type { MetadataPatch } from '../../../domain/metadata/metadata-patch';
@@ -48,8 +45,7 @@ async function analyzeFile(
 /** Analyses the copy, moves it into the library, then inserts the item and ends the job atomically. */
 export async function addItem(job: JobContext, file: CopiedFile): Promise<void> {
   const { id: jobId, request, paths } = job;
-  const { adapters, database } = job.services;
-  const { fileStorage } = adapters;
+  const { fileStorage } = job.services.adapters;
   const { format, fileHash, sizeBytes, sourceFields, originKeys } = file;
 
   const { coverBase64: embeddedCover, ...facts } = await analyzeFile(job, file);
@@ -75,27 +71,22 @@ export async function addItem(job: JobContext, file: CopiedFile): Promise<void> 
   ];
 
   const targets = { fileHash, format, coverHash };
-  await database.write((context) =>
-    updateImportJob(context, { jobId, state: 'analysing', targets }),
-  );
+  await job.writer.updateJob({ jobId, state: 'analysing', targets });
   job.targets = targets;
   await Promise.all([
     fileStorage.moveFile({ sourcePath: paths.file, targetPath: getItemFilePath(file) }),
     coverHash &&
       fileStorage.moveFile({ sourcePath: paths.cover, targetPath: getCoverPath(coverHash) }),
   ]);
-  await database.write(async (context) => {
-    const { itemId, isDuplicate } = await insertItem(context, {
-      format,
-      fileHash,
-      sizeBytes,
-      originalFileName: request.fileName,
-      contentInfo: facts.contentInfo,
-      patches,
-      originKeys,
-      sourceId: request.origin.sourceId,
-    });
-    if (facts.comicIndex) await storeComicIndex(context, { itemId, index: facts.comicIndex });
-    await updateImportJob(context, { jobId, state: isDuplicate ? 'duplicate' : 'done', itemId });
-  });
+  const item = {
+    format,
+    fileHash,
+    sizeBytes,
+    originalFileName: request.fileName,
+    contentInfo: facts.contentInfo,
+    patches,
+    originKeys,
+    sourceId: request.origin.sourceId,
+  };
+  await job.writer.completeJob({ jobId, item, comicIndex: facts.comicIndex });
 }

@@ -1,10 +1,5 @@
 import type { ItemFormat } from '@endleaf/contracts/item';
-import { findMatchingItem, type MatchingItem } from '../../../database/queries/import.queries';
-import {
-  deleteImportJob,
-  updateImportJob,
-} from '../../../database/repositories/import-job.repository';
-import { updateItemRecord } from '../../../database/repositories/item.repository';
+import type { MatchingItem } from '../../../database/queries/import.queries';
 import { getFormatByFileName, getSizeLimit } from '../../../domain/import/file-format';
 import { ImportError } from '../../../domain/import/import-job';
 import { getItemFilePath } from '../../../domain/storage-paths';
@@ -38,35 +33,6 @@ async function copyFile(job: JobContext, format: ItemFormat): Promise<number> {
   return sizeBytes;
 }
 
-/**
- * Ends the job if the library has the file, or if a rescan found a file whose item was deleted,
- * and returns that item. Otherwise a job whose `fileHash` is known moves to `analysing`.
- */
-function resolveExistingItem(
-  { id: jobId, request, services }: JobContext,
-  identity: { fileHash: string | null; originKeys: string[] },
-): Promise<MatchingItem | undefined> {
-  return services.database.write(async (context) => {
-    const item = await findMatchingItem(context.db, identity);
-    if (item && !item.deleted) {
-      await updateItemRecord(context, {
-        itemId: item.id,
-        getChanges: ({ originKeys }) => ({
-          originKeys: [...new Set([...originKeys, ...identity.originKeys])],
-        }),
-      });
-      await updateImportJob(context, { jobId, state: 'duplicate', itemId: item.id });
-      return item;
-    }
-    if (item && request.isRescan) {
-      await deleteImportJob(context, { jobId });
-      return item;
-    }
-    if (identity.fileHash !== null) await updateImportJob(context, { jobId, state: 'analysing' });
-    return undefined;
-  });
-}
-
 /** Keeps the copy for an item that came from another device and has not been downloaded. */
 async function discardDuplicateCopy(
   { services, paths }: JobContext,
@@ -98,16 +64,18 @@ async function runStages(job: JobContext): Promise<void> {
   if (!format) throw new ImportError('unsupportedFormat', `Unsupported extension: jobId=${job.id}`);
   const metadata = await readSourceMetadata(job, format);
   const { originKeys } = metadata;
-  if (originKeys.length > 0 && (await resolveExistingItem(job, { fileHash: null, originKeys })))
+  const check = { jobId: job.id, originKeys, isRescan: job.request.isRescan ?? false };
+  if (originKeys.length > 0 && (await job.writer.resolveExistingItem({ ...check, fileHash: null })))
     return;
 
   const sizeBytes = await copyFile(job, format);
   const fileHash = await job.services.adapters.fileStorage.computeFileHash({
     path: job.paths.file,
   });
+  job.onCopied();
   const file = { ...metadata, format, fileHash, sizeBytes };
   await runWithLocks([fileHash, ...new Set(originKeys)].sort(), async () => {
-    const item = await resolveExistingItem(job, file);
+    const item = await job.writer.resolveExistingItem({ ...check, fileHash });
     await (item ? discardDuplicateCopy(job, file, item) : addItem(job, file));
   });
 }

@@ -1,7 +1,7 @@
 import { computeItemId } from '@endleaf/contracts/item';
 import {
   type JobTargets,
-  updateImportJob,
+  updateImportJobs,
 } from '../../../database/repositories/import-job.repository';
 import { getCoverPath, getItemFilePath, STORAGE_DIRECTORIES } from '../../../domain/storage-paths';
 import type { AppServices } from '../../app-services';
@@ -43,8 +43,13 @@ export async function recoverInterruptedJobs(services: AppServices): Promise<voi
     .where('state', '<>', 'queued')
     .execute();
   await adapters.fileStorage.removePath({ path: JOB_DIRECTORY });
-  for (const { id, targets } of jobs) {
+  for (const { targets } of jobs) {
     if (targets !== null) await removeUnusedTargets(services, JSON.parse(targets) as JobTargets);
-    await database.write((context) => updateImportJob(context, { jobId: id, state: 'queued' }));
   }
+  await database.write((context) =>
+    updateImportJobs(
+      context,
+      jobs.map(({ id }) => ({ jobId: id, state: 'queued' })),
+    ),
+  );
 }
