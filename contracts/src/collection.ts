@@ -62,7 +62,9 @@ export const facetOverrideSchema = z.object({
   key: z.string(),
   /** The label that replaces it on every item, present and future. */
   replacementLabel: z.string().nullable(),
+  labelUpdatedAt: timestampSchema,
   isHidden: z.boolean(),
+  hiddenUpdatedAt: timestampSchema,
   updatedAt: timestampSchema,
 });
 export type FacetOverride = z.infer<typeof facetOverrideSchema>;

@@ -11,28 +11,28 @@ export interface CatalogBook {
   description: string;
 }
 
-/** Fictional books. A file with one of these titles or ISBNs gets its other fields by lookup. */
+/** The sample library's files without an author. They get their other fields by lookup. */
 export const CATALOG_BOOKS = [
   {
-    title: 'The Salt Road',
-    author: 'Imogen Harrowgate',
+    title: 'Harbour Verses',
+    author: 'Tidewater Tales',
     isbn: '9780000000019',
-    subjects: ['Historical fiction'],
-    description: 'A caravan clerk keeps two ledgers, and only one of them is about salt.',
+    subjects: ['Poetry'],
+    description: 'Short poems about a working harbour.',
   },
   {
-    title: 'A Winter of Small Machines',
-    author: 'Tobias Quillfeather',
+    title: 'Tales for a Short Crossing',
+    author: 'Tidewater Tales',
     isbn: '9780000000026',
-    subjects: ['Science fiction'],
-    description: 'When the station’s heating fails, its maintenance robots call a meeting.',
+    subjects: ['Short stories'],
+    description: 'Stories that end before the ferry docks.',
   },
   {
-    title: 'Notes from the Tide Line',
-    author: 'Marit Oysterhaven',
+    title: 'Night Sky Companion',
+    author: 'Field Essays',
     isbn: '9780000000033',
-    subjects: ['Nature'],
-    description: 'One year of what the sea left on one mile of shore.',
+    subjects: ['Science'],
+    description: 'What to look for on a clear night, season by season.',
   },
 ] as const satisfies readonly CatalogBook[];
 

@@ -35,7 +35,9 @@ export const COLLECTION_SCHEMA_V1: readonly string[] = [
     facet TEXT NOT NULL,
     key TEXT NOT NULL,
     replacementLabel TEXT,
+    labelUpdatedAt INTEGER NOT NULL DEFAULT 0,
     isHidden INTEGER NOT NULL,
+    hiddenUpdatedAt INTEGER NOT NULL DEFAULT 0,
     updatedAt INTEGER NOT NULL,
     PRIMARY KEY (facet, key)
   ) WITHOUT ROWID`,

@@ -118,9 +118,15 @@ function* runUploadLoop(session: SyncSession, canUploadFiles: boolean): SagaGene
   const options = {
     canUploadFiles,
     rejectedHashes: new Set<string>(),
+    sizesByHash: new Map<string, number | null>(),
     onRemainingCountChange: (remainingUploadCount: number) =>
       session.actions.put(syncActivityChanged({ remainingUploadCount })),
   };
+  // An import can supply a file that was absent or damaged.
+  yield* takeEvery(matchDatabaseChange('importJobs'), () => {
+    options.rejectedHashes.clear();
+    options.sizesByHash.clear();
+  });
   function* runAttempt(): SagaGenerator<void> {
     const previous = yield* select(selectSyncActivity);
     const uploadBlocker = yield* callOperation(session, (context) =>

@@ -9,7 +9,7 @@ import {
 } from '../../../database/repositories/sync-blob.repository';
 import type { SyncState } from '../../../domain/item';
 import { hasErrorCode } from '../../account/backend-error';
-import { type SyncContext, writeUnlessAborted } from '../sync-context';
+import { assertNotAborted, type SyncContext, writeUnlessAborted } from '../sync-context';
 import { uploadBlob } from './blob-transfer';
 import { runConcurrently } from './run-concurrently';
 
@@ -18,11 +18,15 @@ const UPLOAD_CONCURRENCY = 3;
 /** Why files that are on this device have not been uploaded. */
 export type UploadBlocker = 'storageFull' | 'meteredNetwork' | 'fileRejected' | 'uploadFailed';
 
+type LocalBlob = ItemBlob & { sizeBytes: number };
+
 interface UploadOptions {
   /** False on a metered network that the user has not allowed. Covers upload regardless. */
   canUploadFiles: boolean;
   /** Blobs that the server refused for their content. The pass skips them, and adds to them. */
   rejectedHashes: Set<string>;
+  /** Sizes that earlier passes measured. Null marks a file that only another device has. */
+  sizesByHash: Map<string, number | null>;
   onRemainingCountChange: (remainingCount: number) => void;
 }
 
@@ -40,25 +44,21 @@ class UploadPass {
   }
 
   async uploadBlobs(): Promise<UploadBlocker | null> {
-    const { adapters, database } = this.context.services;
+    const { database } = this.context.services;
     const { canUploadFiles, rejectedHashes, onRemainingCountChange } = this.options;
     await runConcurrently(
-      await listCoversToUpload(database.db),
+      await this.measureBlobs(await listCoversToUpload(database.db)),
       UPLOAD_CONCURRENCY,
       async (cover) => {
-        if (await this.reserveSpace(cover)) await this.sendBlob(cover);
+        if (this.reserveSpace(cover)) await this.sendBlob(cover);
       },
     );
 
-    const files = await listFilesToUpload(database.db);
-    if (!canUploadFiles) {
-      for (const { path } of files)
-        if ((await adapters.fileStorage.getFileSize({ path })) !== null) return 'meteredNetwork';
-      return null;
-    }
+    const files = await this.measureBlobs(await listFilesToUpload(database.db));
+    if (!canUploadFiles) return files.length > 0 ? 'meteredNetwork' : null;
     let remainingCount = files.length;
     await runConcurrently(files, UPLOAD_CONCURRENCY, async (file) => {
-      if (await this.reserveSpace(file)) {
+      if (this.reserveSpace(file)) {
         onRemainingCountChange(remainingCount);
         await this.sendFile(file);
         onRemainingCountChange(remainingCount - 1);
@@ -69,11 +69,25 @@ class UploadPass {
     return files.some(({ hash }) => rejectedHashes.has(hash)) ? 'fileRejected' : null;
   }
 
+  /** Returns the blobs that are on this device, with their sizes. */
+  private async measureBlobs(blobs: ItemBlob[]): Promise<LocalBlob[]> {
+    const { services, signal } = this.context;
+    const { sizesByHash } = this.options;
+    const localBlobs: LocalBlob[] = [];
+    for (const { itemId, hash, path } of blobs) {
+      assertNotAborted(signal);
+      let sizeBytes = sizesByHash.get(hash);
+      if (sizeBytes === undefined)
+        sizeBytes = await services.adapters.fileStorage.getFileSize({ path });
+      sizesByHash.set(hash, sizeBytes);
+      if (sizeBytes !== null) localBlobs.push({ itemId, hash, path, sizeBytes });
+    }
+    return localBlobs;
+  }
+
   /** Applies the server's quota rule first, which spares the device a transfer that must fail. */
-  private async reserveSpace({ hash, path }: ItemBlob): Promise<boolean> {
+  private reserveSpace({ hash, sizeBytes }: LocalBlob): boolean {
     if (this.isStorageFull || this.options.rejectedHashes.has(hash)) return false;
-    const sizeBytes = await this.context.services.adapters.fileStorage.getFileSize({ path });
-    if (sizeBytes === null) return false;
     if (sizeBytes > this.availableBytes) {
       this.isStorageFull = true;
       return false;
@@ -86,6 +100,7 @@ class UploadPass {
     try {
       this.context.onAccountChange(await uploadBlob(this.context, blob));
     } catch (error) {
+      this.options.sizesByHash.delete(blob.hash);
       if (hasErrorCode(error, 'storageFull')) this.isStorageFull = true;
       if (hasErrorCode(error, 'storageFull', 'blobUnreferenced')) return 'local';
       if (!hasErrorCode(error, 'hashMismatch', 'payloadTooLarge')) throw error;

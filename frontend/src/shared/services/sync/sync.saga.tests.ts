@@ -1,0 +1,322 @@
+import { createFakeReceipt } from '../../../../../dev/backend/fake-receipt';
+import { DAY_MS } from '../../../../../server/src/durations';
+import { createFakeAdapters } from '../../../../../test/fakes/fake-adapters';
+import { createEmail } from '../../../../../test/support/api-client';
+import { createAnnotationRecord } from '../../../../../test/support/sync-records';
+import { waitUntil } from '../../../../../test/support/wait-until';
+import {
+  configuration,
+  createInProcessBackend,
+  createNetworkAdapters,
+  importTextFile,
+} from '../../../../../test/sync/in-process-backend';
+import { startSyncRuntime } from '../../../../../test/sync/sync-runtime';
+import { getItem } from '../../database/queries/item.queries';
+import { saveAnnotation } from '../../database/repositories/annotation.repository';
+import { deleteItem } from '../../database/repositories/item.repository';
+import { saveReadingPosition } from '../../database/repositories/progress.repository';
+import { selectAccount, selectRejectedEmail } from '../account/account.slice';
+import { signIn, signOut } from '../account/account.thunks';
+import { purchasePlan } from '../billing/billing.thunks';
+import { prepareItem } from './prepare-item';
+import { syncPreferences } from './sync.preferences';
+import {
+  accountSwitchConfirmed,
+  selectIsPullPending,
+  selectSyncActivity,
+  syncRequested,
+} from './sync.slice';
+
+let backend;
+let runtimes;
+
+beforeEach(async () => {
+  backend = await createInProcessBackend();
+  runtimes = [];
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+});
+afterEach(async () => {
+  runtimes.forEach((runtime) => runtime.stop());
+  jest.useRealTimers();
+  await backend.close();
+  expect(
+    runtimes.flatMap(({ services }) => services.adapters.crashReporter.reportedErrors),
+  ).toEqual([]);
+});
+
+async function startDevice() {
+  const sendRequest = jest.fn(backend.sendRequest);
+  const adapters = createFakeAdapters({
+    clock: backend.clock,
+    billingClient: { currentEntitlement: async () => ({ tier: 'free' }) },
+  });
+  Object.assign(adapters, createNetworkAdapters(adapters.fileStorage, sendRequest));
+  const device = {
+    adapters,
+    sendRequest,
+    countRequests: (pattern) =>
+      sendRequest.mock.calls.filter(([{ url }]) => pattern.test(url)).length,
+    getActivity: () => selectSyncActivity(device.store.getState()),
+    getAccount: () => selectAccount(device.store.getState()),
+    getItem: (itemId) => getItem(device.services.database.db, { itemId }),
+    importBook: async (title) => (await importTextFile(device.services, title)).itemId,
+    signIn: async (email) => device.store.dispatch(signIn(await backend.requestCode(email))),
+    waitForSyncState: (itemId, syncState) =>
+      waitUntil(async () => (await device.getItem(itemId))?.syncState === syncState),
+    prepareItem: async (itemId) =>
+      prepareItem(
+        { services: device.services, signal: new AbortController().signal },
+        { store: device.store, item: await device.getItem(itemId), onProgress: () => undefined },
+      ),
+    async syncRecords() {
+      device.store.dispatch(syncRequested());
+      await waitUntil(
+        () =>
+          !selectIsPullPending(device.store.getState()) && device.getActivity().phase !== 'syncing',
+      );
+    },
+    async restartApp() {
+      device.stop?.();
+      runtimes.push(await startSyncRuntime({ adapters, configuration }));
+      return Object.assign(device, runtimes.at(-1));
+    },
+  };
+  return device.restartApp();
+}
+
+async function startSyncedDevice() {
+  const [device, email] = [await startDevice(), await backend.createSubscriber()];
+  const itemId = await device.importBook('Book');
+  await device.signIn(email);
+  await device.waitForSyncState(itemId, 'synced');
+  return { device, email, itemId };
+}
+
+it('calls no sync or file route while signed out or on the free tier', async () => {
+  const device = await startDevice();
+  for (const changeState of [() => device.importBook('Book'), () => device.signIn(createEmail())]) {
+    await changeState();
+    device.store.dispatch(syncRequested());
+    device.adapters.lifecycleMonitor.setState({ isForeground: true });
+    await jest.advanceTimersByTimeAsync(120_000);
+  }
+  await waitUntil(() => device.countRequests(/account$/) > 0);
+  expect(device.countRequests(/sync|files/)).toBe(0);
+});
+
+it('shows covers at once on another device, and opens a file at the newest position', async () => {
+  const { device, email, itemId } = await startSyncedDevice();
+  const other = await startDevice();
+  await other.signIn(email);
+  await waitUntil(async () => (await other.getItem(itemId))?.coverUri);
+  const { coverUri, fileUri } = await other.getItem(itemId);
+  expect([...other.adapters.fileStorage.files.keys()]).toEqual([coverUri]);
+
+  await device.services.database.write((context) =>
+    saveReadingPosition(context, { itemId, locator: '40', percent: 40, deviceId: 'first' }),
+  );
+  await device.syncRecords();
+  expect(await other.prepareItem(itemId)).toBeNull();
+  expect([
+    (await other.getItem(itemId)).percent,
+    String(other.adapters.fileStorage.files.get(fileUri)),
+  ]).toEqual([40, 'Book']);
+});
+
+it('keeps no download whose hash differs', async () => {
+  const { device, itemId } = await startSyncedDevice();
+  device.adapters.fileStorage.files.clear();
+  device.sendRequest.mockImplementation((request) =>
+    request.url.includes('/files/')
+      ? { statusCode: 200, rawPayload: Buffer.from('Captive portal') }
+      : backend.sendRequest(request),
+  );
+  expect(await device.prepareItem(itemId)).toBe('failed');
+  expect(device.adapters.fileStorage.files.size).toBe(0);
+});
+
+it('queues changes offline, across a restart, and sends them on reconnecting', async () => {
+  const { device } = await startSyncedDevice();
+  device.adapters.networkMonitor.setState({ isOnline: false });
+  device.sendRequest.mockClear();
+  const itemId = await device.importBook('Offline');
+  await device.restartApp();
+  await jest.advanceTimersByTimeAsync(120_000);
+  expect(device.sendRequest).not.toHaveBeenCalled();
+  device.adapters.networkMonitor.setState({ isOnline: true });
+  await device.waitForSyncState(itemId, 'synced');
+});
+
+it('backs off while the server fails, and then recovers', async () => {
+  const { device } = await startSyncedDevice();
+  device.sendRequest.mockClear().mockResolvedValue({ statusCode: 503, body: '' });
+  const itemId = await device.importBook('Queued');
+  await device.syncRecords();
+  expect(device.getActivity().phase).toBe('failed');
+  await jest.advanceTimersByTimeAsync(40_000);
+  // Retries follow after 2, 6, 14, 30 and 62 seconds, each within 25%.
+  expect(device.countRequests(/pull/)).toBe(5);
+  device.sendRequest.mockImplementation(backend.sendRequest);
+  await jest.advanceTimersByTimeAsync(40_000);
+  await device.waitForSyncState(itemId, 'synced');
+});
+
+it('aborts an upload after 15 seconds without progress, and retries it', async () => {
+  const { device } = await startSyncedDevice();
+  const { uploadFile } = device.adapters.fileTransfer;
+  let transfer;
+  device.adapters.fileTransfer.uploadFile = (request) => {
+    if (transfer || request.path.startsWith('covers')) return uploadFile(request);
+    transfer = request;
+    return new Promise((_resolve, reject) => request.signal.addEventListener('abort', reject));
+  };
+  const itemId = await device.importBook('Slow');
+  await device.syncRecords();
+  await waitUntil(() => transfer);
+  for (const transferredBytes of [1, 2, 3]) {
+    transfer.onProgress({ transferredBytes });
+    await jest.advanceTimersByTimeAsync(14_999);
+  }
+  expect([transfer.signal.aborted, (await device.getItem(itemId)).syncState]).toEqual([
+    false,
+    'uploading',
+  ]);
+  await jest.advanceTimersByTimeAsync(1);
+  expect(transfer.signal.aborted).toBe(true);
+  await jest.advanceTimersByTimeAsync(3000);
+  await device.waitForSyncState(itemId, 'synced');
+});
+
+it('uploads files on a metered network only when the user allows it', async () => {
+  const { device } = await startSyncedDevice();
+  device.adapters.networkMonitor.setState({ isMetered: true });
+  const itemId = await device.importBook('Large');
+  await device.syncRecords();
+  await waitUntil(() => device.getActivity().uploadBlocker === 'meteredNetwork');
+  expect((await device.getItem(itemId)).syncState).toBe('local');
+  device.store.dispatch(syncPreferences.createChangeAction({ allowsMeteredUploads: true }));
+  await device.waitForSyncState(itemId, 'synced');
+});
+
+it('leaves an item local after a 413, and uploads it once there is space', async () => {
+  const { device } = await startSyncedDevice();
+  const { quotaBytesByTier } = backend.dependencies;
+  device.sendRequest.mockImplementation((request) => {
+    if (request.method === 'PUT') quotaBytesByTier.pro = 1;
+    return backend.sendRequest(request);
+  });
+  const itemId = await device.importBook('Large');
+  await device.syncRecords();
+  await waitUntil(() => device.getActivity().uploadBlocker === 'storageFull');
+  expect((await device.getItem(itemId)).syncState).toBe('local');
+  device.sendRequest.mockImplementation(backend.sendRequest);
+  quotaBytesByTier.pro = 1e6;
+  await device.syncRecords();
+  await device.waitForSyncState(itemId, 'synced');
+});
+
+it('lets neither a damaged file nor an over-long note block the rest', async () => {
+  const { device, itemId } = await startSyncedDevice();
+  await device.services.database.write((context) =>
+    saveAnnotation(
+      context,
+      createAnnotationRecord({ itemId, noteText: 'x'.repeat(2_000_000) }).value,
+    ),
+  );
+  const [damagedId, intactId] = [
+    await device.importBook('Damaged'),
+    await device.importBook('Intact book'),
+  ];
+  device.adapters.fileStorage.files.set(
+    (await device.getItem(damagedId)).fileUri,
+    Buffer.from('Changed'),
+  );
+  await device.syncRecords();
+  await device.waitForSyncState(intactId, 'synced');
+  await waitUntil(() => device.getActivity().uploadBlocker === 'fileRejected');
+  expect([
+    (await device.getItem(damagedId)).syncState,
+    device.getActivity().rejectedRecordCount,
+  ]).toEqual(['error', 1]);
+});
+
+it('refreshes its token, and asks for sign-in once the session has expired', async () => {
+  const { device, email } = await startSyncedDevice();
+  for (let index = 0; index < 2; index += 1) {
+    const previousSession = device.adapters.secureStorage.values.get('session');
+    backend.clock.advanceTime(80 * DAY_MS);
+    await device.restartApp();
+    await waitUntil(() => device.adapters.secureStorage.values.get('session') !== previousSession);
+    await device.syncRecords();
+    expect(device.getAccount().email).toBe(email);
+  }
+  const itemId = await device.importBook('Queued');
+  backend.clock.advanceTime(91 * DAY_MS);
+  await device.syncRecords();
+  expect([device.getAccount(), selectRejectedEmail(device.store.getState())]).toEqual([
+    null,
+    email,
+  ]);
+  await device.signIn(email);
+  await device.waitForSyncState(itemId, 'synced');
+});
+
+it('sends nothing to a different account before confirmation, and never a deletion', async () => {
+  const { device, itemId } = await startSyncedDevice();
+  await device.store.dispatch(signOut());
+  expect(device.adapters.secureStorage.values.size).toBe(0);
+  await device.services.database.write((context) => deleteItem(context, { itemId }));
+  const keptId = await device.importBook('Kept');
+  device.sendRequest.mockClear();
+  await device.signIn(await backend.createSubscriber());
+  await waitUntil(() => device.getActivity().phase === 'awaitingConfirmation');
+  await jest.advanceTimersByTimeAsync(120_000);
+  expect(device.countRequests(/sync|files/)).toBe(0);
+  device.store.dispatch(accountSwitchConfirmed());
+  await device.waitForSyncState(keptId, 'synced');
+  expect(JSON.stringify(device.sendRequest.mock.calls)).not.toContain(itemId);
+});
+
+it('stores no response that arrives after signing out', async () => {
+  const { email, itemId } = await startSyncedDevice();
+  const other = await startDevice();
+  other.sendRequest.mockImplementation(async (request) => {
+    const response = await backend.sendRequest(request);
+    if (request.url.endsWith('pull')) await other.store.dispatch(signOut());
+    return response;
+  });
+  await other.signIn(email);
+  await waitUntil(() => other.countRequests(/sign-out/) === 1);
+  await jest.advanceTimersByTimeAsync(120_000);
+  expect([await other.getItem(itemId), other.countRequests(/sync/)]).toEqual([null, 1]);
+});
+
+it('activates a purchase that was made while the server was unreachable', async () => {
+  const device = await startDevice();
+  const { billingClient } = device.adapters;
+  await device.signIn(createEmail());
+  const entitlement = { tier: 'pro', receipt: createFakeReceipt({ tier: 'pro', purchaseId: '1' }) };
+  billingClient.purchase = async () => {
+    billingClient.currentEntitlement = async () => entitlement;
+    return { outcome: 'purchased', entitlement };
+  };
+  device.sendRequest.mockRejectedValue(new Error('Timeout'));
+  expect(
+    await device.store.dispatch(
+      purchasePlan({ plan: { tier: 'pro' }, account: device.getAccount() }),
+    ),
+  ).toBe('activationDelayed');
+  await jest.advanceTimersByTimeAsync(1000);
+  device.sendRequest.mockImplementation(backend.sendRequest);
+  await jest.advanceTimersByTimeAsync(2000);
+  await waitUntil(() => device.getAccount().tier === 'pro');
+});
+
+it('sells no second plan to an account that subscribed in another store', async () => {
+  const { device } = await startSyncedDevice();
+  expect(
+    await device.store.dispatch(
+      purchasePlan({ plan: { tier: 'proPlus' }, account: device.getAccount() }),
+    ),
+  ).toBe('managedElsewhere');
+});
