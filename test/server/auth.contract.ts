@@ -72,11 +72,7 @@ export function describeAuthContract({
     const email = createEmail();
     const responses = await Promise.all(Array.from({ length: 8 }, () => requestCode(email)));
     const refusals = responses.filter(({ status }) => status === 429);
-    expect(refusals.map(({ headers }) => headers.get('retry-after'))).toEqual([
-      '900',
-      '900',
-      '900',
-    ]);
+    expect(refusals.map(({ headers }) => headers['retry-after'])).toEqual(['900', '900', '900']);
     clock.advanceTime(15 * MINUTE_MS);
     expect((await requestCode(email)).status).toBe(204);
   });

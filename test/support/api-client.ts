@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { type IncomingMessage, request as createHttpRequest } from 'node:http';
 import type { Account } from '@endleaf/contracts/api/account';
 import type { PullResponse, SyncResponse } from '@endleaf/contracts/api/sync';
 import type { SyncRecord } from '@endleaf/contracts/sync/sync-record';
@@ -21,16 +22,21 @@ export function createApiClient(urls: string[], headers: Record<string, string> 
 
   async function sendRequest(method: string, path: string, payload?: unknown) {
     const isJson = payload !== undefined && !Buffer.isBuffer(payload);
-    const response = await fetch(urls[requestCount++ % urls.length] + path, {
+    const request = createHttpRequest(urls[requestCount++ % urls.length] + path, {
       method,
       headers: isJson ? { ...headers, 'content-type': 'application/json' } : headers,
-      body: isJson ? JSON.stringify(payload) : (payload as BodyInit),
     });
-    const content = Buffer.from(await response.arrayBuffer());
-    const body = response.headers.get('content-type')?.includes('json')
+    const response = await new Promise<IncomingMessage>((resolve, reject) =>
+      request
+        .on('response', resolve)
+        .on('error', reject)
+        .end(isJson ? JSON.stringify(payload) : payload),
+    );
+    const content = Buffer.concat(await response.toArray());
+    const body = response.headers['content-type']?.includes('json')
       ? JSON.parse(content.toString())
       : content;
-    return { status: response.status, headers: response.headers, body };
+    return { status: response.statusCode as number, headers: response.headers, body };
   }
 
   async function requestJson(method: string, path: string, payload?: unknown) {

@@ -1,3 +1,4 @@
+import type { FacetOverride } from '../collection';
 import type { Annotation } from '../reading';
 import type { SyncEntity } from '../sync-entity';
 import { mergeItems } from './merge-item';
@@ -25,6 +26,25 @@ function mergeAnnotations(left: Annotation, right: Annotation): Annotation {
   };
 }
 
+function mergeFacetOverrides(left: FacetOverride, right: FacetOverride): FacetOverride {
+  const label = selectNewest(
+    { value: left.replacementLabel, updatedAt: left.labelUpdatedAt },
+    { value: right.replacementLabel, updatedAt: right.labelUpdatedAt },
+  );
+  const hidden = selectNewest(
+    { value: left.isHidden, updatedAt: left.hiddenUpdatedAt },
+    { value: right.isHidden, updatedAt: right.hiddenUpdatedAt },
+  );
+  return {
+    ...left,
+    replacementLabel: label.value,
+    labelUpdatedAt: label.updatedAt,
+    isHidden: hidden.value,
+    hiddenUpdatedAt: hidden.updatedAt,
+    updatedAt: Math.max(left.updatedAt, right.updatedAt),
+  };
+}
+
 const MERGE_FUNCTIONS: {
   [Entity in SyncEntity]: (
     left: SyncValues[Entity],
@@ -40,7 +60,7 @@ const MERGE_FUNCTIONS: {
   // Removing an item from a collection and adding it again reuses the key.
   membership: (left, right) =>
     selectByRank(left, right, ({ updatedAt, deleted }) => [updatedAt, Number(deleted)]),
-  facetOverride: selectNewest,
+  facetOverride: mergeFacetOverrides,
 };
 
 /** Merges two versions of one record. The operation is commutative, associative and idempotent. */

@@ -36,7 +36,7 @@ export const account = {
     uploading_other: 'Uploading {{count}} files…',
     storageFull: STORAGE_FULL_MESSAGE,
     meteredNetwork: 'Files are waiting for Wi-Fi.',
-    fileRejected: 'A damaged file can’t be uploaded. Import it again.',
+    fileRejected: 'A file on this device is damaged and can’t be uploaded.',
     uploadFailed: 'An upload was interrupted. Endleaf keeps trying.',
     recordRejected: 'A note or detail is too long to sync. It stays on this device.',
     lastSyncedNow: 'Last synced just now',
@@ -118,6 +118,7 @@ export const account = {
       storeFailed: 'The store couldn’t finish that. Try again.',
     },
   },
+  remotePosition: { message: 'You read to {{percent}}% on another device.', accept: 'Go there' },
   download: {
     title: 'Downloading',
     progress: '{{transferred}} of {{total}}',

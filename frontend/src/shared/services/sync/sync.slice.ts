@@ -28,6 +28,7 @@ const slice = createSlice({
     requestCount: 0,
     /** The value of `requestCount` when the most recently settled pull began. */
     settledRequestCount: 0,
+    acceptedPositionCount: 0,
   },
   reducers: {
     /** Syncs now, even during a backoff. */
@@ -36,6 +37,9 @@ const slice = createSlice({
     },
     pullSettled(state, { payload }: PayloadAction<{ requestCount: number }>) {
       state.settledRequestCount = payload.requestCount;
+    },
+    remotePositionAccepted(state) {
+      state.acceptedPositionCount += 1;
     },
     syncActivityChanged(state, { payload }: PayloadAction<Partial<SyncActivity>>) {
       Object.assign(state.activity, payload);
@@ -46,6 +50,7 @@ const slice = createSlice({
   },
   selectors: {
     selectSyncActivity: (state) => state.activity,
+    selectAcceptedPositionCount: (state) => state.acceptedPositionCount,
     selectSyncLink: (state) => state.link,
     selectSyncRequestCount: (state) => state.requestCount,
     selectIsPullPending: (state) => state.settledRequestCount < state.requestCount,
@@ -56,6 +61,17 @@ declare module '../../store/root-reducer' {
   interface FeatureSlices extends WithSlice<typeof slice> {}
 }
 
-export const { syncRequested, pullSettled, syncActivityChanged, syncLinkLoaded } = slice.actions;
-export const { selectSyncActivity, selectSyncLink, selectSyncRequestCount, selectIsPullPending } =
-  slice.injectInto(rootReducer).selectors;
+export const {
+  remotePositionAccepted,
+  syncRequested,
+  pullSettled,
+  syncActivityChanged,
+  syncLinkLoaded,
+} = slice.actions;
+export const {
+  selectAcceptedPositionCount,
+  selectSyncActivity,
+  selectSyncLink,
+  selectSyncRequestCount,
+  selectIsPullPending,
+} = slice.injectInto(rootReducer).selectors;
