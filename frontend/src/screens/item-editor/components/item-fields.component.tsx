@@ -38,9 +38,19 @@ function LabelListField({
   const placeholder = t(`editor.placeholders.${name}`);
   return (
     <View>
+      <AppText variant="label" color="textSecondary">
+        {t(`fields.${name}`)}
+      </AppText>
+      <RemovableLabels
+        labels={labels}
+        onRemove={(removed) =>
+          onChange({ labels: labels.filter((label) => label !== removed), draft })
+        }
+      />
       <LabelField
         facet={FACETS_BY_FIELD[name]}
-        label={t(`fields.${name}`)}
+        label=""
+        aria-label={t(`fields.${name}`)}
         placeholder={placeholder}
         value={draft}
         excludedLabels={labels}
@@ -60,12 +70,6 @@ function LabelListField({
         }
         onChangeText={(text) => onChange({ labels, draft: text })}
         onPick={addLabel}
-      />
-      <RemovableLabels
-        labels={labels}
-        onRemove={(removed) =>
-          onChange({ labels: labels.filter((label) => label !== removed), draft })
-        }
       />
     </View>
   );

@@ -54,7 +54,15 @@ async function changeFacetOverride(
   const overrideId = getOverrideId(changes);
   const previous = (await loadFacetOverrides(context.db)).get(overrideId);
   const updatedAt = getNextTimestamp(context.now, previous?.updatedAt);
-  const override = { replacementLabel: null, isHidden: false, ...previous, ...changes, updatedAt };
+  const override = {
+    replacementLabel: null,
+    isHidden: false,
+    ...previous,
+    ...changes,
+    updatedAt,
+    labelUpdatedAt: 'replacementLabel' in changes ? updatedAt : (previous?.labelUpdatedAt ?? 0),
+    hiddenUpdatedAt: 'isHidden' in changes ? updatedAt : (previous?.hiddenUpdatedAt ?? 0),
+  };
   await storeFacetOverride(context, override);
   await markForSync(context, { entity: 'facetOverride', keys: [overrideId] });
   return override;

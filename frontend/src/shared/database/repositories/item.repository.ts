@@ -9,6 +9,7 @@ import {
 import { getNextTimestamp } from '../../domain/timestamps';
 import type { WriteContext } from '../database.types';
 import { getItemState, type ItemState } from '../queries/item.queries';
+import { listItemStates } from '../queries/organizer.queries';
 import { deleteAnnotations } from './annotation.repository';
 import { deleteBookmarks } from './bookmark.repository';
 import { storeItemProjections, storeItemRows } from './item-projection';
@@ -25,25 +26,38 @@ export interface NewItem extends Pick<
   sourceId?: string | null;
 }
 
-async function storeLocalChange(
-  context: WriteContext,
-  state: ItemState,
-  previous: ItemState | null,
-): Promise<void> {
-  const record = {
-    ...state.record,
-    updatedAt: getNextTimestamp(context.now, state.record.updatedAt),
-  };
-  const itemIds = [record.id];
-  const isMetadataUnchanged =
+interface LocalChange {
+  state: ItemState;
+  previous: ItemState | undefined;
+}
+
+export interface InsertResult {
+  itemId: string;
+  isDuplicate: boolean;
+}
+
+function isMetadataUnchanged({ state, previous }: LocalChange): boolean {
+  return (
     previous?.deleted === state.deleted &&
-    previous.record.metadata === record.metadata &&
-    previous.record.metadataLock === record.metadataLock &&
-    previous.record.originKeys === record.originKeys;
-  if (isMetadataUnchanged) {
-    await storeItemRows(context, [{ ...state, record }]);
+    previous.record.metadata === state.record.metadata &&
+    previous.record.metadataLock === state.record.metadataLock &&
+    previous.record.originKeys === state.record.originKeys
+  );
+}
+
+async function storeLocalChanges(context: WriteContext, changes: LocalChange[]): Promise<void> {
+  if (changes.length === 0) return;
+  const states = changes.map(({ state }) => ({
+    ...state,
+    record: { ...state.record, updatedAt: getNextTimestamp(context.now, state.record.updatedAt) },
+  }));
+  const itemIds = states.map(({ record }) => record.id);
+  if (changes.every(isMetadataUnchanged)) {
+    await storeItemRows(context, states);
   } else {
-    await storeItemProjections(context, [{ ...state, record }], { areNew: previous === null });
+    await storeItemProjections(context, states, {
+      areNew: changes.every(({ previous }) => !previous),
+    });
     await queueForOrganizing(context, { itemIds, needsLookup: true });
   }
   await markForSync(context, { entity: 'item', keys: itemIds });
@@ -73,45 +87,66 @@ function createImportedMetadata(
   });
 }
 
-/** Adds an item, or restores a deleted one. Changes nothing when the library has the file already. */
-export async function insertItem(
-  context: WriteContext,
-  { patches, originKeys = [], sourceId, ...file }: NewItem,
-): Promise<{ itemId: string; isDuplicate: boolean }> {
-  const { now } = context;
-  const itemId = computeItemId(file.fileHash);
-  const previous = await getItemState(context.db, { itemId });
-  if (previous && !previous.deleted) return { itemId, isDuplicate: true };
-
-  const metadataLock = previous?.record.metadataLock ?? { isLocked: false, updatedAt: 0 };
+function createImportedState(
+  { now, generateUuid }: WriteContext,
+  { patches, originKeys = [], sourceId, ...file }: NewItem & { id: string },
+  previous: ItemRecord | undefined,
+): ItemState {
   const record: ItemRecord = {
     ...file,
-    id: itemId,
     metadata: createImportedMetadata(
       patches.filter((patch) => !patch.isDeferred),
-      { previous: previous?.record, now },
+      { previous, now },
     ),
-    metadataLock,
-    originKeys: [...new Set([...(previous?.record.originKeys ?? []), ...originKeys])],
-    importIds: [...(previous?.record.importIds ?? []), context.generateUuid()],
-    deletedImportIds: previous?.record.deletedImportIds ?? [],
+    metadataLock: previous?.metadataLock ?? { isLocked: false, updatedAt: 0 },
+    originKeys: [...new Set([...(previous?.originKeys ?? []), ...originKeys])],
+    importIds: [...(previous?.importIds ?? []), generateUuid()],
+    deletedImportIds: previous?.deletedImportIds ?? [],
     addedAt: now,
     lastOpenedAt: null,
-    updatedAt: previous?.record.updatedAt ?? 0,
+    updatedAt: previous?.updatedAt ?? 0,
   };
-  await storeLocalChange(context, { record, inferredValues: {}, deleted: false }, previous);
-  const deferredPatches = patches.filter((patch) => patch.isDeferred);
-  if (deferredPatches.length > 0) {
-    await deferOrganizing(context, { itemIds: [itemId], patches: deferredPatches });
+  return { record, inferredValues: {}, deleted: false };
+}
+
+/**
+ * Adds up to 1,000 items with distinct hashes, or restores deleted ones. Changes nothing for a file
+ * that the library has already. The results have the order of `newItems`.
+ */
+export async function insertItems(
+  context: WriteContext,
+  newItems: readonly NewItem[],
+): Promise<InsertResult[]> {
+  const items = newItems.map((item) => ({ ...item, id: computeItemId(item.fileHash) }));
+  const storedStates = await listItemStates(context.db, { itemIds: items.map(({ id }) => id) });
+  const statesById = new Map(storedStates.map((state) => [state.record.id, state]));
+  const isDuplicate = (itemId: string): boolean => statesById.get(itemId)?.deleted === false;
+  const addedItems = items.filter(({ id }) => !isDuplicate(id));
+  await storeLocalChanges(
+    context,
+    addedItems.map((item) => {
+      const previous = statesById.get(item.id);
+      return { state: createImportedState(context, item, previous?.record), previous };
+    }),
+  );
+  for (const { id, patches, sourceId = null } of addedItems) {
+    const deferredPatches = patches.filter((patch) => patch.isDeferred);
+    if (deferredPatches.length > 0) {
+      await deferOrganizing(context, { itemIds: [id], patches: deferredPatches });
+    }
+    if (statesById.has(id) || sourceId) {
+      await context.db
+        .updateTable('items')
+        .set({ sourceId, syncState: 'local' })
+        .where('id', '=', id)
+        .execute();
+    }
   }
-  if (previous || sourceId) {
-    await context.db
-      .updateTable('items')
-      .set({ sourceId: sourceId ?? null, syncState: 'local' })
-      .where('id', '=', itemId)
-      .execute();
-  }
-  return { itemId, isDuplicate: false };
+  return items.map(({ id }) => ({ itemId: id, isDuplicate: isDuplicate(id) }));
+}
+
+export async function insertItem(context: WriteContext, newItem: NewItem): Promise<InsertResult> {
+  return (await insertItems(context, [newItem]))[0] as InsertResult;
 }
 
 /** Changes an item's synced record. Does nothing for a deleted item or an unchanged record. */
@@ -130,7 +165,9 @@ export async function updateItemRecord(
     previous: state.record.metadata,
     current: record.metadata,
   });
-  await storeLocalChange(context, { record, inferredValues, deleted: false }, state);
+  await storeLocalChanges(context, [
+    { state: { record, inferredValues, deleted: false }, previous: state },
+  ]);
 }
 
 export function patchItemMetadata(
@@ -185,7 +222,9 @@ export async function deleteItem(
   await deleteBookmarks(context, { column: 'itemId', value: itemId });
   await clearProgress(context, { itemId });
   const record = { ...state.record, deletedImportIds: state.record.importIds };
-  await storeLocalChange(context, { record, inferredValues: {}, deleted: true }, state);
+  await storeLocalChanges(context, [
+    { state: { record, inferredValues: {}, deleted: true }, previous: state },
+  ]);
 }
 
 export async function completeItemCleanup(

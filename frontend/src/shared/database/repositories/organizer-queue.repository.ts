@@ -10,7 +10,7 @@ export async function queueForOrganizing(
   { itemIds, needsLookup }: { itemIds: readonly string[]; needsLookup: boolean },
 ): Promise<void> {
   await sql`INSERT INTO organizerQueue (itemId, needsLookup)
-    SELECT value, ${encodeBoolean(needsLookup)} FROM ${createValueList(itemIds)} WHERE true
+    SELECT value, ${encodeBoolean(needsLookup)} FROM json_each(${JSON.stringify(itemIds)}) WHERE true
     ON CONFLICT DO UPDATE SET needsLookup = needsLookup OR excluded.needsLookup`.execute(
     context.db,
   );

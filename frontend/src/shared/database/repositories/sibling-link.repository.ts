@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { SiblingLink } from '../../domain/metadata/siblings/item-inference';
 import { groupValues } from '../../domain/metadata/siblings/preferred-label';
 import type { QueryBuilder, Tables } from '../database.types';
@@ -21,6 +22,28 @@ export async function loadSiblingLinks(
     rows.filter((row) => row.facet === facet),
     (row) => row.itemId,
   );
+}
+
+/** A series can have a thousand links, and drivers return one JSON value much faster than rows. */
+async function loadGroupRows(
+  db: QueryBuilder,
+  facet: GroupedFacet,
+  keys: Set<string>,
+): Promise<LinkRow[]> {
+  const { json } = await db
+    .selectFrom('siblingLinks')
+    .select(sql<string>`json_group_array(json_array(key, itemId, evidence, resolution))`.as('json'))
+    .where('facet', '=', facet)
+    .where('key', 'in', createValueList(keys))
+    .executeTakeFirstOrThrow();
+  const tuples = JSON.parse(json) as [string, string, string, string][];
+  return tuples.map(([key, itemId, evidence, resolution]) => ({
+    facet,
+    key,
+    itemId,
+    evidence,
+    resolution,
+  }));
 }
 
 function serializeLinks(rows: readonly LinkRow[] = []): string {
@@ -72,24 +95,19 @@ export async function replaceSiblingLinks<Evidence>(
       .where('itemId', 'in', createValueList(new Set(removedRows.map(({ itemId }) => itemId))))
       .execute();
   }
-  const siblingRows = await db
-    .selectFrom('siblingLinks')
-    .selectAll()
-    .where('facet', '=', facet)
-    .where('key', 'in', createValueList(changedKeys))
-    .execute();
-  const changedRows = [...groupValues([...siblingRows, ...addedRows], ({ key }) => key)].flatMap(
-    ([key, rows]) => {
-      const resolutions = resolveGroup(
-        rows.map(({ evidence }) => JSON.parse(evidence) as Evidence),
-        key,
-      );
-      return rows.flatMap((row, index) => {
-        const resolution = JSON.stringify(resolutions[index]);
-        return resolution === row.resolution ? [] : [{ ...row, resolution }];
-      });
-    },
-  );
+  const siblingRows = await loadGroupRows(db, facet, changedKeys);
+  const groups = groupValues(siblingRows.concat(addedRows), ({ key }) => key);
+  const changedRows = [...groups].flatMap(([key, rows]) => {
+    const resolutions = resolveGroup(
+      rows.map(({ evidence }) => JSON.parse(evidence) as Evidence),
+      key,
+    );
+    const texts = new Map([...new Set(resolutions)].map((value) => [value, JSON.stringify(value)]));
+    return rows.flatMap((row, index) => {
+      const resolution = texts.get(resolutions[index]) ?? 'null';
+      return resolution === row.resolution ? [] : [{ ...row, resolution }];
+    });
+  });
   await replaceRows(db, 'siblingLinks', changedRows);
   return changedRows.map(({ itemId }) => itemId);
 }

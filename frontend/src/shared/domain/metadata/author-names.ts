@@ -103,6 +103,7 @@ export function hasNameForm(text: string): boolean {
     .split(' ')
     .filter((word) => !PARTICLE.test(word));
   return (
+    !ORGANIZATION.test(text) &&
     words.length >= 2 &&
     words.length <= 4 &&
     words.every((word) => /^\p{Lu}[\p{L}.'’-]*$/u.test(word) && !TITLE_WORD.test(word))

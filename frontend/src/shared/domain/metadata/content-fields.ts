@@ -1,7 +1,6 @@
 import type { TextLine } from '@endleaf/contracts/engine/analysis-jobs';
 import type { EmbeddedFields } from '@endleaf/contracts/engine/embedded-fields';
 import { hasNameForm } from './author-names';
-import { cleanTitle } from './embedded-values';
 import { normalizeIsbn } from './isbn';
 
 const MAX_HEADER_LINE_COUNT = 60;
@@ -40,8 +39,6 @@ const LANGUAGE_TAGS: Record<string, string> = {
   swedish: 'sv',
 };
 
-const NON_TITLE_HEADING =
-  /^(?:abstract|(?:table of )?contents|(?:\d\.? )?introduction|preface|(?:chapter|page) \w+|(?:original |research |review )+(?:article|paper|research)|articles?|letters?|open access|draft|confidential|arxiv:.*)$/i;
 const COPYRIGHT_NOTICE =
   /©|\(c\) ?\d|copyright|rights reserved|published|printed (?:in|by)|library of congress|edition|verlag|rechte vorbehalten|droits réservés|dépôt légal|depósito legal|出版|発行/i;
 const CITATION = /^\[\w+\]|^\d{1,3}\. \p{Lu}|\bet al\b|\bpp\. ?\d|\p{Lu}\. \((?:19|20)\d\d\)/u;
@@ -87,45 +84,6 @@ export function parseTextHeader(page: readonly TextLine[]): EmbeddedFields {
       Object.entries(LANGUAGE_TAGS).find(([name]) => name === language?.toLowerCase())?.[1] ??
       language,
   };
-}
-
-/** Returns the font size of the page's median character. */
-function getBodyFontSize(lines: readonly TextLine[]): number {
-  let remainingCount = lines.reduce((count, line) => count + line.text.length, 0) / 2;
-  const ascending = [...lines].sort((left, right) => left.fontSize - right.fontSize);
-  return ascending.find((line) => (remainingCount -= line.text.length) <= 0)?.fontSize ?? 0;
-}
-
-/** Returns the most prominent text of the first page that has any, if it can be a title. */
-export function findPageTitle(pages: readonly (readonly TextLine[])[]): string | undefined {
-  const lines = (pages.slice(0, 3).find((page) => page.length > 0) ?? []).filter((line) =>
-    /[\p{L}\d]{2}/u.test(line.text),
-  );
-  const blocks: (TextLine & { bottom: number })[] = [];
-  for (const line of lines) {
-    const block = blocks.at(-1);
-    const isAdjacent = block && Math.abs(line.top - block.bottom) < line.fontSize / 300;
-    if (isAdjacent && Math.abs(block.fontSize - line.fontSize) <= 0.04 * line.fontSize) {
-      block.text += /\S-$/.test(block.text) ? line.text : ` ${line.text}`;
-      block.bottom = line.top;
-    } else blocks.push({ ...line, bottom: line.top });
-  }
-  // A title page has no body text to compare with.
-  const minFontSize =
-    lines.length <= 12
-      ? Math.min(14, getBodyFontSize(lines) * 1.15)
-      : getBodyFontSize(lines) * 1.15;
-  return (
-    blocks
-      .filter(
-        ({ text, fontSize, top }) => fontSize >= minFontSize && top < 0.7 && text.length <= 300,
-      )
-      .filter(({ text }) => /\p{L}{3}|\p{Lo}{2}/u.test(text) && !NON_TITLE_HEADING.test(text))
-      // A journal's name precedes its address, and can be larger than the article's title.
-      .filter((block) => !/journal homepage/i.test(blocks[blocks.indexOf(block) + 1]?.text ?? ''))
-      .sort((left, right) => right.fontSize - left.fontSize || right.text.length - left.text.length)
-      .map(({ text }) => cleanTitle(text.replace(/ ?[*∗†‡☆]+$/, '')))[0]
-  );
 }
 
 /** Whether a page has a DOI or an abstract. */

@@ -1,7 +1,7 @@
 import type { Facet, FacetOverride } from '@endleaf/contracts/collection';
 import { createFacetKey, joinSeriesKey, splitSeriesKey } from './facet-keys';
 
-export type FacetRename = Pick<FacetOverride, 'replacementLabel' | 'updatedAt'>;
+export type FacetRename = Pick<FacetOverride, 'replacementLabel' | 'labelUpdatedAt'>;
 
 /** Every override, by `getOverrideId`. */
 export type FacetRenames = ReadonlyMap<string, FacetRename>;
@@ -34,14 +34,14 @@ export function resolveRename(
     const rename = ownRename?.replacementLabel
       ? ownRename
       : renames.get(getOverrideId({ facet, key: nameKey }));
-    if (!rename?.replacementLabel || rename.updatedAt < editedAt) return steps.at(-1) ?? null;
+    if (!rename?.replacementLabel || rename.labelUpdatedAt < editedAt) return steps.at(-1) ?? null;
 
     const label = rename.replacementLabel;
     const targetNameKey = createFacetKey({ facet, label });
     // Runs stay apart unless the user gave this run a name of its own.
     const keepsRun = rename !== ownRename || targetNameKey === nameKey;
     const targetKey = joinSeriesKey(targetNameKey, keepsRun ? seriesRun : undefined);
-    steps.push({ sourceKey, key: targetKey, label, updatedAt: rename.updatedAt });
+    steps.push({ sourceKey, key: targetKey, label, updatedAt: rename.labelUpdatedAt });
     sourceKey = targetKey;
   }
 }

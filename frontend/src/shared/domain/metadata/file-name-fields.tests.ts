@@ -48,6 +48,10 @@ test.each([
   ['Harbour, The - Marsh, A. K..epub', 'The Harbour'],
   ['Ada Marsh - Tides 02 - Slack Water.epub', 'Slack Water'],
   ['Catch-22.epub', 'Catch-22'],
+  ['Tin_Tides_v02_(digital).cbz', 'Tin Tides Vol. 2'],
+  ['Tides 2099 001 (1993).cbz', 'Tides 2099 #1'],
+  ['Tides_v01c010.cbz', 'Tides Vol. 1 Ch. 10'],
+  ['Tides/012.cbz', 'Tides #12'],
 ])('%s has title=%s', (filePath, title) => {
   expect(parsePath(filePath)).toMatchObject({ values: { title }, isPlaceholder: false });
 });

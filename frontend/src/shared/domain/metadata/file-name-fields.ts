@@ -11,7 +11,7 @@ import {
 } from './file-name-cleanup';
 import { normalizeIsbn } from './isbn';
 import { parseBookSeries, parseLeadingNumber } from './series/book-series';
-import { findBracketedYear, parseComicSeries } from './series/comic-series';
+import { findBracketedYear, formatComicTitle, parseComicSeries } from './series/comic-series';
 import { PART_SEPARATOR, type SeriesMatch } from './series/series-match';
 
 export interface FileNameFields {
@@ -89,7 +89,8 @@ function completeFromDirectory(
 ): FileNameFields | null {
   const directory = findDirectorySeries(directoryNames);
   if (!directory) return null;
-  const title = match.ownTitle || `${directory.series} ${name}`;
+  const title =
+    match.ownTitle || formatComicTitle(`${directory.series} ${name}`, { ...match, ...directory });
   return { values: { ...directory, seriesIndex: match.seriesIndex, title }, isPlaceholder: false };
 }
 
@@ -120,11 +121,7 @@ function parseComicName(stem: string, directoryNames: readonly string[]): FileNa
         ...match,
         seriesYear: match.seriesYear ?? (isSeriesDirectory ? directory.seriesYear : undefined),
       };
-  const omitsNumber = match.seriesIndex !== undefined && title === match.series;
-  return {
-    values: { ...values, title: omitsNumber ? `${title} #${match.seriesIndex}` : title },
-    isPlaceholder: false,
-  };
+  return { values: { ...values, title: formatComicTitle(title, match) }, isPlaceholder: false };
 }
 
 function parseBookName(

@@ -129,3 +129,13 @@ test.each([
 ])('the subject %s maps to %j', (subject, expectedGenres) => {
   expect(mapSubjectsToGenres([subject])).toEqual(expectedGenres);
 });
+
+test('only an article takes its authors from the names below its title', () => {
+  const heading = ['# Tides of the North Sea', 'Ada Marsh1,2* and Ben Stone3', ''];
+  const body = 'We measure the tides of the North Sea over ten years.';
+  expect(deriveValues('a.pdf', { pages: [[...heading, 'Abstract', body]] }).authors).toEqual([
+    'Ada Marsh',
+    'Ben Stone',
+  ]);
+  expect(deriveValues('a.pdf', { pages: [[...heading, body]] }).authors).toEqual([]);
+});

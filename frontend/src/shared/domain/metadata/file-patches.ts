@@ -2,12 +2,13 @@ import type { FileFacts } from '@endleaf/contracts/engine/analysis-jobs';
 import type { EmbeddedFields } from '@endleaf/contracts/engine/embedded-fields';
 import type { ItemKind, MetadataValues } from '@endleaf/contracts/metadata';
 import { MAX_LABEL_LENGTH, truncateText } from './clean-text';
-import { findCopyrightIsbn, findPageTitle, isArticlePage, parseTextHeader } from './content-fields';
+import { findCopyrightIsbn, isArticlePage, parseTextHeader } from './content-fields';
 import { cleanEmbeddedFields, isTruncatedTitle } from './embedded-values';
 import { createSeriesKey } from './facet-keys';
 import { convertFullWidthForms } from './file-name-cleanup';
 import { type FileNameEvidence, parseFileName } from './file-name-fields';
 import type { MetadataPatch } from './metadata-patch';
+import { findPageHeading } from './page-heading';
 import { parseBookSeries } from './series/book-series';
 import { parseComicSeries } from './series/comic-series';
 
@@ -40,12 +41,14 @@ function classifyKind(
 function readContentValues({ contentInfo, firstPages }: FileEvidence['facts']): Values {
   if (firstPages.length === 0) return {};
   const [firstPage = []] = firstPages;
-  if (contentInfo.parser !== 'pdf') return cleanEmbeddedFields(parseTextHeader(firstPage));
-  // In most PDFs, `Title:` labels a form field. It is a header only together with an author.
   const header = cleanEmbeddedFields(parseTextHeader(firstPage));
-  const values =
-    header.title && header.authors?.length ? header : { title: findPageTitle(firstPages) };
-  return { ...values, isbn: findCopyrightIsbn(firstPages) };
+  if (contentInfo.parser !== 'pdf') return header;
+  const isbn = findCopyrightIsbn(firstPages);
+  // In most PDFs, `Title:` labels a form field. It is a header only together with an author.
+  if (header.title && header.authors?.length) return { ...header, isbn };
+  const { title, authors } = findPageHeading(firstPages);
+  // Only in an article are capitalised words below the title reliably names.
+  return { title, authors: isArticlePage(firstPage) ? authors : undefined, isbn };
 }
 
 function isSameSeries(left: Values, right: Values): boolean {

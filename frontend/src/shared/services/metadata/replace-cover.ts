@@ -10,7 +10,7 @@ export async function replaceCover(
   { itemId }: { itemId: string },
 ): Promise<boolean> {
   const { documentPicker, fileStorage, generateUuid } = services.adapters;
-  const [image] = await documentPicker.pickFiles();
+  const [image] = await documentPicker.pickFiles({ isSingleImage: true });
   if (!image) return false;
   const path = `${getItemCacheDirectory(itemId)}/${generateUuid()}`;
   try {

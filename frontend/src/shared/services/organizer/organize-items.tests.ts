@@ -153,6 +153,8 @@ test('of two opposite renames from different devices, the newer wins', async () 
       replacementLabel: 'Beta',
       isHidden: false,
       updatedAt: 2,
+      labelUpdatedAt: 2,
+      hiddenUpdatedAt: 0,
     });
     await storeFacetOverride(context, {
       facet: 'series',
@@ -160,6 +162,8 @@ test('of two opposite renames from different devices, the newer wins', async () 
       replacementLabel: 'Alpha',
       isHidden: false,
       updatedAt: 1,
+      labelUpdatedAt: 1,
+      hiddenUpdatedAt: 0,
     });
   });
   expect((await library.listRows()).map((row) => row.series)).toEqual(['Beta', 'Beta']);

@@ -31,7 +31,7 @@ function isDecisiveMarker(marker: SeriesMarker, text: string, allowsShortVolume:
     marker.type === 'volume' ||
     marker.isPadded ||
     SUBTITLE_START.test(text.slice(marker.end)) ||
-    (marker.type === 'issue' && marker.value !== 1) ||
+    (marker.type === 'issue' && marker.value !== 1 && marker.start > 0) ||
     (marker.type === 'book' && /^ (?:of|in) /.test(text.slice(marker.end)))
   );
 }

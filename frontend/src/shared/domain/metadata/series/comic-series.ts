@@ -111,3 +111,13 @@ export function parseComicSeries(name: string): SeriesMatch {
     seriesIndex: bracketedNumber === undefined ? undefined : Number(bracketedNumber),
   };
 }
+
+/** Spells out a release's short numbering: `v02 c010` becomes `Vol. 2 Ch. 10`, and `001` `#1`. */
+export function formatComicTitle(name: string, { series, seriesIndex }: SeriesMatch): string {
+  if (seriesIndex === undefined || !name.startsWith(series)) return name;
+  const numbering = (name.slice(series.length) || ` #${seriesIndex}`)
+    .replace(/^(?: -)? v0*(?=\d)/i, ' Vol. ')
+    .replace(/^( Vol\. \d+)?(?: -)? ?ch?0*(?=\d)/i, '$1 Ch. ')
+    .replace(/^( Vol\. \d+)?(?: -)? (?:#0*|0+|(?=\d{3}\b))(?=\d)/, '$1 #');
+  return series + numbering;
+}
