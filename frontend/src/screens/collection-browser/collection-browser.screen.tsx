@@ -1,7 +1,7 @@
 import type { Facet } from '@endleaf/contracts/collection';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useListMetrics } from '../../shared/components/paged-list/list-metrics.hooks';
@@ -40,7 +40,7 @@ export function CollectionBrowserScreen({
   const openCollection = useOpenCollection();
   const { fontScale } = useListMetrics();
   const [searchText, setSearchText] = useState('');
-  const query = useMemo(() => ({ facet, searchText }), [facet, searchText]);
+  const query = { facet, searchText };
   const { range, setVisibleIndex } = usePageRange(query, 1);
   const options = useFocusedQueryOptions();
   const result = useGetFacetPageQuery({ ...query, ...range }, options);

@@ -1,6 +1,6 @@
 import type { ItemKind } from '@endleaf/contracts/metadata';
 import type { ReadStatus } from '@endleaf/contracts/reading';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useFocusedQueryOptions, useRetainedData } from '../../shared/context/focused-query.hooks';
 import { usePreferences } from '../../shared/context/preferences.hooks';
 import type { LibraryEntry, LibraryQuery } from '../../shared/domain/library/library-query';
@@ -39,20 +39,16 @@ export function useLibrary(): LibraryModel {
   const selection = useItemSelection();
   const { kind, readStatus } = filters;
   const searchText = filters.searchText.trim();
-  // Searching and selecting address single volumes.
-  const isStacked = isGroupedBySeries && searchText === '' && !selection.isSelecting;
-  const query = useMemo<LibraryQuery>(
-    () => ({
-      filter: {
-        searchText,
-        ...(kind !== 'all' && { kind }),
-        ...(readStatus !== 'all' && { readStatus }),
-      },
-      sort,
-      isGroupedBySeries: isStacked,
-    }),
-    [isStacked, kind, readStatus, searchText, sort],
-  );
+  const query: LibraryQuery = {
+    filter: {
+      searchText,
+      ...(kind !== 'all' && { kind }),
+      ...(readStatus !== 'all' && { readStatus }),
+    },
+    sort,
+    // Searching and selecting address single volumes.
+    isGroupedBySeries: isGroupedBySeries && searchText === '' && !selection.isSelecting,
+  };
   // This query precedes the list's, so that the carousel does not appear late and shift the grid.
   const startedResult = useListLibraryEntriesQuery(
     {

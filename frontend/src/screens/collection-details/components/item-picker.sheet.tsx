@@ -1,5 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../shared/components/button/button.component';
@@ -28,13 +28,10 @@ function CandidateList({
   const { t } = useTranslation(['library', 'collections']);
   const styles = usePagedListStyles();
   const [searchText, setSearchText] = useState('');
-  const query = useMemo<LibraryQuery>(
-    () => ({
-      filter: { searchText: searchText.trim(), excludedCollectionId: collectionId },
-      sort: 'title',
-    }),
-    [collectionId, searchText],
-  );
+  const query: LibraryQuery = {
+    filter: { searchText: searchText.trim(), excludedCollectionId: collectionId },
+    sort: 'title',
+  };
   const list = useItemList({ query, layout: 'list', maxWidth: SIZES.maxContentWidth });
   return (
     <>

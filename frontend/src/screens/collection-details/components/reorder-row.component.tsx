@@ -90,7 +90,7 @@ export function ReorderRow({
             icon={GripVertical}
             label={t('reorder.move', { title: entry.title })}
             color="textSecondary"
-            onPress={onPress}
+            onPress={() => drag.get() === null && onPress()}
             style={styles.handle}
           />
         </View>

@@ -47,7 +47,7 @@ export function createCoverDesign(title: string): CoverDesign {
   const hash = computeTextHash(title);
   // Lines can break anywhere in the scripts from U+2E80 upwards.
   const wordLengths = title.split(/[\s\u2e80-\uffff-]/).map((word) => word.length);
-  const fittingScale = Math.min(1.15 / Math.max(...wordLengths), 0.6 / Math.sqrt(title.length));
+  const fittingScale = Math.min(1.1 / Math.max(...wordLengths), 0.6 / Math.sqrt(title.length));
   return {
     // The two lengths are coprime, so every combination occurs.
     palette: COVER_PALETTES[hash % COVER_PALETTES.length] ?? COVER_PALETTES[0],

@@ -10,13 +10,14 @@ export interface PageRangeControls {
   setVisibleIndex: (entryIndex: number) => void;
 }
 
-/** Tracks the range of entries to load. A `query` with a new identity starts at the top. */
+/** Tracks the range of entries to load. A different `query` starts at the top. */
 export function usePageRange(query: object, columnCount: number): PageRangeControls {
   const stepSize = Math.max(MIN_STEP_SIZE, STEP_ROW_COUNT * columnCount);
   const [anchorIndex, setAnchorIndex] = useState(0);
-  const [anchorQuery, setAnchorQuery] = useState(query);
-  if (query !== anchorQuery) {
-    setAnchorQuery(query);
+  const queryKey = JSON.stringify(query);
+  const [anchorQueryKey, setAnchorQueryKey] = useState(queryKey);
+  if (queryKey !== anchorQueryKey) {
+    setAnchorQueryKey(queryKey);
     setAnchorIndex(0);
   }
   const offset = Math.max(0, anchorIndex - stepSize);

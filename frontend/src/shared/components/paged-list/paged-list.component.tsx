@@ -1,8 +1,8 @@
-import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { Fragment, type ReactElement, useCallback, useEffect, useMemo, useRef } from 'react';
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { Fragment, type ReactElement, useCallback, useMemo } from 'react';
 import { Keyboard, View } from 'react-native';
 import type { IndexSection, ListPage } from '../../domain/library/list-page';
+import { useListPosition } from './list-position.hooks';
 import { usePagedListStyles } from './paged-list.styles';
 import { SectionIndexBar } from './section-index-bar.component';
 
@@ -40,14 +40,11 @@ export function PagedList<Entry>({
   onRefresh,
 }: PagedListProps<Entry>): ReactElement {
   const styles = usePagedListStyles();
-  const listRef = useRef<FlashListRef<number>>(null);
-  useScrollToTop(listRef);
-  const queryKey = JSON.stringify(page.query);
-  useEffect(() => {
-    if (listRef.current?.getAbsoluteLastScrollOffset())
-      listRef.current.scrollToTop({ animated: false });
-  }, [queryKey]);
-
+  const { listRef, reportVisibleIndex, scrollToEntry } = useListPosition({
+    query: page.query,
+    columnCount,
+    onVisibleIndexChange,
+  });
   const hasIndex = sections !== undefined;
   const rowCount = Math.ceil(page.totalCount / columnCount);
   const rowIndexes = useMemo(
@@ -65,21 +62,6 @@ export function PagedList<Entry>({
       </View>
     ),
     [columnCount, hasIndex, page, renderEntry, rowHeight, styles],
-  );
-  const reportVisibleIndex = useCallback(
-    () =>
-      onVisibleIndexChange(Math.max(0, listRef.current?.getFirstVisibleIndex() ?? 0) * columnCount),
-    [columnCount, onVisibleIndexChange],
-  );
-  const scrollToEntry = useCallback(
-    (entryIndex: number) => {
-      onVisibleIndexChange(entryIndex);
-      void listRef.current?.scrollToIndex({
-        index: Math.floor(entryIndex / columnCount),
-        animated: false,
-      });
-    },
-    [columnCount, onVisibleIndexChange],
   );
 
   return (

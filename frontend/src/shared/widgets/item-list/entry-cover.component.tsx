@@ -28,6 +28,7 @@ export function EntryCover({ entry, width, isSelected }: EntryCoverProps): React
   const isStack = volumeCount > 1;
   const depth = isStack ? Math.round(width * STACK_DEPTH_RATIO) : 0;
   const SyncIcon = SYNC_ICONS[entry.syncState];
+  const hasSyncError = entry.syncState === 'error';
   return (
     <View style={[styles.stack, { width, height: Math.round(width / COVER_ASPECT_RATIO) }]}>
       {isStack &&
@@ -54,8 +55,11 @@ export function EntryCover({ entry, width, isSelected }: EntryCoverProps): React
         </View>
       )}
       {SyncIcon && (
-        <View style={styles.syncBadge}>
-          <SyncIcon size={sizes.iconSmall} color={colors.textOnScrim} />
+        <View style={[styles.syncBadge, hasSyncError && styles.errorBadge]}>
+          <SyncIcon
+            size={sizes.iconSmall}
+            color={hasSyncError ? colors.textOnAccent : colors.textOnScrim}
+          />
         </View>
       )}
       {isSelected !== undefined && (

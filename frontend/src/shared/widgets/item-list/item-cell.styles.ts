@@ -42,6 +42,7 @@ export const useItemCellStyles = defineThemedStyles(({ colors, radii, sizes, spa
       paddingVertical: spacing.xxs,
     },
     syncBadge: { ...badge, right: spacing.xs, bottom: spacing.xs, padding: spacing.xs },
+    errorBadge: { backgroundColor: colors.danger },
     checkBox: {
       ...badge,
       top: spacing.xs,

@@ -49,7 +49,7 @@ function computeRowHeight(layout: ItemLayout, cellWidth: number, fontScale: numb
   );
 }
 
-/** Loads the entries around the scroll position. `query` must keep its identity between renders. */
+/** Loads the entries around the scroll position. */
 export function useItemList({
   query,
   layout,
