@@ -30,7 +30,11 @@ async function performTouch(
       touchPoints: getPoints(step / stepCount),
     });
   }
-  await client.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  // Chromium follows a held touch's end with a click, which would hit the screen that it opened.
+  await client.send('Input.dispatchTouchEvent', {
+    type: holdMs > 0 ? 'touchCancel' : 'touchEnd',
+    touchPoints: [],
+  });
   await client.detach();
 }
 
