@@ -1,4 +1,3 @@
-import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -49,10 +48,10 @@ export function QueueStatusCard({ status }: { status: ImportStatus }): ReactElem
               color="accent"
               onPress={() => dispatch(isPaused ? queueResumed() : queuePaused('user'))}
             />
-            <ToolbarButton
-              icon={CircleStop}
-              label={t('queue.cancel')}
-              color="textSecondary"
+            <Button
+              variant="text"
+              label={t('common:cancel')}
+              aria-label={t('queue.cancel')}
               onPress={() => dispatch(queueCancelled())}
             />
           </>

@@ -12,7 +12,7 @@ import {
   updateImportJobs,
 } from '../../../database/repositories/import-job.repository';
 import {
-  insertItem,
+  insertItems,
   type NewItem,
   updateItemRecord,
 } from '../../../database/repositories/item.repository';
@@ -73,8 +73,10 @@ async function resolveExistingItems(
 }
 
 async function completeJobs(context: WriteContext, completions: JobCompletion[]): Promise<void> {
-  const results = [];
-  for (const { item } of completions) results.push(await insertItem(context, item));
+  const results = await insertItems(
+    context,
+    completions.map(({ item }) => item),
+  );
   const updates: JobUpdate[] = [];
   for (const [index, { itemId, isDuplicate }] of results.entries()) {
     const { jobId, comicIndex } = completions[index] as JobCompletion;
