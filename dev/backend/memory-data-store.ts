@@ -10,6 +10,10 @@ export function createMemoryDataStore(): DataStore {
   const mutex = new Mutex();
   return {
     ...repositories,
+    records: {
+      ...repositories.records,
+      saveRecords: (options) => mutex.runExclusive(() => repositories.records.saveRecords(options)),
+    },
     runAccountTransaction: (accountId, operation) =>
       mutex.runExclusive(() => {
         const account = tables.accounts.get(accountId);

@@ -130,7 +130,7 @@ function createAuthRepositories({
 }
 
 export function createMemoryRepositories(tables: MemoryTables): Repositories {
-  const { blobRemovals, catalog, records } = tables;
+  const { accounts, blobRemovals, catalog, records } = tables;
   return {
     ...createAccountRepositories(tables),
     ...createAuthRepositories(tables),
@@ -160,11 +160,14 @@ export function createMemoryRepositories(tables: MemoryTables): Repositories {
           0,
           limit,
         ),
-      async saveRecords({ accountId, rows }) {
+      async saveRecords({ account: { id: accountId, sequence }, changes, rows }) {
+        if (accounts.get(accountId)?.sequence !== sequence) return false;
+        updateRow(accounts, accountId, changes);
         for (const row of rows) {
           records.delete(`${accountId}/${row.id}`);
           records.set(`${accountId}/${row.id}`, { ...row, accountId });
         }
+        return true;
       },
     },
   };

@@ -107,6 +107,16 @@ export function describeSyncContract({ clock, createSubscriber, dependencies }) 
     expect(await client.pullPage()).toMatchObject({ cursor: 500, hasMore: true });
   });
 
+  it('merges concurrent pushes of one record, and counts it once', async () => {
+    const versions = Array.from({ length: 20 }, () => createItemRecord('file'));
+    await Promise.all(versions.map((version) => client.pushRecords([version])));
+    const { records, account } = await client.pullPage();
+    expect(records[0].value.importIds).toEqual(
+      versions.flatMap(({ value }) => value.importIds).sort(),
+    );
+    expect(account.usedBytes).toBe(JSON.stringify(records[0]).length);
+  });
+
   it('ends a page early when its records are long', async () => {
     await client.pushRecords(
       [1, 2, 3].map(() => createAnnotationRecord({ noteText: 'x'.repeat(250_000) })),

@@ -93,7 +93,15 @@ export interface RecordRepository {
   listReferrers(options: { accountId: string; references: string[] }): Promise<RecordRow[]>;
   /** Returns rows after `cursor` in sequence order, from one snapshot. */
   listChanges(options: { accountId: string; cursor: number; limit: number }): Promise<RecordRow[]>;
-  saveRecords(options: { accountId: string; rows: RecordRow[] }): Promise<void>;
+  /**
+   * Atomically stores `rows` and applies `changes` to the account, holding its lock until the commit.
+   * Returns false, and changes nothing, when its sequence number is no longer that of `account`.
+   */
+  saveRecords(options: {
+    account: AccountRow;
+    changes: Pick<AccountRow, 'sequence' | 'usedBytes' | 'lastSyncAt'>;
+    rows: RecordRow[];
+  }): Promise<boolean>;
 }
 
 /** Blobs to remove, recorded first so that a crash leaves no orphan. */

@@ -10,6 +10,9 @@ import type { AccountRow, AccountTransaction, RecordRow } from '../storage/data-
 
 export type RecordContent = Omit<RecordRow, 'sequence'>;
 
+/** An attempt without the account lock wrote nothing, and must be repeated with it. */
+export class LockRequiredError extends Error {}
+
 export function getRowId(record: SyncRecord): string {
   const key = getRecordKey(record);
   // This key is user text, which can exceed the size of an index entry or contain NUL.
@@ -47,7 +50,7 @@ export function decodeRecord({ json }: RecordContent): SyncRecord {
  * lasts until the commit, so sequence numbers become visible in order and a pull skips none.
  */
 export async function commitRows(
-  { account, accounts, records }: AccountTransaction,
+  { account, records }: AccountTransaction,
   {
     rows,
     previousRows,
@@ -64,10 +67,14 @@ export async function commitRows(
     ),
     lastSyncAt: now,
   };
-  await records.saveRecords({
-    accountId: account.id,
+  const isSaved = await records.saveRecords({
+    account,
+    changes,
     rows: rows.map((row, index) => ({ ...row, sequence: account.sequence + index + 1 })),
   });
-  await accounts.updateAccount({ accountId: account.id, changes });
+  if (!isSaved)
+    throw new LockRequiredError(
+      `The account has changed since it was read: sequence=${account.sequence}`,
+    );
   return { ...account, ...changes };
 }

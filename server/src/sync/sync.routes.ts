@@ -6,7 +6,7 @@ import { pushRecords } from './push.service';
 
 export function registerSyncRoutes(server: FastifyInstance, context: ServerContext): void {
   server.post('/sync/push', { bodyLimit: SYNC_LIMITS.requestBytes }, async ({ session, body }) =>
-    pushRecords(context, { ...pushRequestSchema.parse(body), accountId: session.account.id }),
+    pushRecords(context, { ...pushRequestSchema.parse(body), account: session.account }),
   );
   server.post('/sync/pull', async ({ session, body }) =>
     pullChanges(context, { ...pullRequestSchema.parse(body), account: session.account }),

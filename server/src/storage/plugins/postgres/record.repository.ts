@@ -28,17 +28,23 @@ export function createRecordRepository(db: Database): RecordRepository {
         .orderBy('sequence')
         .limit(limit)
         .execute(),
-    async saveRecords({ accountId, rows }) {
+    async saveRecords({ account, changes, rows }) {
       const getColumn = (name: keyof RecordRow): unknown[] => rows.map((row) => row[name]);
-      await sql`
+      const { numAffectedRows } = await sql`
+        WITH account AS (
+          UPDATE accounts SET sequence = ${changes.sequence}, used_bytes = ${changes.usedBytes},
+            last_sync_at = ${changes.lastSyncAt}
+          WHERE id = ${account.id} AND sequence = ${account.sequence}
+          RETURNING id)
         INSERT INTO records (account_id, id, sequence, size_bytes, reference, json)
-        SELECT ${accountId}::uuid, * FROM unnest(
+        SELECT * FROM account, unnest(
           ${getColumn('id')}::text[], ${getColumn('sequence')}::bigint[],
           ${getColumn('sizeBytes')}::bigint[], ${getColumn('reference')}::text[],
           ${getColumn('json')}::text[])
         ON CONFLICT (account_id, id) DO UPDATE SET
           sequence = excluded.sequence, size_bytes = excluded.size_bytes,
           reference = excluded.reference, json = excluded.json`.execute(db);
+      return Boolean(numAffectedRows);
     },
   };
 }
