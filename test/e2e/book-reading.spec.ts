@@ -150,7 +150,12 @@ test('20 changes of font size, mode and orientation keep the sentence, position 
 });
 
 test('pages show every word once, and rapid taps and swipes drop no page', async ({ page }) => {
-  await importAndOpenBook(page, createEpubFile({ chapters: generateChapters(3, 8) }));
+  const wrapperStyles = ['width: 900px', 'display: inline-block', 'overflow: auto'];
+  const chapters = generateChapters(3, 8).map(({ title, body }, index) => ({
+    title,
+    body: `<div style="${wrapperStyles[index]}">${body}</div>`,
+  }));
+  await importAndOpenBook(page, createEpubFile({ chapters }));
   const pageTexts = [await getVisibleText(page)];
   while ((await getStoredPosition(page))?.percent !== 100)
     pageTexts.push(await readAfter(page, () => tapPageEdge(page, 'right')));

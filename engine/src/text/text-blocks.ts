@@ -62,9 +62,11 @@ function isCode(lines: SourceLine[]): boolean {
 /** In verse, a line starts with a capital even where no sentence does. */
 function isCapitalizedVerse(lines: SourceLine[]): boolean {
   return (
-    lines.length > 2 &&
+    lines.length > (lines.every(({ indent }) => indent > 0) ? 1 : 2) &&
     lines.every(({ text }) => CAPITALIZED_START.test(text) && /\p{Ll}/u.test(text)) &&
-    !lines.every(({ text }) => SENTENCE_END.test(text))
+    !(
+      lines.some(({ indent }) => indent === 0) && lines.every(({ text }) => SENTENCE_END.test(text))
+    )
   );
 }
 
@@ -90,7 +92,7 @@ function joinWrappedLines(lines: SourceLine[], wrapWidth: number | null): Source
     if (isContinuation) run.push(line);
     else runs.push([line]);
   }
-  const keepsLines = isVerse && (runs.length > 1 || lines.length > 3);
+  const keepsLines = isVerse && (runs.length > 1 || lines.length !== 3);
   return keepsLines ? lines.map((line) => [line]) : runs;
 }
 

@@ -67,39 +67,37 @@ function countBlankLines(source: string, offset: number, step: -1 | 1): number {
   return (space.match(/\r{0,2}\n|\r/g)?.length ?? 1) - 1;
 }
 
-function classifyLine(
-  source: string,
-  start: number,
-  label: string,
-): Pick<Candidate, 'kind' | 'key'> | null {
-  const matchPatterns = (
-    patterns: typeof KEYWORD_PATTERNS,
-  ): Pick<Candidate, 'kind' | 'key'> | null => {
-    for (const [kind, pattern] of patterns) {
-      const key = pattern.exec(label)?.[0].toLowerCase();
-      if (key !== undefined) return { kind, key };
-    }
-    return null;
-  };
+type Classification = Pick<Candidate, 'kind' | 'key'>;
+
+function matchPatterns(patterns: typeof KEYWORD_PATTERNS, label: string): Classification | null {
+  for (const [kind, pattern] of patterns) {
+    const key = pattern.exec(label)?.[0].toLowerCase();
+    if (key !== undefined) return { kind, key };
+  }
+  return null;
+}
+
+/** Runs for every short line of a file, so the tests that reject most lines come first. */
+function classifyLine(source: string, start: number, label: string): Classification | null {
   const cjkMatch =
-    label.charCodeAt(0) >= 0x3000 && label.length <= 40 ? matchPatterns(CJK_PATTERNS) : null;
+    label.charCodeAt(0) >= 0x3000 && label.length <= 40 ? matchPatterns(CJK_PATTERNS, label) : null;
   if (cjkMatch) return /[。，；]$|。./.test(label) ? null : cjkMatch;
-  const blankCountBefore = countBlankLines(source, start - 1, -1);
-  const blankCountAfter = countBlankLines(source, start + label.length, 1);
-  const match = /^\p{Ll}/u.test(label) ? null : matchPatterns(KEYWORD_PATTERNS);
+  const match = matchPatterns(KEYWORD_PATTERNS, label);
   if (match) {
     const title = label.slice(match.key.length);
-    const isSentence = /^,|^ \p{Ll}/u.test(title);
-    return !isSentence && (blankCountBefore > 0 || title === '') ? match : null;
+    const isSentence = /^\p{Ll}/u.test(label) || /^,|^ \p{Ll}/u.test(title);
+    return !isSentence && (title === '' || countBlankLines(source, start - 1, -1) > 0)
+      ? match
+      : null;
   }
-  if (blankCountBefore === 0 || blankCountAfter === 0) return null;
-  if (/^#{1,3} \S/.test(label)) return { kind: 'markdown', key: label };
-  const isUpperCase =
-    blankCountBefore > 1 &&
-    /^[\p{Lu}\d]/u.test(label) &&
-    /\p{Lu}/u.test(label) &&
-    !/\p{Ll}|,$/u.test(label);
-  return isUpperCase || NUMERAL_LINE.test(label) ? { kind: 'display', key: label } : null;
+  const isMarkdown = /^#{1,3} \S/.test(label);
+  if (!isMarkdown && /\p{Ll}|[,，。]/u.test(label)) return null;
+  const isMarked = isMarkdown || NUMERAL_LINE.test(label);
+  if (!isMarked && !/^(\d.*)?\p{Lu}/u.test(label)) return null;
+  const isIsolated =
+    countBlankLines(source, start - 1, -1) >= (isMarked ? 1 : 2) &&
+    countBlankLines(source, start + label.length, 1) > 0;
+  return isIsolated ? { kind: isMarkdown ? 'markdown' : 'display', key: label } : null;
 }
 
 /** A printed table of contents lists headings back to back, and each appears again later. */

@@ -83,7 +83,7 @@ export async function openEpubBook(
     findSectionIndex,
     async loadSection(index) {
       const { id: path, cfi } = epub.sections[index] as SpineSection;
-      const loadedDocument = await loadDocument(path);
+      const loadedDocument = await loadDocument(path).catch(() => null);
       const { documentElement: root, body } = loadedDocument ?? parseSection('');
       sanitizeSection(root, path);
       expandFencedMath(root);

@@ -66,5 +66,8 @@ export function sanitizeSection(root: Element, basePath: string): void {
       if (value !== null) replacement.setAttribute(name, value);
     }
   }
+  // A name on these elements would shadow the document's property of that name.
+  for (const element of root.querySelectorAll('img[name], form[name]'))
+    element.removeAttribute('name');
   root.setAttribute(BASE_PATH_ATTRIBUTE, basePath);
 }

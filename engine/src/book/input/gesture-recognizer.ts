@@ -51,12 +51,11 @@ export class GestureRecognizer {
       this.pointers.delete(event.pointerId);
       this.cancelPress();
     });
-    // Without these, a quick second tap selects a word, and a tap is followed by a click.
+    // Without this, a quick second tap selects a word, and a tap is followed by a click.
     target.addEventListener(
       'touchend',
       (event) => this.wasTap && event.cancelable && event.preventDefault(),
     );
-    target.addEventListener('mousedown', (event) => event.detail > 1 && event.preventDefault());
     target.addEventListener('dragstart', (event) => event.preventDefault());
   }
 

@@ -55,6 +55,7 @@ export class PageInput {
   /** The state when the finger went down. A tap that ends a selection or a fling does nothing else. */
   private press = { hadSelection: false, wasScrolling: false, wasAtEnd: false };
   private lastTapTime = -Infinity;
+  private wasEdgeTap = false;
 
   constructor(options: PageInputOptions) {
     this.options = options;
@@ -85,6 +86,11 @@ export class PageInput {
     const target = view?.document ?? document;
     this.recognizer.attachListeners(view);
     target.addEventListener('keydown', (event) => this.handleKey(event));
+    // Quick clicks at an edge turn pages. Elsewhere a double click selects a word.
+    target.addEventListener(
+      'mousedown',
+      (event) => event.detail > 1 && this.wasEdgeTap && event.preventDefault(),
+    );
     target.addEventListener('click', (event) => {
       const link = (event.target as Element).closest(`[${LINK_ATTRIBUTE}]`);
       if (!link) return;
@@ -145,8 +151,8 @@ export class PageInput {
 
     const renderer = this.getPaginatedRenderer();
     const centerDistance = innerWidth / 2 - point.x;
-    if (renderer && Math.abs(centerDistance) > innerWidth * (0.5 - TAP_ZONE_FRACTION))
-      return this.turnPage(renderer.getSwipeStep(centerDistance));
+    this.wasEdgeTap = Math.abs(centerDistance) > innerWidth * (0.5 - TAP_ZONE_FRACTION);
+    if (renderer && this.wasEdgeTap) return this.turnPage(renderer.getSwipeStep(centerDistance));
 
     const image = view?.document
       .elementFromPoint(framePoint.x, framePoint.y)

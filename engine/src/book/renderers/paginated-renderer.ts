@@ -44,10 +44,12 @@ export class PaginatedRenderer implements Renderer {
   async turnPage(step: Step): Promise<BookPosition | null> {
     let spread = this.views as Spread;
     let pageIndex = this.pageIndex + step;
+    if (step > 0 && this.countPagesLeft(step) <= 1) await this.pool.completeView(spread[0]);
     if (this.countPagesLeft(step) === 0) {
       const adjacentSpread = await this.loadAdjacentSpread(step);
       if (!adjacentSpread) return null;
       spread = adjacentSpread;
+      if (step < 0) await this.pool.completeView(spread[0]);
       pageIndex = step > 0 ? 0 : spread[0].pageCount - 1;
     }
     this.setPage(

@@ -12,6 +12,8 @@ const TOP_CLEARANCE = 8;
 
 /** Stacks a contiguous run of sections in one scroll area, and moves that run along with the reader. */
 export class ScrolledRenderer implements Renderer {
+  /** Whether the user has scrolled since the last jump. */
+  hasScrolled = false;
   private readonly pool: ViewPool;
   private readonly stage: HTMLElement;
   private readonly onScroll: (position: BookPosition) => void;
@@ -35,6 +37,7 @@ export class ScrolledRenderer implements Renderer {
   async showPosition({ sectionIndex, resolveOffset }: PositionTarget): Promise<BookPosition> {
     this.cancelPendingWork();
     this.isPositioning = true;
+    this.hasScrolled = false;
     try {
       const view = await this.pool.loadView(sectionIndex, resolveOffset);
       const offset = resolveOffset(view.content);
@@ -89,6 +92,16 @@ export class ScrolledRenderer implements Renderer {
     return this.reportTimerId !== 0;
   }
 
+  /** Restacks the sections around one whose height `applyLayout` changes, without a jump to the anchor. */
+  resizeView(view: SectionView, applyLayout: () => void): void {
+    const index = this.views.indexOf(view);
+    const isAboveViewport =
+      index >= 0 && sumHeights(this.views.slice(0, index + 1)) <= this.stage.scrollTop;
+    const scrollTopWithoutView = this.stage.scrollTop - view.height;
+    applyLayout();
+    this.setViews(this.views, isAboveViewport ? scrollTopWithoutView + view.height : undefined);
+  }
+
   destroy(): void {
     this.cancelPendingWork();
     this.stage.onscroll = null;
@@ -111,6 +124,7 @@ export class ScrolledRenderer implements Renderer {
       Math.abs(this.stage.scrollTop - this.knownScrollTop) < 1
     )
       return;
+    this.hasScrolled = true;
     this.scheduleIdleWork();
     this.reportTimerId ||= window.setTimeout(() => {
       this.reportTimerId = 0;
@@ -182,6 +196,7 @@ export class ScrolledRenderer implements Renderer {
       // A hidden frame waits above the scroll area, where it adds no scrollable height.
       view.frame.style.top = `${index >= 0 ? sumHeights(views.slice(0, index)) : -view.height}px`;
     }
+    this.stage.style.setProperty('--content-height', `${sumHeights(views)}px`);
     if (scrollTop !== undefined) this.setScrollTop(scrollTop);
   }
 

@@ -17,7 +17,9 @@ export interface NavigatorOptions {
 }
 
 export function computeWindowLayout(appearance: BookAppearance): PageLayout {
-  return computePageLayout(appearance, { width: innerWidth, height: innerHeight });
+  // On iOS, `innerWidth` follows the visual viewport and lags behind a rotation.
+  const { clientWidth: width, clientHeight: height } = document.documentElement;
+  return computePageLayout(appearance, { width, height });
 }
 
 /**
@@ -96,9 +98,16 @@ export class BookNavigator {
   /** Lays out one view whose content changed. */
   updateView(view: SectionView): Promise<void> {
     return this.enqueueTask(async () => {
-      if (!view.frame.isConnected) return;
-      view.applyLayout(this.options.pool.layout);
-      await this.restoreAnchor();
+      const { renderer } = this;
+      const refreshView = (): void => this.options.pool.refreshView(view);
+      if (renderer instanceof ScrolledRenderer && renderer.hasScrolled)
+        return renderer.resizeView(view, refreshView);
+      refreshView();
+      if (
+        renderer instanceof ScrolledRenderer ||
+        renderer.listVisibleSpans().some(({ content }) => content === view.content)
+      )
+        await this.restoreAnchor();
     });
   }
 

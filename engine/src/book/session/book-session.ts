@@ -157,9 +157,10 @@ export class BookSession {
     this.drawMarks();
   }
 
-  /** A book of fixed pages is always paginated, because only that flow has spreads and zoom. */
+  /** A book of mostly fixed pages is paginated, because only that flow has spreads and zoom. */
   private restrictFlow(appearance: BookAppearance): BookAppearance {
-    return this.book.sections.every((section) => section.isFixedLayout)
+    const { sections } = this.book;
+    return sections.filter((section) => section.isFixedLayout).length > sections.length / 2
       ? { ...appearance, flow: 'paginated' }
       : appearance;
   }

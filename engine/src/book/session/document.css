@@ -19,6 +19,13 @@ main.scrolled {
   touch-action: pan-y;
 }
 
+/* Holds the scroll position while a frame is being laid out again. */
+main.scrolled::before {
+  content: '';
+  display: block;
+  height: var(--content-height);
+}
+
 iframe {
   position: absolute;
   border: 0;

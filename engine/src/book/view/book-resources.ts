@@ -1,7 +1,9 @@
+import { LIMITS } from '@endleaf/contracts/limits';
 import { encodeBase64 } from '../../host/base64';
+import { readImageDimensions } from '../../images/decode-image';
 import { decodeXml } from '../../metadata/decode-xml';
 import { resolveReference } from '../epub/epub-paths';
-import type { Book } from '../model/book.types';
+import type { Book, BookResource } from '../model/book.types';
 import { rewritePublisherCss } from './publisher-css';
 
 const MAX_IMPORT_DEPTH = 4;
@@ -17,6 +19,18 @@ export async function replaceAsync(
   return text.replace(pattern, () => replacements[index++] ?? '');
 }
 
+/** Decoding such an image would end the WebView's process, so the page shows its `alt` text instead. */
+function exceedsPixelLimit({ bytes, mediaType }: BookResource): boolean {
+  if (!/^image\/(?!svg)/.test(mediaType)) return false;
+  try {
+    const { width, height } = readImageDimensions(bytes);
+    return width * height > LIMITS.imagePixelCount;
+  } catch {
+    // The browser accepts some headers that `readImageDimensions` rejects.
+    return false;
+  }
+}
+
 /** Loads a book's files for display. Style sheets and fonts stay cached while the book is open. */
 export class BookResources {
   private readonly book: Book;
@@ -29,7 +43,7 @@ export class BookResources {
 
   async loadBlob(path: string): Promise<Blob | null> {
     const resource = await this.book.loadResource(path);
-    if (!resource) return null;
+    if (!resource || exceedsPixelLimit(resource)) return null;
     const { bytes, mediaType } = resource;
     return new Blob(
       [mediaType === 'image/svg+xml' ? await this.embedSvgImages(decodeXml(bytes), path) : bytes],

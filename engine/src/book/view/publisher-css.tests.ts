@@ -11,6 +11,7 @@ test.each([
     '@namespace epub url(http://www.idpf.org/2007/ops);',
   ],
   ['html{-epub-writing-mode:vertical-rl}', 'html{writing-mode:vertical-rl}'],
+  ['@media (prefers-color-scheme: dark){}', '@media (max-width:0){}'],
   ['img{height:90vh}', 'img{height:calc(90 * var(--endleaf-page-height) / 100)}'],
 ])('rewrites %s', (css, expectedCss) => {
   expect(rewritePublisherCss(css, { basePath: 'EPUB/css/a.css', isFixedLayout: false })).toBe(

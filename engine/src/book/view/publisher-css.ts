@@ -57,6 +57,10 @@ export function rewritePublisherCss(
         /(?<![\w-])(?:page-)?break-(before|after)\s*:\s*(?:always|page|left|right)\b/gi,
         '-webkit-column-break-$1:always',
       )
+      // The page theme is independent of the system's, and starts from the publisher's light styles.
+      .replace(/\(\s*prefers-color-scheme\s*:\s*(dark|light)\s*\)/g, (_match, scheme: string) =>
+        scheme === 'dark' ? '(max-width:0)' : '(min-width:0)',
+      )
       // In scrolled flow the frame is as tall as its content, so `vh` would grow without limit.
       .replace(/(?<=[:\s(,])(-?[\d.]+)vh\b/g, 'calc($1 * var(--endleaf-page-height) / 100)')
   );

@@ -65,6 +65,24 @@ function markWideElements({ body }: SectionContent, columnWidth: number): void {
   }
 }
 
+/** An inline block or a scroll area cannot break across pages, so a long one would lose its end. */
+function markLongElements({ root, body }: SectionContent, isVertical: boolean): void {
+  const [pageSize, contentSize] = isVertical
+    ? [root.clientWidth, root.scrollWidth]
+    : [root.clientHeight, root.scrollHeight];
+  if (contentSize <= pageSize) return;
+  const longElements = [
+    ...body.querySelectorAll('div, section, article, aside, blockquote, pre, p, ul, ol, span'),
+  ].filter((element) => {
+    const { display, overflow } = getComputedStyle(element);
+    const isUnbreakable = display.startsWith('inline-') || overflow !== 'visible';
+    return (
+      isUnbreakable && (isVertical ? element.scrollWidth : element.scrollHeight) > pageSize / 2
+    );
+  });
+  for (const element of longElements) element.setAttribute('data-endleaf-breakable', '');
+}
+
 export function applyReflowableStyles(
   content: SectionContent,
   traits: PublisherTraits,
@@ -111,4 +129,5 @@ export function applyReflowableStyles(
     element.removeAttribute(OVERFLOW_ATTRIBUTE);
   normalizeFontSize(content, fontSize);
   if (!traits.isVertical) markWideElements(content, columnWidth);
+  if (flags.columns) markLongElements(content, traits.isVertical);
 }

@@ -24,7 +24,7 @@ export class ReflowableView extends SectionView {
     this.traits ??= installReflowableStyles(this.content);
     const { isVertical } = this.traits;
     setFrameSize(isVertical ? stageWidth : layout.textFrameWidth, stageHeight);
-    this.content.root.style.transform = 'translate(0)';
+    if (!isPaginated || !this.content.root.style.transform) this.showPage(0, 0);
     applyReflowableStyles(this.content, this.traits, layout, this.width);
 
     this.hasPages = isPaginated || isVertical;

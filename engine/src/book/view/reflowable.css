@@ -82,6 +82,13 @@
     text-justify: none;
   }
 
+  div,
+  p,
+  figure,
+  blockquote {
+    max-inline-size: 100%;
+  }
+
   sup,
   sub {
     line-height: 0;
@@ -120,6 +127,12 @@
   [data-endleaf-picture-page][data-endleaf-paginated] body {
     min-block-size: 100% !important;
     align-content: safe center;
+  }
+
+  [data-endleaf-breakable] {
+    display: flow-root !important;
+    block-size: auto !important;
+    overflow: visible !important;
   }
 
   [data-endleaf-overflow] {

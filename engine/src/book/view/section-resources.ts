@@ -1,9 +1,12 @@
 import { BASE_PATH_ATTRIBUTE, RESOURCE_ATTRIBUTE } from '../epub/sanitize-section';
+import { findFirstElementIndex } from '../model/binary-search';
 import type { SectionContent } from '../model/book.types';
 import { type BookResources, replaceAsync } from './book-resources';
 import { ARCHIVE_URL_PATTERN, rewritePublisherCss } from './publisher-css';
 
 const MEDIA_CONCURRENCY = 4;
+/** In characters. */
+const MAX_PAGE_LENGTH = 2000;
 const RULE_WITH_URL = /(?<=^|[{}])([^{}]*)\{(?=[^{}]*url\("archive:)[^{}]*\}/g;
 
 function matchesSelector(root: Element, selector: string): boolean {
@@ -24,11 +27,19 @@ export class SectionResources {
   private readonly bookResources: BookResources;
   private readonly content: SectionContent;
   private readonly urls = new Map<string, Promise<string | null>>();
+  private readonly onImageLoad: () => void;
+  private readonly unloadedElements: Element[];
   private isDisposed = false;
 
-  constructor(bookResources: BookResources, content: SectionContent) {
+  constructor(bookResources: BookResources, content: SectionContent, onImageLoad: () => void) {
     this.bookResources = bookResources;
     this.content = content;
+    this.onImageLoad = onImageLoad;
+    this.unloadedElements = [
+      ...content.body.querySelectorAll(
+        `:is(img, image, audio, video, source)[${RESOURCE_ATTRIBUTE}]`,
+      ),
+    ];
   }
 
   async loadStyles(isFixedLayout: boolean): Promise<void> {
@@ -61,38 +72,53 @@ export class SectionResources {
     await Promise.all([...sheetTasks, ...attributeTasks]);
   }
 
-  /** Loads images, audio and video, starting with those nearest to the text offset `priorityOffset`. */
-  async loadMedia(priorityOffset: number, onImageLoad: () => void): Promise<void> {
-    const { body, text } = this.content;
-    const queue = Array.from(
-      body.querySelectorAll(`:is(img, image, audio, video, source)[${RESOURCE_ATTRIBUTE}]`),
-      (element) => ({
-        element,
-        distance: Math.abs(text.getOffset(element, 0, 'start') - priorityOffset),
-      }),
-    ).sort((left, right) => right.distance - left.distance);
-    const drainQueue = async (): Promise<void> => {
-      for (let entry = queue.pop(); entry && !this.isDisposed; entry = queue.pop()) {
-        const { element } = entry;
-        const url = await this.loadUrl(element.getAttribute(RESOURCE_ATTRIBUTE) ?? '');
-        if (url === null) continue;
-        element.setAttribute(element.localName === 'image' ? 'href' : 'src', url);
-        if (element.localName === 'source')
-          element.closest<HTMLMediaElement>('audio, video')?.load();
-        if (element.localName !== 'img') continue;
-        await new Promise((resolve) =>
-          ['load', 'error'].forEach((type) => element.addEventListener(type, resolve)),
-        );
-        onImageLoad();
-      }
-    };
-    await Promise.all(Array.from({ length: MEDIA_CONCURRENCY }, drainQueue));
+  /**
+   * Loads the images that decide what the page at text offset `offset` shows: those on it, and those
+   * before it, which move its breaks. The nearest load first.
+   */
+  loadPageMedia(offset: number): Promise<void> {
+    const { text } = this.content;
+    const count = findFirstElementIndex(
+      this.unloadedElements,
+      (element) => text.getOffset(element, 0, 'start') > offset + MAX_PAGE_LENGTH,
+    );
+    return this.loadMedia(this.unloadedElements.splice(0, count), offset);
+  }
+
+  loadRemainingMedia(): Promise<void> {
+    return this.loadMedia(this.unloadedElements.splice(0), 0);
   }
 
   dispose(): void {
     this.isDisposed = true;
     for (const pendingUrl of this.urls.values())
       void pendingUrl.then((url) => url && URL.revokeObjectURL(url));
+  }
+
+  private async loadMedia(elements: Element[], priorityOffset: number): Promise<void> {
+    const queue = elements
+      .map((element) => ({
+        element,
+        distance: Math.abs(this.content.text.getOffset(element, 0, 'start') - priorityOffset),
+      }))
+      .sort((left, right) => right.distance - left.distance);
+    const drainQueue = async (): Promise<void> => {
+      for (let entry = queue.pop(); entry && !this.isDisposed; entry = queue.pop())
+        await this.loadElement(entry.element);
+    };
+    await Promise.all(Array.from({ length: MEDIA_CONCURRENCY }, drainQueue));
+  }
+
+  private async loadElement(element: Element): Promise<void> {
+    const url = await this.loadUrl(element.getAttribute(RESOURCE_ATTRIBUTE) ?? '');
+    if (url === null) return;
+    element.setAttribute(element.localName === 'image' ? 'href' : 'src', url);
+    if (element.localName === 'source') element.closest<HTMLMediaElement>('audio, video')?.load();
+    if (element.localName !== 'img') return;
+    await new Promise((resolve) =>
+      ['load', 'error'].forEach((type) => element.addEventListener(type, resolve)),
+    );
+    this.onImageLoad();
   }
 
   private loadUrl(path: string): Promise<string | null> {

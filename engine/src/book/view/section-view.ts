@@ -39,7 +39,11 @@ export abstract class SectionView {
     this.document.open();
     this.document.write('<!doctype html><html></html>');
     this.document.close();
-    this.document.documentElement.replaceWith(content.root);
+  }
+
+  /** Call once the content's styles are rewritten, because the frame applies them at once. */
+  mountContent(): void {
+    this.document.documentElement.replaceWith(this.content.root);
   }
 
   abstract applyLayout(layout: PageLayout): void;

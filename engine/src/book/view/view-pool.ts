@@ -10,7 +10,13 @@ import type { SectionView } from './section-view';
 
 /** A section is shown after this time even if some of its images are still loading. */
 const MEDIA_TIMEOUT_MS = 400;
-const RESIZE_DELAY_MS = 150;
+/** Lets the first page paint before the images on later pages load. */
+const REMAINING_MEDIA_DELAY_MS = 150;
+const COMPLETION_TIMEOUT_MS = 5000;
+
+function waitForDelay(delayMs: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, delayMs));
+}
 
 export interface ViewPoolOptions {
   book: Book;
@@ -18,7 +24,7 @@ export interface ViewPoolOptions {
   fonts: ReaderFonts;
   labels: BookLabels;
   onViewLoad: (view: SectionView) => void;
-  /** A late image or font changed the view's content. The receiver must lay it out again. */
+  /** A late image or font changed the view's content. The receiver must call `refreshView`. */
   onViewResize: (view: SectionView) => void;
 }
 
@@ -30,7 +36,12 @@ export class ViewPool {
   private readonly options: ViewPoolOptions;
   private readonly bookResources: BookResources;
   private readonly pendingViews = new Map<number, Promise<SectionView>>();
-  private readonly entries = new Map<number, { view: SectionView; resources: SectionResources }>();
+  private readonly entries = new Map<
+    number,
+    { view: SectionView; resources: SectionResources; loadAllMedia: () => Promise<void> }
+  >();
+  /** Views whose content changed after their last layout. */
+  private readonly staleViews = new WeakSet<SectionView>();
 
   constructor(options: ViewPoolOptions, layout: PageLayout) {
     this.options = options;
@@ -86,6 +97,27 @@ export class ViewPool {
     for (const view of this.listViews()) view.applyLayout(layout);
   }
 
+  /** Resolves once the view's remaining images have loaded, so that its page count is final. */
+  async completeView(view: SectionView): Promise<void> {
+    await Promise.race([
+      this.entries.get(view.content.index)?.loadAllMedia(),
+      waitForDelay(COMPLETION_TIMEOUT_MS),
+    ]);
+    this.refreshView(view);
+  }
+
+  refreshView(view: SectionView): void {
+    if (this.staleViews.delete(view) && view.frame.isConnected) view.applyLayout(this.layout);
+  }
+
+  private scheduleResize(content: SectionContent): void {
+    const view = this.findView(content.index);
+    if (view?.content !== content || this.staleViews.has(view)) return;
+    this.staleViews.add(view);
+    // The page must return to its anchor before the displaced text is painted.
+    requestAnimationFrame(() => this.options.onViewResize(view));
+  }
+
   private resizeStage(): void {
     const { stageWidth, stageHeight, appearance } = this.layout;
     const { top, left } = appearance.insets;
@@ -106,28 +138,24 @@ export class ViewPool {
     index: number,
     getPriorityOffset: (content: SectionContent) => number,
   ): Promise<SectionView> {
-    const { book, stage, labels, onViewLoad, onViewResize } = this.options;
+    const { book, stage, labels, onViewLoad } = this.options;
     const content = await book.loadSection(index);
     const isFixedLayout = Boolean(book.sections[index]?.isFixedLayout) && !content.isDamaged;
-    const resources = new SectionResources(this.bookResources, content);
+    const scheduleResize = (): void => this.scheduleResize(content);
+    const resources = new SectionResources(this.bookResources, content, scheduleResize);
     if (content.isDamaged) content.body.textContent = labels.damagedSection;
     if (book.language && !content.root.hasAttribute('xml:lang'))
       content.root.lang ||= book.language;
-    await resources.loadStyles(isFixedLayout);
+    const styles = resources.loadStyles(isFixedLayout);
+    const media = resources.loadPageMedia(getPriorityOffset(content));
+    const timeout = waitForDelay(MEDIA_TIMEOUT_MS);
 
     const view = new (isFixedLayout ? FixedView : ReflowableView)(content, stage, labels.section);
-    let isResizePending = false;
-    const scheduleResize = (): void => {
-      if (isResizePending || this.findView(index) !== view) return;
-      isResizePending = true;
-      setTimeout(() => {
-        isResizePending = false;
-        onViewResize(view);
-      }, RESIZE_DELAY_MS);
-    };
-    const timeout = new Promise((resolve) => setTimeout(resolve, MEDIA_TIMEOUT_MS));
-    const media = resources.loadMedia(getPriorityOffset(content), scheduleResize);
+
+    await Promise.all([styles, this.installFont(view, this.layout)]);
+    view.mountContent();
     await Promise.race([media, timeout]);
+    // The chosen font may have changed during the wait.
     await this.installFont(view, this.layout);
     view.applyLayout(this.layout);
     // The first layout starts the load of the publisher's fonts that the text uses.
@@ -140,7 +168,11 @@ export class ViewPool {
       view.applyLayout(this.layout);
     }
     view.document.addEventListener('toggle', scheduleResize, { capture: true });
-    this.entries.set(index, { view, resources });
+    let allMedia: Promise<void> | undefined;
+    const loadAllMedia = (): Promise<void> =>
+      (allMedia ??= media.then(() => resources.loadRemainingMedia()));
+    setTimeout(loadAllMedia, REMAINING_MEDIA_DELAY_MS);
+    this.entries.set(index, { view, resources, loadAllMedia });
     onViewLoad(view);
     return view;
   }
