@@ -19,7 +19,7 @@ import {
   type Point,
   zoomCamera,
 } from './stage/camera';
-import type { GestureRules } from './stage/stage';
+import type { GestureRules, StepCameras } from './stage/stage';
 
 const VIEW_ADAPTERS: Record<LayoutContext['viewMode'], ViewAdapter> = {
   page: pageAdapter,
@@ -35,6 +35,10 @@ export interface ViewChange {
   cause: LocationChange['cause'];
   /** How the camera reaches its new value. `none` when a gesture has already moved it. */
   motion: 'none' | 'instant' | 'animated';
+}
+
+interface StepInput {
+  isSwipe: boolean;
 }
 
 interface NavigatorListeners {
@@ -77,30 +81,28 @@ export class ComicNavigator {
 
   getGestureRules(): GestureRules {
     const { adapter, state, context } = this;
-    const getAdjacentCamera = (direction: TurnDirection): Camera | null => {
-      const scrolledCamera = this.getScrolledCamera(direction, { isSwipe: true });
-      const adjacentState = adapter.getAdjacentState(state, direction, context);
-      if (scrolledCamera || !adjacentState || adjacentState === 'pending') return scrolledCamera;
-      return adapter.computeLayout(adjacentState, context).initialCamera;
-    };
+    const getStepCameras = (input: StepInput): StepCameras => ({
+      forward: this.getStepCamera('forward', input),
+      backward: this.getStepCamera('backward', input),
+    });
     return {
       limits: this.getLayout().limits,
       isPaged: adapter.isPaged,
       hasTapZones: adapter.isPaged && !state.isOverview,
       isRightToLeft: context.isRightToLeft,
-      adjacentCameras: {
-        forward: getAdjacentCamera('forward'),
-        backward: getAdjacentCamera('backward'),
-      },
+      swipeCameras: getStepCameras({ isSwipe: true }),
+      tapCameras: getStepCameras({ isSwipe: false }),
     };
   }
 
   /** Applies new settings or a new viewport, and keeps the position. */
   setContext(context: LayoutContext): void {
-    // Until the page has loaded, the camera does not reflect the scroll fraction.
-    const position = this.context.getPageSize(this.state.pageIndex)
+    const { state } = this;
+    // Without a gesture the state is exact, also where the camera cannot reach it. A fraction of 1
+    // only means that the page was entered backwards.
+    const position = this.movedCamera
       ? this.getProgress().position
-      : this.state;
+      : { ...state, scrollFraction: state.scrollFraction % 1 };
     this.context = context;
     this.enterState(
       { ...position, origin: 0, isOverview: false },
@@ -116,7 +118,7 @@ export class ComicNavigator {
   }
 
   /** Scrolls to the unseen part of the page if there is one, and otherwise moves to the next view. */
-  moveOneStep(direction: TurnDirection, input = { isSwipe: false }): void {
+  moveOneStep(direction: TurnDirection, input: StepInput = { isSwipe: false }): void {
     const scrolledCamera = this.getScrolledCamera(direction, input);
     if (scrolledCamera)
       return this.moveCamera(scrolledCamera, { cause: 'turn', motion: 'animated' });
@@ -158,10 +160,14 @@ export class ComicNavigator {
       this.moveCamera(camera, { cause: 'scroll', motion: 'none' });
   }
 
-  private getScrolledCamera(
-    direction: TurnDirection,
-    { isSwipe }: { isSwipe: boolean },
-  ): Camera | null {
+  private getStepCamera(direction: TurnDirection, input: StepInput): Camera | null {
+    const scrolledCamera = this.getScrolledCamera(direction, input);
+    const state = this.adapter.getAdjacentState(this.state, direction, this.context);
+    if (scrolledCamera || !state || state === 'pending') return scrolledCamera;
+    return this.adapter.computeLayout(state, this.context).initialCamera;
+  }
+
+  private getScrolledCamera(direction: TurnDirection, { isSwipe }: StepInput): Camera | null {
     const camera = this.getCamera();
     const { limits } = this.getLayout();
     // A swipe turns the page, except in guided mode, which never skips artwork.

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LoadingView } from '../../../../../shared/components/status-view/status-view.component';
 import { APP_THEMES, AppThemeContext } from '../../../../../shared/theme/theme';
+import { PdfPasswordGate } from '../../../../../shared/widgets/pdf-view/pdf-password-gate.component';
 import { type ReadingModeProps, STATUS_LINE_HEIGHT } from '../../reading-mode';
 import { useComicSession } from '../comic.hooks';
 import { useComicStyles } from '../comic.styles';
@@ -49,5 +50,9 @@ function ComicViewport({
 }
 
 export function ComicView(modeProps: ReadingModeProps): ReactElement {
-  return <ComicViewport modeProps={modeProps} />;
+  return (
+    <PdfPasswordGate item={modeProps.item} onClose={modeProps.onClose}>
+      {({ password }) => <ComicViewport modeProps={modeProps} password={password} />}
+    </PdfPasswordGate>
+  );
 }

@@ -3,15 +3,24 @@ import {
   type EngineErrorCode,
   getEngineErrorCode,
 } from '@endleaf/contracts/engine/engine-error';
-import { type SkData, Skia, type SkImage } from '@shopify/react-native-skia';
+import { type SkData, Skia } from '@shopify/react-native-skia';
+import { imageSize } from 'image-size';
 import type { AppServices } from '../../../../../shared/services/app-services';
 import type { ComicSession } from '../../../../../shared/services/comic/comic-session';
 import type { PageRequest } from '../../../../../shared/services/comic/page-cache';
 import type { StoredFile } from '../../../../../shared/services/engine/engine-connection';
 import type { Rect, Size } from '../stage/camera';
 
+/** Hermes implements it, but React Native's types omit it. */
+declare function atob(base64: string): string;
+
 /** The largest texture that every supported GPU accepts. */
 const MAX_TEXTURE_DIMENSION = 4096;
+const SKIA_IMAGE_TYPES = ['jpg', 'png', 'webp', 'gif'];
+/** The second read covers a JPEG whose size follows an embedded preview or colour profile. */
+const HEADER_READ_LENGTHS = [8 * 1024, 128 * 1024];
+/** Exif orientations 5 to 8 swap the width and the height. */
+const FIRST_ROTATED_ORIENTATION = 5;
 const FILE_READ_TIMEOUT_MS = 20_000;
 const WHOLE_PAGE: Rect = { x: 0, y: 0, width: 1, height: 1 };
 
@@ -24,8 +33,8 @@ const PAGE_FAILURES: Partial<Record<EngineErrorCode, PageFailure>> = {
 };
 
 export interface EncodedTile {
-  /** Skia has parsed only its header, so it takes the memory of the compressed file. */
-  encodedImage: SkImage;
+  /** The compressed image. */
+  data: SkData;
   /** The area that the tile covers, in fractions of the page. */
   area: Rect;
 }
@@ -35,10 +44,20 @@ export interface PageImage {
   failure?: PageFailure;
 }
 
-function parseImageHeader(data: SkData): SkImage | null {
-  const image = Skia.Image.MakeImageFromEncoded(data);
-  data.dispose();
-  return image;
+/** Returns the displayed size of an image that Skia can draw as one texture, and otherwise null. */
+function readTextureSize(headerBase64: string): Size | null {
+  try {
+    const header = Uint8Array.from(atob(headerBase64), (character) => character.charCodeAt(0));
+    const { type = '', width, height, orientation = 1 } = imageSize(header);
+    const fitsTexture =
+      Math.min(width, height) > 0 && Math.max(width, height) <= MAX_TEXTURE_DIMENSION;
+    if (!SKIA_IMAGE_TYPES.includes(type) || !fitsTexture) return null;
+    return orientation >= FIRST_ROTATED_ORIENTATION
+      ? { width: height, height: width }
+      : { width, height };
+  } catch {
+    return null;
+  }
 }
 
 /** On Android, `fromURI` never settles when the file cannot be opened. */
@@ -73,14 +92,10 @@ async function tileInEngine(
     signal,
     onOutput: async ({ index, base64 }) => void (outputs[index] = base64),
   });
-  const encodedTiles = tiles.map((tile, index) => {
-    const encodedImage = parseImageHeader(Skia.Data.fromBase64(outputs[index] ?? ''));
-    if (!encodedImage) throw new EngineError('undecodableImage', `Invalid tile: index=${index}`);
-    return {
-      encodedImage,
-      area: { ...WHOLE_PAGE, y: tile.y / height, height: tile.height / height },
-    };
-  });
+  const encodedTiles = tiles.map((tile, index) => ({
+    data: Skia.Data.fromBase64(outputs[index] ?? ''),
+    area: { ...WHOLE_PAGE, y: tile.y / height, height: tile.height / height },
+  }));
   return { width, height, tiles: encodedTiles };
 }
 
@@ -91,20 +106,21 @@ async function readPageImage(
 ): Promise<PageImage & Size> {
   if (file.sizeBytes === 0)
     throw new EngineError('undecodableImage', `Page is empty: pageIndex=${request.pageIndex}`);
-  const encodedImage = parseImageHeader(
-    await readFileData(services.adapters.fileStorage.getUri(file)),
-  );
-  if (
-    encodedImage &&
-    Math.max(encodedImage.width(), encodedImage.height()) <= MAX_TEXTURE_DIMENSION
-  ) {
-    return {
-      width: encodedImage.width(),
-      height: encodedImage.height(),
-      tiles: [{ encodedImage, area: WHOLE_PAGE }],
-    };
+  const { fileStorage } = services.adapters;
+  for (const maxLength of HEADER_READ_LENGTHS) {
+    const size = readTextureSize(
+      await fileStorage.readRange({
+        path: file.path,
+        offset: 0,
+        length: Math.min(maxLength, file.sizeBytes),
+      }),
+    );
+    if (size)
+      return {
+        ...size,
+        tiles: [{ data: await readFileData(fileStorage.getUri(file)), area: WHOLE_PAGE }],
+      };
   }
-  encodedImage?.dispose();
   return tileInEngine(services, file, request);
 }
 
@@ -129,5 +145,5 @@ export async function loadPageImage({
 }
 
 export function disposePageImage({ tiles }: PageImage): void {
-  tiles.forEach(({ encodedImage }) => encodedImage.dispose());
+  tiles.forEach(({ data }) => data.dispose());
 }

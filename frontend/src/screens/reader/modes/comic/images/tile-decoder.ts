@@ -1,4 +1,4 @@
-import type { SkImage } from '@shopify/react-native-skia';
+import { Skia, type SkImage } from '@shopify/react-native-skia';
 import { scheduleOnUI } from 'react-native-worklets';
 import type { EncodedTile } from './load-page-image';
 
@@ -13,12 +13,15 @@ function disposeImage(image: SkImage): void {
   image.dispose();
 }
 
-/** Skia would otherwise decode on the UI thread, in the first frame that draws the tile. */
-function decodeTile({ encodedImage }: EncodedTile): SkImage | null {
+function decodeTile({ data }: EncodedTile): SkImage | null {
+  const lazyImage = Skia.Image.MakeImageFromEncoded(data);
   try {
-    return encodedImage.makeNonTextureImage();
+    // A phone would otherwise decode on the UI thread, in the first frame that draws the tile.
+    return lazyImage?.makeNonTextureImage() ?? null;
   } catch {
     return null;
+  } finally {
+    lazyImage?.dispose();
   }
 }
 

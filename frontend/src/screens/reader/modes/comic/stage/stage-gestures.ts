@@ -135,7 +135,7 @@ function createPanGesture(
       const ranges = computePanRanges(rules.limits, scale);
       const edges = dragEdges.get();
       const side = translationX > 0 ? 'left' : 'right';
-      const isResisted = edges[side] && !rules.adjacentCameras[getTurnDirection(side, rules)];
+      const isResisted = edges[side] && !rules.swipeCameras[getTurnDirection(side, rules)];
       setCamera(stage, {
         x: clampValue(
           x + changeX * (isResisted ? EDGE_RESISTANCE : 1),
@@ -157,7 +157,7 @@ function createPanGesture(
       const direction = isSuccessful ? findSwipeDirection(distance, dragEdges.get(), rules) : null;
       const camera = clampCamera(getCamera(stage), rules.limits);
       if (direction) {
-        animateCamera(stage, rules.adjacentCameras[direction] ?? camera);
+        animateCamera(stage, rules.swipeCameras[direction] ?? camera);
         scheduleOnRN(onSwipe, direction);
       } else if (camera.x !== stage.x.get()) {
         animateCamera(stage, camera);
@@ -200,7 +200,10 @@ function createTapGestures(
     .onEnd((_event, isSuccessful) => {
       'worklet';
       const direction = tapZone.get();
-      if (isSuccessful && direction) scheduleOnRN(onEdgeTap, direction);
+      if (!isSuccessful || !direction) return;
+      const camera = stage.rules.get()?.tapCameras[direction];
+      if (camera) animateCamera(stage, camera);
+      scheduleOnRN(onEdgeTap, direction);
     });
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)

@@ -56,7 +56,7 @@ export function useCameraReports(
     (camera, previous) => {
       if (!camera) return;
       // The length of a strip is an estimate, which can shrink while momentum is carrying the camera.
-      if (camera.y !== stage.y.get()) setCamera(stage, camera);
+      if (!rules.get()?.isPaged && camera.y !== y.get()) setCamera(stage, camera);
       if (
         previous &&
         camera.x === previous.x &&

@@ -5,6 +5,9 @@ import type { Camera, CameraLimits, Rect } from './camera';
 
 export const CAMERA_ANIMATION_MS = 280;
 
+/** Null where no step is possible yet. */
+export type StepCameras = Record<TurnDirection, Camera | null>;
+
 /** What gestures may do. */
 export interface GestureRules {
   limits: CameraLimits;
@@ -12,8 +15,9 @@ export interface GestureRules {
   isPaged: boolean;
   hasTapZones: boolean;
   isRightToLeft: boolean;
-  /** The camera after a swipe, so that its animation need not wait for the JavaScript thread. */
-  adjacentCameras: Record<TurnDirection, Camera | null>;
+  /** The camera after each input, so that its animation need not wait for the JavaScript thread. */
+  swipeCameras: StepCameras;
+  tapCameras: StepCameras;
 }
 
 export interface StageTile {

@@ -1,0 +1,113 @@
+import { buildCbr } from '../../dev/file-builders/build-cbr';
+import { buildCbz } from '../../dev/file-builders/build-cbz';
+import {
+  changeComicSetting,
+  drawPanelPage,
+  drawPlainPage,
+  encodePages,
+  expectCellAt,
+  expectComicView,
+  openComic,
+  performDoubleTap,
+} from '../support/comic-actions';
+import { performSwipe } from '../support/gestures';
+import { importFiles } from '../support/import-files';
+import { getItemCells } from '../support/library-actions';
+import { expect, restartApp, test } from '../support/preview-test';
+import { getStoredPosition, goToPage } from '../support/reader-actions';
+
+const CENTER = { x: 195, y: 410 };
+
+for (const { title, fileName, buildArchive, isRightToLeft } of [
+  {
+    title: 'a CBZ, left to right',
+    fileName: 'Tides.cbz',
+    buildArchive: buildCbz,
+    isRightToLeft: false,
+  },
+  {
+    title: 'a CBZ, right to left',
+    fileName: 'Tides.cbz',
+    buildArchive: buildCbz,
+    isRightToLeft: true,
+  },
+  { title: 'a CBR', fileName: 'Tides.cbr', buildArchive: buildCbr, isRightToLeft: false },
+]) {
+  test(`acceptance 04 guided mode advances one panel, or one page without panels: ${title}`, async ({
+    page,
+  }) => {
+    const [forward, backward] = isRightToLeft
+      ? (['right', 'left'] as const)
+      : (['left', 'right'] as const);
+    const expectedCells = isRightToLeft ? [2, 1, 4, 3] : [1, 2, 3, 4];
+    const pages = await encodePages([drawPanelPage(1), drawPlainPage(2), drawPanelPage(3)]);
+    await openComic(
+      page,
+      fileName,
+      buildArchive({ pages, comicInfo: { Manga: isRightToLeft ? 'YesAndRightToLeft' : 'No' } }),
+    );
+    await changeComicSetting(page, 'radio', 'Guided');
+
+    for (const [panelIndex, cellNumber] of expectedCells.entries()) {
+      await expectComicView(page, `Page 1, Panel ${panelIndex + 1} of 4`);
+      await expectCellAt(page, CENTER, `1/${cellNumber}`);
+      await performSwipe(page, forward);
+    }
+    await expectComicView(page, 'Page 2');
+    await expectCellAt(page, CENTER, '2/1');
+    await performSwipe(page, forward);
+    await expectCellAt(page, CENTER, `3/${expectedCells[0]}`);
+    await expect.poll(() => getStoredPosition(page)).toMatchObject({ locator: '3:1' });
+
+    await performSwipe(page, backward);
+    await expectCellAt(page, CENTER, '2/1');
+    await performSwipe(page, backward);
+    await expectComicView(page, 'Page 1, Panel 4 of 4');
+  });
+}
+
+test('a double tap shows the whole page, and the panel survives a mode change and a restart', async ({
+  page,
+}) => {
+  await openComic(
+    page,
+    'Tides.cbz',
+    buildCbz({ pages: await encodePages([1, 2].map(drawPanelPage)) }),
+  );
+  await changeComicSetting(page, 'radio', 'Guided');
+  await expectCellAt(page, CENTER, '1/1');
+  await expectCellAt(page, { x: 195, y: 790 }, 'dark');
+  expect(await getStoredPosition(page)).toBeUndefined();
+
+  await performDoubleTap(page, CENTER);
+  await expectCellAt(page, { x: 215, y: 560 }, '1/4');
+  await performDoubleTap(page, { x: 50, y: 560 });
+  await expectCellAt(page, CENTER, '1/3');
+  await expect.poll(() => getStoredPosition(page)).toMatchObject({ locator: '1:3' });
+
+  await changeComicSetting(page, 'radio', 'Vertical strip');
+  await expectComicView(page, 'Page 1');
+  await restartApp(page);
+  await getItemCells(page).tap();
+  await changeComicSetting(page, 'radio', 'Guided');
+  await expectComicView(page, 'Page 1, Panel 3 of 4');
+});
+
+test('the next issue of a series opens with the same mode and direction', async ({ page }) => {
+  const pages = await encodePages([drawPanelPage(1), drawPlainPage(2)]);
+  await importFiles(
+    page,
+    ['Ebb', 'Flow'].map((title, index) => ({
+      name: `${title}.cbz`,
+      buffer: buildCbz({ pages, comicInfo: { Title: title, Series: 'Tides', Number: index + 1 } }),
+    })),
+  );
+  await getItemCells(page).filter({ hasText: 'Ebb' }).tap();
+  await changeComicSetting(page, 'radio', 'Guided');
+  await changeComicSetting(page, 'switch', 'Right to left');
+  await goToPage(page, 2);
+  await expectCellAt(page, CENTER, '2/1');
+  await performSwipe(page, 'right');
+  await page.getByRole('button', { name: 'Read next' }).tap();
+  await expectCellAt(page, CENTER, '1/2');
+});

@@ -1,0 +1,143 @@
+import { buildCbz } from '../../dev/file-builders/build-cbz';
+import { buildPdf } from '../../dev/file-builders/build-pdf';
+import {
+  changeComicSetting,
+  drawPanelPage,
+  drawPlainPage,
+  encodePages,
+  expectCellAt,
+  expectComicView,
+  openComic,
+  performDoubleTap,
+} from '../support/comic-actions';
+import { performDrag, performPinch, performSwipe } from '../support/gestures';
+import { importFiles } from '../support/import-files';
+import { getItemCells } from '../support/library-actions';
+import { expect, test } from '../support/preview-test';
+import {
+  closeReader,
+  getStoredPosition,
+  openReaderSheet,
+  showReaderBars,
+} from '../support/reader-actions';
+
+const CENTER = { x: 195, y: 410 };
+
+test('page mode turns by tap and swipe, zooms, pans and jumps by thumbnail', async ({ page }) => {
+  const topLeft = { x: 100, y: 260 };
+  await openComic(
+    page,
+    'Tides.cbz',
+    buildCbz({ pages: await encodePages([1, 2, 3, 4].map(drawPanelPage)) }),
+  );
+  await page.touchscreen.tap(370, 400);
+  await expectCellAt(page, topLeft, '2/1');
+  await performSwipe(page, 'left');
+  await expectCellAt(page, topLeft, '3/1');
+
+  await performDoubleTap(page, topLeft);
+  await expectCellAt(page, { x: 290, y: 590 }, '3/1');
+  await performDrag(page, { x: 380, y: 300 }, { x: 10, y: 300 });
+  await expectCellAt(page, CENTER, '3/2');
+  await performPinch(page, CENTER, 0.05);
+  await expectCellAt(page, { x: 100, y: 560 }, '3/3');
+
+  const thumbnail = (await openReaderSheet(page, 'Pages')).getByRole('button', { name: 'Page 1' });
+  await expect(thumbnail.locator('img')).toHaveJSProperty('naturalWidth', 400);
+  await thumbnail.tap();
+  await expectCellAt(page, topLeft, '1/1');
+
+  await closeReader(page);
+  await expect
+    .poll(() =>
+      page.evaluate(() =>
+        window.endleaf.services.adapters.fileStorage.listDirectory({ path: 'cache/comics' }),
+      ),
+    )
+    .toEqual([]);
+});
+
+test('landscape pairs pages from the right in manga, and shows covers and wide pages alone', async ({
+  page,
+}) => {
+  const pages = await encodePages(
+    [1, 2, 3, 4, 5, 6].map((number) => drawPlainPage(number, { width: number === 4 ? 1200 : 600 })),
+  );
+  await openComic(
+    page,
+    'Tides.cbz',
+    buildCbz({ pages, comicInfo: { Manga: 'YesAndRightToLeft' } }),
+  );
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expectCellAt(page, { x: 520, y: 100 }, '1/1');
+  await expectCellAt(page, { x: 250, y: 100 }, 'dark');
+  for (const [label, leftNumber, rightNumber] of [
+    ['Pages 2 and 3', 3, 2],
+    ['Page 4', 4, 4],
+    ['Pages 5 and 6', 6, 5],
+  ] as const) {
+    await page.touchscreen.tap(40, 100);
+    await expectComicView(page, label);
+    await expectCellAt(page, { x: 250, y: 100 }, `${leftNumber}/1`);
+    await expectCellAt(page, { x: 600, y: 100 }, `${rightNumber}/1`);
+  }
+});
+
+test('a strip taller than a texture scrolls to its end and resumes within a page', async ({
+  page,
+}) => {
+  const pages = await encodePages(
+    [1, 2].map((number) => drawPlainPage(number, { width: 1000, height: 10_000, bandCount: 5 })),
+  );
+  await openComic(page, 'Tower.cbz', buildCbz({ pages }));
+  await changeComicSetting(page, 'radio', 'Vertical strip');
+  await showReaderBars(page);
+  for (let stepCount = 0; stepCount < 3; stepCount += 1)
+    await page.getByRole('button', { name: 'Next page' }).tap();
+  await expectCellAt(page, CENTER, '1/4');
+  await expect.poll(async () => (await getStoredPosition(page))?.locator).toMatch(/^1@0\.50/);
+
+  await closeReader(page);
+  await getItemCells(page).tap();
+  await expectCellAt(page, CENTER, '1/4');
+  const endSheet = page.getByRole('dialog', { name: 'The end' });
+  await expect(async () => {
+    if (!(await endSheet.isVisible())) await performSwipe(page, 'up');
+    expect(await endSheet.isVisible()).toBe(true);
+  }).toPass({ intervals: [0] });
+  await expect.poll(() => getStoredPosition(page)).toMatchObject({ percent: 100 });
+});
+
+test('every image format shows, in natural order, and an undecodable page shows a message', async ({
+  page,
+}) => {
+  const extraEntries = {
+    'art/10.gif': await drawPlainPage(5).gif().toBuffer(),
+    'art/2.5.webp': await drawPlainPage(3).webp().toBuffer(),
+    'art/2.avif': await drawPlainPage(2).avif({ effort: 0 }).toBuffer(),
+    '../../art/1.png': await drawPlainPage(1).png().toBuffer(),
+    'art/3.jpg': Buffer.from('not an image'),
+    'art/11.jpg': await drawPlainPage(6).linear(0, 160).toColourspace('b-w').jpeg().toBuffer(),
+    '__MACOSX/art/._1.png': Buffer.from('resource fork'),
+  };
+  await openComic(page, 'Formats.cbr', buildCbz({ pages: [], extraEntries }));
+  for (const [pageIndex, expectedCell] of ['1/1', '2/1', '3/1', null, '5/1', '4/4'].entries()) {
+    if (pageIndex > 0) await page.touchscreen.tap(370, 400);
+    await expectComicView(page, `Page ${pageIndex + 1}`);
+    if (expectedCell) await expectCellAt(page, CENTER, expectedCell);
+    else await expect(page.getByText('Page 4 can’t be shown')).toBeInViewport({ ratio: 1 });
+  }
+});
+
+test('a scanned PDF can be read as a comic', async ({ page }) => {
+  const [jpeg] = await encodePages([drawPanelPage(1)]);
+  await importFiles(page, [
+    { name: 'Tides.pdf', buffer: await buildPdf({ pages: Array(21).fill({ jpeg }) }) },
+  ]);
+  await getItemCells(page).tap();
+  await changeComicSetting(page, 'switch', 'Read as comic');
+  await changeComicSetting(page, 'radio', 'Guided');
+  await expectCellAt(page, CENTER, '1/1');
+  await performSwipe(page, 'left');
+  await expectCellAt(page, CENTER, '1/2');
+});
