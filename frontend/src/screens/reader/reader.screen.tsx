@@ -1,32 +1,26 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useCallback } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useQuerySnapshot } from '../../shared/context/query-snapshot.hooks';
-import { getItem } from '../../shared/database/queries/item.queries';
-import { getReadingPosition } from '../../shared/database/queries/progress.queries';
-import type { Item } from '../../shared/domain/item';
-import { getResumePosition } from '../../shared/domain/resume-position';
+import {
+  getReaderStart,
+  type ReaderStart,
+} from '../../shared/database/queries/reader-start.queries';
 import { ItemFileGate } from '../../shared/widgets/item-file-gate/item-file-gate.component';
+import { useRemotePositionKey } from '../../shared/widgets/item-file-gate/remote-position.hooks';
 import { ReaderErrorView } from './components/reader-error-view.component';
 import { ReaderShell } from './components/reader-shell.component';
+import { useProgressChangeCheck } from './hooks/progress-change.hooks';
 
-interface ReaderParameters {
+interface LoaderProps {
   itemId: string;
-  /** Opens a passage instead of the reading position. */
-  locator?: string;
+  onClose: () => void;
+  renderStart: (start: ReaderStart) => ReactElement;
 }
 
-function PositionLoader({
-  item,
-  locator,
-  onClose,
-}: {
-  item: Item;
-  locator?: string;
-  onClose: () => void;
-}): ReactElement | null {
-  const { t } = useTranslation();
-  const snapshot = useQuerySnapshot(getReadingPosition, item.id);
+function StartLoader({ itemId, onClose, renderStart }: LoaderProps): ReactElement | null {
+  const { t } = useTranslation(['common', 'reader']);
+  const snapshot = useQuerySnapshot(getReaderStart, itemId);
   if (snapshot.state === 'loading') return null;
   if (snapshot.state === 'failed')
     return (
@@ -36,42 +30,55 @@ function PositionLoader({
         onClose={onClose}
       />
     );
+  return snapshot.value ? (
+    renderStart(snapshot.value)
+  ) : (
+    <ReaderErrorView message={t('reader:missingTitle')} onClose={onClose} />
+  );
+}
+
+/** Queries again only when a sync changed the progress after `start` was read. */
+function StartRefresher({
+  start,
+  hasProgressChanged,
+  ...loaderProps
+}: LoaderProps & { start: ReaderStart; hasProgressChanged: () => boolean }): ReactElement {
+  const [isStale] = useState(hasProgressChanged);
+  return isStale ? <StartLoader {...loaderProps} /> : loaderProps.renderStart(start);
+}
+
+function ItemReader({ itemId, locator }: { itemId: string; locator?: string }): ReactElement {
+  const navigation = useNavigation();
+  const onClose = useCallback(() => navigation.goBack(), [navigation]);
+  const hasProgressChanged = useProgressChangeCheck();
+  const positionKey = useRemotePositionKey(itemId);
+  const renderShell = (start: ReaderStart): ReactElement => (
+    <ReaderShell {...start} passageLocator={positionKey ? undefined : locator} onClose={onClose} />
+  );
   return (
-    <ReaderShell
-      item={item}
-      storedPosition={getResumePosition(item, snapshot.value)}
-      passageLocator={locator}
+    <StartLoader
+      itemId={itemId}
       onClose={onClose}
+      renderStart={(start) => (
+        <ItemFileGate item={start.item} onClose={onClose}>
+          <StartRefresher
+            key={positionKey}
+            itemId={itemId}
+            start={start}
+            hasProgressChanged={hasProgressChanged}
+            onClose={onClose}
+            renderStart={renderShell}
+          />
+        </ItemFileGate>
+      )}
     />
   );
 }
 
-function ItemLoader({ itemId, locator }: ReaderParameters): ReactElement | null {
-  const { t } = useTranslation(['common', 'reader']);
-  const navigation = useNavigation();
-  const closeReader = useCallback(() => navigation.goBack(), [navigation]);
-  const snapshot = useQuerySnapshot(getItem, itemId);
-  if (snapshot.state === 'loading') return null;
-  if (snapshot.state === 'failed')
-    return (
-      <ReaderErrorView
-        message={t('loadFailedMessage')}
-        onRetry={snapshot.retry}
-        onClose={closeReader}
-      />
-    );
-  if (!snapshot.value)
-    return <ReaderErrorView message={t('reader:missingTitle')} onClose={closeReader} />;
-  return (
-    <ItemFileGate item={snapshot.value} onClose={closeReader}>
-      <PositionLoader item={snapshot.value} locator={locator} onClose={closeReader} />
-    </ItemFileGate>
-  );
-}
-
+/** With `locator`, it opens a passage instead of the reading position. */
 export function ReaderScreen({
   route,
 }: StaticScreenProps<{ itemId: string; locator?: string }>): ReactElement {
   const { itemId, locator } = route.params;
-  return <ItemLoader key={`${itemId}/${locator}`} itemId={itemId} locator={locator} />;
+  return <ItemReader key={`${itemId}/${locator}`} itemId={itemId} locator={locator} />;
 }
