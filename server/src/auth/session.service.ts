@@ -7,7 +7,7 @@ import { DAY_MS } from '../durations';
 import type { ServerContext } from '../server-context';
 import type { AccountRow } from '../storage/data-store';
 
-export const SESSION_LIFETIME_MS = 90 * DAY_MS;
+const SESSION_LIFETIME_MS = 90 * DAY_MS;
 
 export interface Session {
   sessionId: string;

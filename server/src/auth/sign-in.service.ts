@@ -12,7 +12,7 @@ import { enforceRateLimit } from '../rate-limits';
 import type { ServerContext } from '../server-context';
 import type { AccountRow } from '../storage/data-store';
 
-export const MAX_CODE_ATTEMPT_COUNT = 5;
+const MAX_CODE_ATTEMPT_COUNT = 5;
 
 export async function sendSignInCode(
   context: ServerContext,
