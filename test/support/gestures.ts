@@ -45,7 +45,9 @@ export function performDrag(page: Page, start: Point, end: Point) {
 /** Swipes across the middle of the screen. `direction` is the direction of the finger. */
 export function performSwipe(page: Page, direction: 'left' | 'right' | 'up' | 'down') {
   const { width, height } = page.viewportSize()!;
-  const [deltaX, deltaY] = { left: [-1, 0], right: [1, 0], up: [0, -1], down: [0, 1] }[direction];
+  const [deltaX, deltaY] = ({ left: [-1, 0], right: [1, 0], up: [0, -1], down: [0, 1] } as const)[
+    direction
+  ];
   const getPoint = (sign: number) => ({
     x: width * (0.5 + sign * deltaX * 0.3),
     y: height * (0.5 + sign * deltaY * 0.25),

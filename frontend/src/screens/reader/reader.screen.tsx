@@ -52,8 +52,13 @@ function ItemReader({ itemId, locator }: { itemId: string; locator?: string }): 
   const onClose = useCallback(() => navigation.goBack(), [navigation]);
   const hasProgressChanged = useProgressChangeCheck();
   const positionKey = useRemotePositionKey(itemId);
+  const [initialPositionKey] = useState(positionKey);
   const renderShell = (start: ReaderStart): ReactElement => (
-    <ReaderShell {...start} passageLocator={positionKey ? undefined : locator} onClose={onClose} />
+    <ReaderShell
+      {...start}
+      passageLocator={positionKey === initialPositionKey ? locator : undefined}
+      onClose={onClose}
+    />
   );
   return (
     <StartLoader
