@@ -13,7 +13,9 @@ import {
   LoadingView,
   StatusView,
 } from '../../shared/components/status-view/status-view.component';
+import { useAppSelector } from '../../shared/context/store.hooks';
 import { useGetItemQuery } from '../../shared/services/items/items.api';
+import { selectSyncLink } from '../../shared/services/sync/sync.slice';
 import { ItemAnnotationList } from '../../shared/widgets/annotation-list/item-annotation-list.component';
 import { ExpandableText } from './components/expandable-text.component';
 import { FieldSection, FileSection } from './components/fact-sections.component';
@@ -30,6 +32,7 @@ export function ItemDetailsScreen({ route }: StaticScreenProps<{ itemId: string 
   const navigation = useNavigation();
   const styles = useItemDetailsStyles();
   const { currentData, isError, refetch } = useGetItemQuery({ itemId });
+  const isLibrarySynced = useAppSelector(selectSyncLink) !== null;
   const deletion = useItemDeletion();
   const item = currentData ?? deletion.item ?? currentData;
 
@@ -80,7 +83,7 @@ export function ItemDetailsScreen({ route }: StaticScreenProps<{ itemId: string 
       <PromptDialog
         {...deletion.dialogProps}
         title={t('deleteTitle')}
-        message={t(`deleteMessage.${item.syncState === 'local' ? 'local' : 'synced'}`, {
+        message={t(`deleteMessage.${isLibrarySynced ? 'synced' : 'local'}`, {
           title: item.title,
         })}
         confirmLabel={t('common:delete')}

@@ -7,9 +7,11 @@ import { View } from 'react-native';
 import { Chip } from '../../../shared/components/chip/chip.component';
 import { useChipStyles } from '../../../shared/components/chip/chip.styles';
 import { SectionLabel } from '../../../shared/components/list-row/section-label.component';
+import { useAppSelector } from '../../../shared/context/store.hooks';
 import type { Item } from '../../../shared/domain/item';
 import { createFacetKey } from '../../../shared/domain/metadata/facet-keys';
 import { useListItemCollectionsQuery } from '../../../shared/services/library/collections.api';
+import { selectIsOrganizingEnabled } from '../../../shared/services/organizer/organizer.selectors';
 import { useOpenCollection } from '../../../shared/widgets/collection-cells/open-collection.hooks';
 
 const MAX_AUTHOR_CHIP_COUNT = 2;
@@ -43,7 +45,9 @@ export function CollectionChips({ itemId }: { itemId: string }): ReactElement | 
   const { t } = useTranslation('itemDetails');
   const styles = useChipStyles();
   const openCollection = useOpenCollection();
-  const { data: collections = [] } = useListItemCollectionsQuery({ itemId });
+  const isOrganizingEnabled = useAppSelector(selectIsOrganizingEnabled);
+  const { data = [] } = useListItemCollectionsQuery({ itemId });
+  const collections = data.filter(({ source }) => isOrganizingEnabled || source === 'user');
   if (collections.length === 0) return null;
   return (
     <>

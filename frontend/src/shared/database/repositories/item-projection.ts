@@ -138,7 +138,3 @@ export async function storeItemStates(
   const itemIds = states.map(({ record }) => record.id);
   await queueForOrganizing(context, { itemIds, needsLookup: false });
 }
-
-export function storeItemState(context: WriteContext, state: ItemState): Promise<void> {
-  return storeItemStates(context, [state]);
-}

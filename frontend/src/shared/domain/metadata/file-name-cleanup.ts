@@ -102,7 +102,7 @@ export function cleanBookName(stem: string, { keepsVolume }: { keepsVolume: bool
         (!group.startsWith('(') && !/\p{L}.* #?\d{1,3}$/u.test(content));
       return isTag ? '' : group;
     })
-    .replace(/^copy of |^[ _]+|[ _.-]+$/gi, '');
+    .replace(/^copy of |^[a-z]+\.(?:pub|net|org)_|^[ _]+|[ _.-]+$/gi, '');
   const name =
     keepsVolume && /[ _]v\d\d$/i.test(untagged) ? untagged : removeVersionSuffixes(untagged);
   return trimSeparators(restoreSpaces(name).replace(DOWNLOAD_SITE, ''));

@@ -54,7 +54,7 @@ function selectNumberTokens(text: string): {
     )
       return false;
     if (next && next.type !== 'part') return false;
-    return marker.isPadded || !/^n/i.test(text.slice(marker.start));
+    return marker.isPadded || marker.value >= 100 || !/^n/i.test(text.slice(marker.start));
   });
   const [marker] = significant;
   if (!marker) return { first: bareNumber, index: bareNumber };

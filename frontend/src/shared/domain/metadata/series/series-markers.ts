@@ -57,7 +57,7 @@ const MARKER_PATTERNS: [MarkerType, RegExp][] = [
     'issue',
     new RegExp(String.raw`(?:\b[Ii]ssue )?(?<!\b[CF])# ?(-?${DECIMAL}|½)${RANGE_END}(?!\d)`, 'gu'),
   ],
-  ['part', createWordPattern('part|pt|teil|partie|episode|ep|no|nr|n[°º]|№|number|часть')],
+  ['part', createWordPattern('part|pt|teil|partie|episode|ep|no|nr|n[°º.]|№|number|часть')],
   ['shortVolume', createLetterPattern('vt')],
   ['shortChapter', createLetterPattern('c')],
   ['shortChapter', new RegExp(String.raw`(?<=\bv\d{1,3})ch?(${DECIMAL})`, 'giu')],
