@@ -82,7 +82,9 @@ export const fakeProvider: Pick<
       throw new DocumentError('fileTooLarge', `File exceeds maxBytes=${maxBytes}`);
     let offset = 0;
     do {
-      const blob = file.slice(offset, offset + (await prepareChunk(file, offset)));
+      const chunkBytes = await prepareChunk(file, offset);
+      const blob =
+        offset === 0 && chunkBytes >= file.size ? file : file.slice(offset, offset + chunkBytes);
       signal.throwIfAborted();
       await storageWorker.writeBlob({ path: targetPath, blob, offset }).catch((error: Error) => {
         throw new DocumentError(

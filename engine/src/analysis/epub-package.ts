@@ -21,15 +21,17 @@ export interface EpubPackage extends EpubArchive {
   spine: ManifestItem[];
 }
 
+/** Never requested. `URL` resolves relative paths consistently only under a standard scheme. */
+const ARCHIVE_ORIGIN = 'https://archive.invalid';
+
 /** Real books differ from their manifests in letter case, normalisation and percent-encoding. */
-function createEntryKey(path: string, baseKey = 'epub:/'): string | undefined {
+function createEntryKey(path: string, baseKey = ARCHIVE_ORIGIN): string | undefined {
   const relativeUrl = path.normalize().replaceAll('\\', '/');
-  const pathname = URL.parse(relativeUrl, baseKey)?.pathname;
+  if (!URL.canParse(relativeUrl, baseKey)) return undefined;
+  const { pathname } = new URL(relativeUrl, baseKey);
   const decodeAscii = (escape: string): string =>
     String.fromCharCode(parseInt(escape.slice(1), 16));
-  return (
-    pathname && `epub:${pathname.replace(/%(?!23|3f)[2-7][\da-f]/gi, decodeAscii).toLowerCase()}`
-  );
+  return `${ARCHIVE_ORIGIN}${pathname.replace(/%(?!23|3f)[2-7][\da-f]/gi, decodeAscii).toLowerCase()}`;
 }
 
 function getEntryKey({ filename }: ZipEntry): string | undefined {

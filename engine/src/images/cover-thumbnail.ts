@@ -13,11 +13,12 @@ export async function encodeCoverThumbnail(image: ImageBitmap | OffscreenCanvas)
   const width = Math.max(1, Math.round(image.width * scale));
   const height = Math.max(1, Math.round(sourceHeight * scale));
   const canvas = new OffscreenCanvas(width, height);
-  const context = canvas.getContext('2d', { willReadFrequently: true });
+  const context = canvas.getContext('2d', { alpha: false, willReadFrequently: true });
   if (!context) throw new Error(`2D context unavailable: width=${width}, height=${height}`);
   context.fillStyle = 'white';
   context.fillRect(0, 0, width, height);
-  context.imageSmoothingQuality = 'medium';
+  // Bilinear filtering is twice as fast as mipmaps, and does not alias down to half size.
+  context.imageSmoothingQuality = scale < 0.5 ? 'medium' : 'low';
   context.drawImage(image, 0, 0, image.width, sourceHeight, 0, 0, width, height);
   return encodeBase64(
     await canvas.convertToBlob({ type: 'image/jpeg', quality: COVER_JPEG_QUALITY }),

@@ -50,11 +50,14 @@ export class EngineJobRunner {
     return engineJobs[job.name].result.parse(result) as ResultOf<EngineJobs[Name]>;
   }
 
-  /** Starts a worker of `lane` ahead of its first job. */
+  /** Starts the workers of `lane` ahead of its first job. */
   async warmUpLane(lane: EngineJob<JobName>['lane']): Promise<void> {
-    const { workerId, release } = await this.getLane(lane).acquireWorker(0);
-    const connection = await this.waitForConnection();
-    await connection.callMethod('startWorker', { workerId }).then(release, release);
+    const startWorker = async (): Promise<void> => {
+      const { workerId, release } = await this.getLane(lane).acquireWorker(0);
+      const connection = await this.waitForConnection();
+      await connection.callMethod('startWorker', { workerId }).then(release, release);
+    };
+    await Promise.all(Array.from({ length: LANE_LIMITS[lane].workerCount }, startWorker));
   }
 
   /** Called each time the background document loads. Returns the function that detaches it. */

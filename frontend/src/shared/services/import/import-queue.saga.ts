@@ -1,5 +1,6 @@
 import { buffers, channel, type Channel, type SagaIterator } from 'redux-saga';
 import { call, fork, put, select, take, takeEvery } from 'typed-redux-saga';
+import { getImportSummary } from '../../database/queries/import.queries';
 import {
   cancelQueuedJobs,
   type ClaimedJob,
@@ -124,6 +125,13 @@ function getClaimLimit({ activeJobs }: ImportQueue): number {
   return MAX_COPYING_JOB_COUNT - [...activeJobs].filter(({ isCopying }) => isCopying).length;
 }
 
+/** The last jobs can finish despite a pause, which must not hold back the next import. */
+function* clearObsoletePause({ services }: ImportQueue): SagaIterator {
+  if (!(yield* select(selectPauseReason))) return;
+  const { counts } = yield* call(getImportSummary, services.database.db);
+  if (counts.pending === 0) yield* put(queueResumed());
+}
+
 function* scheduleJobs(queue: ImportQueue): SagaIterator {
   const { adapters, database } = queue.services;
   let releaseWakeLock: (() => void) | undefined;
@@ -142,6 +150,7 @@ function* scheduleJobs(queue: ImportQueue): SagaIterator {
         releaseWakeLock();
         releaseWakeLock = undefined;
         yield* put(queueStopped());
+        yield* call(clearObsoletePause, queue);
       }
       yield* take(queue.wakeChannel);
     }

@@ -163,7 +163,7 @@ export function* runSelectionSaga(services: AppServices): SagaIterator {
 
 export function* pickDocuments({ adapters, engine }: AppServices, kind: PickerKind): SagaIterator {
   const { documentPicker } = adapters;
-  // The worker starts while the user is choosing.
+  // The workers start while the user is choosing.
   void engine.warmUpLane('background');
   try {
     const entries = yield* call(() =>

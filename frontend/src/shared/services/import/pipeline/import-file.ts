@@ -87,7 +87,8 @@ export async function importFile(job: JobContext): Promise<void> {
   } catch (error) {
     const { fileStorage } = job.services.adapters;
     await Promise.all(Object.values(job.paths).map((path) => fileStorage.removePath({ path })));
-    if (job.targets) await removeUnusedTargets(job.services, job.targets);
+    if (job.targets)
+      await removeUnusedTargets(job.services, { jobId: job.id, targets: job.targets });
     throw error;
   }
 }

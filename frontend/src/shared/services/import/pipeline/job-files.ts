@@ -1,10 +1,12 @@
-import { computeItemId } from '@endleaf/contracts/item';
+import { findMatchingItems } from '../../../database/queries/import.queries';
 import {
   type JobTargets,
   updateImportJobs,
 } from '../../../database/repositories/import-job.repository';
-import { getCoverPath, getItemFilePath, STORAGE_DIRECTORIES } from '../../../domain/storage-paths';
+import { getItemFilePath, STORAGE_DIRECTORIES } from '../../../domain/storage-paths';
 import type { AppServices } from '../../app-services';
+import { runWithItemFileLock } from '../../items/item-file-lock';
+import { removeUnusedCover } from '../../metadata/item-covers';
 
 /** Holds only the temporary files of running jobs. */
 const JOB_DIRECTORY = `${STORAGE_DIRECTORIES.incoming}/import`;
@@ -18,19 +20,22 @@ export function getJobPaths(jobId: string): JobPaths {
 
 /** Removes the files that a job moved into the library, unless an item uses them. */
 export function removeUnusedTargets(
-  { adapters, database }: AppServices,
-  targets: JobTargets,
+  services: AppServices,
+  { jobId, targets }: { jobId: string; targets: JobTargets },
 ): Promise<void> {
-  return database.write(async ({ db }) => {
-    const items = db.selectFrom('items').select('format').where('deleted', '=', 0).limit(1);
-    const item = await items.where('id', '=', computeItemId(targets.fileHash)).executeTakeFirst();
-    if (item?.format !== targets.format)
-      await adapters.fileStorage.removePath({ path: getItemFilePath(targets) });
-    if (targets.coverHash === null) return;
-    const path = getCoverPath(targets.coverHash);
-    if (!(await items.where('coverUri', '=', path).executeTakeFirst()))
-      await adapters.fileStorage.removePath({ path });
-  });
+  return runWithItemFileLock(targets.fileHash, () =>
+    services.database.write(async (context) => {
+      const [item] = await findMatchingItems(context.db, [
+        { fileHash: targets.fileHash, originKeys: [] },
+      ]);
+      const isFileInUse = item?.deleted === false && item.format === targets.format;
+      if (!isFileInUse)
+        await services.adapters.fileStorage.removePath({ path: getItemFilePath(targets) });
+      // A cover counts as used while a job's `targets` name it.
+      await updateImportJobs(context, [{ jobId, state: 'analysing', targets: undefined }]);
+      await removeUnusedCover(services, context, targets.coverHash);
+    }),
+  );
 }
 
 /** Undoes the file operations of jobs that a previous process left running, and queues them again. */
@@ -43,8 +48,12 @@ export async function recoverInterruptedJobs(services: AppServices): Promise<voi
     .where('state', '<>', 'queued')
     .execute();
   await adapters.fileStorage.removePath({ path: JOB_DIRECTORY });
-  for (const { targets } of jobs) {
-    if (targets !== null) await removeUnusedTargets(services, JSON.parse(targets) as JobTargets);
+  for (const { id, targets } of jobs) {
+    if (targets !== null)
+      await removeUnusedTargets(services, {
+        jobId: id,
+        targets: JSON.parse(targets) as JobTargets,
+      });
   }
   await database.write((context) =>
     updateImportJobs(
