@@ -19,6 +19,8 @@ function forwardRequest(
   const contentLength = incoming.headers['content-length'] ?? '0';
   const upstream = (url.startsWith('https:') ? https : http).request(url, {
     method,
+    // Unlike a phone, Node does not retry when a server has just closed a pooled connection.
+    agent: false,
     headers: contentLength === '0' ? headers : { ...headers, 'content-length': contentLength },
   });
   upstream.on('response', (response) => {

@@ -1,14 +1,9 @@
 import { type AxiosAdapter, getAdapter } from 'axios';
-import type { HttpAdapter } from '../../shared/bridge/http-adapter';
+import type { HttpAdapter, ResponseStream } from '../../shared/bridge/http-adapter';
 
 /** React Native's own `Response` has no body stream. The one from `expo/fetch` does. */
 export type StreamingResponse = Pick<Response, 'ok' | 'status' | 'headers'> & {
-  body: {
-    getReader(): {
-      read(): Promise<{ done: true } | { done: false; value: Uint8Array<ArrayBuffer> }>;
-      cancel(): Promise<void>;
-    };
-  } | null;
+  body: ResponseStream | null;
 };
 
 export type FetchFunction = (url: string, init: RequestInit) => Promise<StreamingResponse>;
@@ -21,7 +16,11 @@ const getConfiguredAdapter = getAdapter as (name: 'fetch', config: unknown) => A
 /** Runs axios over `fetch`, because React Native's XMLHttpRequest always follows redirects. */
 export function createFetchHttpAdapter(fetchFunction: FetchFunction): HttpAdapter {
   const env = {
-    fetch: (url: string, init: RequestInit) => fetchFunction(url, { ...init, ...REQUEST_POLICY }),
+    async fetch(url: string, init: RequestInit): Promise<StreamingResponse> {
+      const response = await fetchFunction(url, { ...init, ...REQUEST_POLICY });
+      // Without `env.Response`, axios reads each response type through a method of that name.
+      return Object.assign(response, { stream: () => response.body });
+    },
     // Null makes axios pass a URL and options, instead of the global polyfill's Request object.
     Request: null,
     Response: null,

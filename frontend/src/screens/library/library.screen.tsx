@@ -15,7 +15,7 @@ import { useAppDispatch } from '../../shared/context/store.hooks';
 import { importSheetOpened } from '../../shared/services/import/import.actions';
 import { BulkActionToolbar } from '../../shared/widgets/item-selection/bulk-action-toolbar.component';
 import { SelectionButtons } from '../../shared/widgets/item-selection/selection-buttons.component';
-import { ImportIndicator } from './components/import-indicator.component';
+import { ImportIndicator } from '../../shared/widgets/import-status/import-indicator.component';
 import { LibraryList } from './components/library-list.component';
 import { useLibrary } from './library.hooks';
 

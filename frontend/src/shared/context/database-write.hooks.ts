@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { WriteContext } from '../database/database.types';
+import type { AppServices } from '../services/app-services';
 import { noticeShown } from '../services/notices/notices.slice';
 import { useServices } from './services.context';
 import { useAppDispatch } from './store.hooks';
@@ -10,22 +11,35 @@ export type DatabaseWriter = (
   operation: (context: WriteContext) => Promise<unknown>,
 ) => Promise<boolean>;
 
-export function useDatabaseWrite(): DatabaseWriter {
-  const { database, adapters } = useServices();
+/** Like `DatabaseWriter`, for a change that also involves files or the keystore. */
+export type SaveOperationRunner = (
+  operation: (services: AppServices) => Promise<unknown>,
+) => Promise<boolean>;
+
+export function useSaveOperation(): SaveOperationRunner {
+  const services = useServices();
   const dispatch = useAppDispatch();
   const { t } = useTranslation();
 
   return useCallback(
     async (operation) => {
       try {
-        await database.write(operation);
+        await operation(services);
         return true;
       } catch (error) {
-        adapters.crashReporter.reportError(error);
+        services.adapters.crashReporter.reportError(error);
         dispatch(noticeShown({ message: t('saveFailed') }));
         return false;
       }
     },
-    [adapters, database, dispatch, t],
+    [dispatch, services, t],
+  );
+}
+
+export function useDatabaseWrite(): DatabaseWriter {
+  const runOperation = useSaveOperation();
+  return useCallback(
+    (operation) => runOperation(({ database }) => database.write(operation)),
+    [runOperation],
   );
 }

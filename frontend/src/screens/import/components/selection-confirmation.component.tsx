@@ -41,7 +41,7 @@ export function SelectionConfirmation({
   const { directoryNames, fileCount, unsupportedCount, unknownSizeCount, sampleTags } = summary;
   const hasDirectory = directoryNames.length > 0;
   const [hasDirectoryTags, setHasDirectoryTags] = useState(false);
-  const [isWatched, setIsWatched] = useState(hasDirectory);
+  const [isWatched, setIsWatched] = useState(summary.isWatchable);
   const Icon = hasDirectory ? FolderOpen : Files;
   const size = formatBytes(summary.sizeBytes);
   const partialSize =
@@ -79,7 +79,7 @@ export function SelectionConfirmation({
           {notes.join(' ')}
         </AppText>
       )}
-      {hasDirectory && (
+      {summary.isWatchable && (
         <View>
           {sampleTags.length > 0 && (
             <SwitchRow
@@ -99,7 +99,7 @@ export function SelectionConfirmation({
       )}
       <Button
         label={
-          fileCount > 0 ? t('selection.confirm', { count: fileCount }) : t('selection.confirmWatch')
+          fileCount > 0 || !summary.isWatchable ? t('selection.confirm', { count: fileCount }) : t('selection.confirmWatch')
         }
         disabled={fileCount === 0 && !isWatched}
         onPress={() => onConfirm({ hasDirectoryTags, isWatched })}

@@ -11,6 +11,8 @@ export interface SourceCardProps {
   /** States in words what `statusColor` shows. */
   statusText: string;
   statusColor: keyof Palette;
+  /** Shown below the status. */
+  details?: ReactNode;
   onPress?: () => void;
   /** Buttons at the end of the card. */
   children: ReactNode;
@@ -21,6 +23,7 @@ export function SourceCard({
   name,
   statusText,
   statusColor,
+  details,
   onPress,
   children,
 }: SourceCardProps): ReactElement {
@@ -36,6 +39,7 @@ export function SourceCard({
         <AppText variant="caption" color="textSecondary">
           {statusText}
         </AppText>
+        {details}
       </View>
     </>
   );

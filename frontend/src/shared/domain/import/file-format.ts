@@ -15,7 +15,7 @@ const FORMATS_BY_MIME_TYPE = new Map<string, ItemFormat>([
 /** An extension has a letter, so that the ends of "Vol.2" and "2301.00001" are not extensions. */
 const EXTENSION_PATTERN = /\.(\d?[a-z][a-z\d]*)$/i;
 
-function getExtension(fileName: string): string | undefined {
+export function getExtension(fileName: string): string | undefined {
   return EXTENSION_PATTERN.exec(fileName.trimEnd())?.[1]?.toLowerCase();
 }
 

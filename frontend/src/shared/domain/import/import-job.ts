@@ -3,11 +3,13 @@ import type { EngineErrorCode } from '@endleaf/contracts/engine/engine-error';
 
 /** The persisted address of a file or directory. `type` selects the provider that reads it. */
 export interface ImportOrigin {
-  type: 'document';
+  type: 'document' | 'source';
   /** Meaningful only to the provider. It must hold no credential. */
   uri: string;
   /** The source that the origin belongs to. It becomes the item's `sourceId`. */
   sourceId?: string;
+  /** The provider reports any refusal as `notFound`, so that a broken cover costs no book. */
+  isOptional?: boolean;
 }
 
 /** Everything needed to import one file, also after a restart. */
@@ -44,6 +46,10 @@ export type ImportErrorCode =
   | 'accessDenied'
   | 'notFound'
   | 'unavailable'
+  | 'signInFailed'
+  | 'loginPage'
+  | 'downloadForbidden'
+  | 'untrustedCertificate'
   | 'storageFull'
   /** The job stays queued until the connection returns. */
   | 'waitingForNetwork';
@@ -53,6 +59,10 @@ export const ORIGIN_ERROR_CODES: readonly ImportErrorCode[] = [
   'accessDenied',
   'notFound',
   'unavailable',
+  'signInFailed',
+  'loginPage',
+  'downloadForbidden',
+  'untrustedCertificate',
 ];
 
 /** Failures that the file's content did not cause, so that another attempt may succeed. */

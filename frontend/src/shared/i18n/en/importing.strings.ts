@@ -29,6 +29,10 @@ const errors = {
   accessDenied: 'Endleaf no longer has access to this file. Choose it again.',
   notFound: 'This file has been moved or deleted',
   unavailable: 'The copy was interrupted. Check the connection and try again.',
+  signInFailed: 'The server didn’t accept your sign-in. Check it in Sources.',
+  loginPage: 'The server sent a sign-in page instead of this file',
+  downloadForbidden: 'Your account on the server isn’t allowed to download this file',
+  untrustedCertificate: 'The server’s certificate isn’t trusted',
   storageFull: 'There isn’t enough free space',
   waitingForNetwork: 'Waiting for a connection',
   timeout: 'This file took too long to read',
@@ -77,7 +81,7 @@ export const importing = {
     },
     unavailable: {
       title: 'That location isn’t available',
-      message: 'If it’s on a cloud drive, check your connection. You can also choose single files.',
+      message: 'If it’s on a cloud drive or a server, check your connection. You can also choose single files.',
     },
     storageFull: {
       title: 'This device is full',

@@ -1,1 +1,128 @@
-export const sources = {} as const;
+import { LIMITS } from '@endleaf/contracts/limits';
+import type { SourceFailure } from '../../domain/sources/source';
+import { formatBytes } from '../../domain/text/format-bytes';
+
+const failures = {
+  credentialsRejected: 'The server didn’t accept that username, password or key.',
+  credentialsRequired: 'This server needs a username and password.',
+  unsupportedChallenge:
+    'This server asks for a kind of sign-in that Endleaf doesn’t support. It needs Basic or Digest.',
+  untrustedOrigin:
+    'The server points to another address that asks for a password. Endleaf sends yours only to the address you entered.',
+  unencrypted:
+    'This server doesn’t offer HTTPS, so your password wasn’t sent. To send it unencrypted, start the address with http://.',
+  loginPage:
+    'The server answered with a sign-in page. Use an address that accepts a username and password directly.',
+  forbidden: 'The server doesn’t allow this account to see that.',
+  offline: 'You’re offline. Connect to a network to reach this server.',
+  connectionFailed:
+    'Endleaf couldn’t connect. Check the address and port, and that you’re on the right network.',
+  timeout: 'The server didn’t answer within 15 seconds.',
+  certificate:
+    'The server’s certificate isn’t trusted. It may be self-signed, expired or issued for another name.',
+  tlsHandshake:
+    'A secure connection couldn’t be made. Check the server’s certificate or, if it doesn’t use HTTPS, start the address with http://.',
+  cleartextBlocked: 'This device allows http:// only on your own network. Use an https:// address.',
+  serverError: 'The server reported a problem of its own. Try again later.',
+  redirectLoop: 'The server keeps redirecting without giving an answer.',
+  wrongType: 'That address answered, but not as {{server}}. Check the address and the type.',
+  notFound: 'This is no longer on the server.',
+  tooLarge: `The server’s answer is over the ${formatBytes(LIMITS.feedBytes)} limit.`,
+} as const satisfies Record<SourceFailure, string>;
+
+export const sources = {
+  types: {
+    opds: {
+      name: 'OPDS',
+      server: 'an OPDS catalogue',
+      description: 'Kavita, Komga and any other OPDS catalogue.',
+      addressExample: 'books.example.com',
+      addressHint: 'The home page or the feed. For Kavita, paste your OPDS URL.',
+    },
+    webdav: {
+      name: 'WebDAV',
+      server: 'a WebDAV server',
+      description: 'Folders on Nextcloud, a NAS or any other WebDAV server.',
+      addressExample: 'cloud.example.com',
+      addressHint: 'The folder’s address. For Nextcloud, the home page is enough.',
+    },
+    calibre: {
+      name: 'Calibre',
+      server: 'a Calibre server',
+      description: 'Calibre’s content server, or Calibre-Web.',
+      addressExample: '192.168.1.20:8080',
+      addressHint: 'The address you open in a browser.',
+    },
+  },
+  failures,
+  list: {
+    title: 'Servers',
+    description: 'Browse your own OPDS, WebDAV and Calibre servers, and download from them.',
+    add: 'Add a server',
+    test: 'Test {{name}}',
+    edit: 'Edit {{name}}',
+    summary: '{{type}} · {{host}}',
+    testing: 'Testing the connection…',
+    connected: 'Connected',
+    testPassed: 'Connected to {{name}}',
+  },
+  editor: {
+    addTitle: 'Add a server',
+    editTitle: 'Edit server',
+    type: 'Type',
+    address: 'Address',
+    addressRequired: 'Enter the server’s address',
+    addressInvalid: 'That isn’t a web address. Check it for typing mistakes.',
+    username: 'Username',
+    password: 'Password',
+    optional: 'If the server asks for one',
+    passwordSaved: 'Saved. Type to replace it.',
+    passwordHint: 'Kept in this device’s secure storage.',
+    name: 'Name',
+    nameExample: 'Optional',
+    test: 'Test connection',
+    testPassed: 'Connected. This server is ready to browse.',
+    saveAnyway: 'Save anyway',
+    remove: 'Remove server',
+    removeTitle: 'Remove this server?',
+    removeMessage:
+      'Endleaf will forget “{{name}}” and its password, and stop watching its folders. Everything you downloaded stays in your library.',
+    removeConfirm: 'Remove',
+  },
+  browser: {
+    path: 'Path',
+    search: 'Search this server',
+    filter: 'Filter by name',
+    select: 'Select',
+    selectAll: 'Select all',
+    selectNone: 'Select none',
+    selectedCount: '{{count, number}} selected',
+    downloadSelected: 'Download selected',
+    downloadAll: 'Download all',
+    download: 'Download {{title}}',
+    entryCount_one: '{{count, number}} item',
+    entryCount_other: '{{count, number}} items',
+    partialEntryCount: '{{count, number}}+ items',
+    publicationCount_one: '{{count, number}} book',
+    publicationCount_other: '{{count, number}} books',
+    series: '{{series}} #{{index}}',
+    emptyTitle: 'Nothing here',
+    emptyMessage: 'Add files on the server, then refresh.',
+    refresh: 'Refresh',
+    noResultsTitle: 'No matches',
+    noResultsMessage: 'Try fewer or different words.',
+    offlineTitle: 'No connection',
+    failedTitle: 'This couldn’t be loaded',
+    inLibrary: 'In library',
+    downloading: 'Downloading',
+    downloaded: 'Downloading · {{size}}',
+    adding: 'Adding to your library',
+    unsupported: 'Unsupported format',
+    unsupportedFormats: 'Unsupported format: {{formats}}',
+    supportedFormats: 'Endleaf reads EPUB, PDF, CBZ, CBR and TXT.',
+    noFiles: 'Not available to download',
+    details: 'Details',
+    downloadFormat: 'Download {{label}}',
+    openFormat: 'Open {{label}}',
+  },
+} as const;

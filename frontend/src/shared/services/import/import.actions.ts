@@ -1,6 +1,6 @@
 import { createAction } from '@reduxjs/toolkit';
-import type { DocumentEntry } from '../../bridge/document-picker';
 import type { ImportOrigin } from '../../domain/import/import-job';
+import type { OriginEntry } from './origins/origin-provider';
 
 export const importSheetOpened = createAction('import/sheetOpened');
 
@@ -11,11 +11,13 @@ export type PickerKind = 'files' | 'directory';
 export const pickerRequested = createAction<PickerKind>('import/pickerRequested');
 
 export interface EntrySelection {
-  entries: DocumentEntry[];
+  entries: OriginEntry[];
   /** Combined with an entry's `uri`, it addresses that entry. */
   originBase: Omit<ImportOrigin, 'uri'>;
   /** Opens the reader when the selection is a single file. */
   shouldOpenItem?: boolean;
+  /** False for the feeds of a catalogue. */
+  isWatchable?: boolean;
 }
 
 /** Opens the sheet, scans the directories among the entries, and queues the files. */

@@ -14,6 +14,7 @@ export type PauseReason = 'user' | 'storageFull';
 /** What the user confirms before a directory or a large selection is imported. */
 export interface SelectionSummary {
   directoryNames: string[];
+  isWatchable: boolean;
   fileCount: number;
   unsupportedCount: number;
   /** Files whose provider reports no size. `sizeBytes` excludes them. */

@@ -70,7 +70,7 @@ function* scanSelection(
   }
 }
 
-function summarizeSelection(scannedEntries: ScannedEntry[], freeBytes: number): SelectionSummary {
+function summarizeSelection({ isWatchable = true }: EntrySelection, scannedEntries: ScannedEntry[], freeBytes: number): SelectionSummary {
   const files = scannedEntries.flatMap((scannedEntry) => scannedEntry.files);
   const jobs = files.filter(isSupportedFile).map(({ job }) => job);
   const sizeBytes = jobs.reduce(
@@ -79,6 +79,7 @@ function summarizeSelection(scannedEntries: ScannedEntry[], freeBytes: number): 
   );
   return {
     directoryNames: scannedEntries.flatMap(({ entry }) => (entry.isDirectory ? entry.name : [])),
+    isWatchable: isWatchable && scannedEntries.some(({ entry }) => entry.isDirectory),
     fileCount: jobs.length,
     unsupportedCount: files.filter(({ job }) => job.error === undefined).length - jobs.length,
     unknownSizeCount: jobs.filter((job) => job.sizeBytes === null).length,
@@ -115,7 +116,7 @@ function* prepareSelection(
 ): SagaGenerator<Parameters<typeof enqueueSelection>[1]> {
   const scannedEntries = yield* call(scanSelection, services, selection);
   const freeBytes = yield* call(() => services.adapters.fileStorage.getFreeBytes());
-  const options = yield* call(confirmSelection, summarizeSelection(scannedEntries, freeBytes));
+  const options = yield* call(confirmSelection, summarizeSelection(selection, scannedEntries, freeBytes));
   return { ...options, scannedEntries, originBase: selection.originBase };
 }
 

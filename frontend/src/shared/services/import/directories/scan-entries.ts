@@ -9,6 +9,7 @@ import {
 } from '../../../domain/import/directory-rules';
 import { completeFileName, getFormatByFileName } from '../../../domain/import/file-format';
 import type { ImportOrigin } from '../../../domain/import/import-job';
+import type { DirectoryLister, OriginEntry } from '../origins/origin-provider';
 
 const MAX_CONCURRENT_LISTING_COUNT = 4;
 
@@ -20,7 +21,7 @@ export interface ScannedFile {
 
 export interface ScanOptions {
   originBase: Omit<ImportOrigin, 'uri'>;
-  listDirectory: (origin: ImportOrigin) => Promise<DocumentEntry[]>;
+  listDirectory: DirectoryLister;
   /** After an abort, no further directory is listed and the result is incomplete. */
   signal?: AbortSignal;
   onFilesFound?: (fileCount: number) => void;
@@ -28,7 +29,7 @@ export interface ScanOptions {
 
 interface Scan extends ScanOptions {
   semaphore: Semaphore;
-  /** A cloud drive's shortcuts can make a directory its own descendant. */
+  /** Shortcuts and feed links can form a cycle, or lead to one file by several paths. */
   visitedUris: Set<string>;
 }
 
@@ -36,9 +37,16 @@ function getOrigin({ originBase }: ScanOptions, { uri }: Pick<DocumentEntry, 'ur
   return { ...originBase, uri };
 }
 
+/** Returns whether this is the first visit. */
+function markVisited({ visitedUris }: Scan, { uri }: DocumentEntry): boolean {
+  const isFirstVisit = !visitedUris.has(uri);
+  visitedUris.add(uri);
+  return isFirstVisit;
+}
+
 function createScannedFile(
   scan: ScanOptions,
-  entry: DocumentEntry,
+  entry: OriginEntry,
   fields: Partial<NewImportJob> = {},
 ): ScannedFile {
   return {
@@ -47,6 +55,7 @@ function createScannedFile(
       sizeBytes: entry.sizeBytes,
       origin: getOrigin(scan, entry),
       ...fields,
+      ...entry.jobFields,
     },
     signature: `${entry.sizeBytes}:${entry.modifiedAt}`,
   };
@@ -69,10 +78,9 @@ async function scanDirectory(
   directory: DocumentEntry,
   parentNames: string[],
 ): Promise<ScannedFile[]> {
-  if (scan.visitedUris.has(directory.uri)) return [];
-  scan.visitedUris.add(directory.uri);
+  if (!markVisited(scan, directory)) return [];
   const listing = await scan.semaphore.runExclusive(async () =>
-    scan.signal?.aborted ? [] : scan.listDirectory(getOrigin(scan, directory)),
+    scan.signal?.aborted ? [] : scan.listDirectory(getOrigin(scan, directory), scan.signal),
   );
   const entries = listing
     .filter(({ name }) => !isSystemName(name))
@@ -96,6 +104,7 @@ async function scanDirectory(
   };
   const scannedFiles = files
     .filter((entry) => entry !== sidecars?.metadata && entry !== sidecars?.cover)
+    .filter((entry) => markVisited(scan, entry))
     .map((entry) => createScannedFile(scan, entry, fields));
   scan.onFilesFound?.(scannedFiles.length);
 
@@ -113,7 +122,7 @@ async function scanDirectory(
  * cannot be listed. A subdirectory that cannot be listed becomes one failed job.
  */
 export async function scanEntry(
-  entry: DocumentEntry,
+  entry: OriginEntry,
   options: ScanOptions,
 ): Promise<ScannedFile[]> {
   if (!entry.isDirectory) return [createScannedFile(options, entry)];

@@ -1,6 +1,13 @@
 import type { DocumentCopyRequest, DocumentEntry } from '../../../bridge/document-picker';
-import type { ImportOrigin } from '../../../domain/import/import-job';
+import type { ImportOrigin, ImportRequest } from '../../../domain/import/import-job';
 import type { AppServices } from '../../app-services';
+
+export interface OriginEntry extends DocumentEntry {
+  /** What the origin knows about a file. It overrides what a scan derives from the directory. */
+  jobFields?: Partial<ImportRequest>;
+}
+
+export type DirectoryLister = (origin: ImportOrigin, signal?: AbortSignal) => Promise<OriginEntry[]>;
 
 export interface FetchRequest extends Omit<DocumentCopyRequest, 'uri'> {
   origin: ImportOrigin;
@@ -13,5 +20,5 @@ export interface FetchRequest extends Omit<DocumentCopyRequest, 'uri'> {
 export interface OriginProvider {
   fetchFile(services: AppServices, request: FetchRequest): Promise<void>;
   /** Each entry's `uri` replaces that of `origin` to address the entry. */
-  listDirectory(services: AppServices, origin: ImportOrigin): Promise<DocumentEntry[]>;
+  listDirectory(services: AppServices, origin: ImportOrigin, signal?: AbortSignal): Promise<OriginEntry[]>;
 }

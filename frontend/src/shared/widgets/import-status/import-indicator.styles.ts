@@ -1,4 +1,4 @@
-import { defineThemedStyles } from '../../../shared/theme/theme';
+import { defineThemedStyles } from '../../theme/theme';
 
 export const useImportIndicatorStyles = defineThemedStyles(({ colors, radii, sizes, spacing }) => ({
   card: {

@@ -3,18 +3,18 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../shared/components/app-text/app-text.component';
-import { ToolbarButton } from '../../../shared/components/button/toolbar-button.component';
-import { ProgressBar } from '../../../shared/components/progress-bar/progress-bar.component';
-import { Touchable } from '../../../shared/components/touchable/touchable.component';
-import { useAppDispatch, useAppSelector } from '../../../shared/context/store.hooks';
-import { importSheetOpened } from '../../../shared/services/import/import.actions';
+import { AppText } from '../../components/app-text/app-text.component';
+import { ToolbarButton } from '../../components/button/toolbar-button.component';
+import { ProgressBar } from '../../components/progress-bar/progress-bar.component';
+import { Touchable } from '../../components/touchable/touchable.component';
+import { useAppDispatch, useAppSelector } from '../../context/store.hooks';
+import { importSheetOpened } from '../../services/import/import.actions';
 import {
   resultDismissed,
   selectHasUnseenResult,
-} from '../../../shared/services/import/import.slice';
-import { useAppTheme } from '../../../shared/theme/theme';
-import { useImportStatus } from '../../../shared/widgets/import-status/import-status.hooks';
+} from '../../services/import/import.slice';
+import { useAppTheme } from '../../theme/theme';
+import { useImportStatus } from './import-status.hooks';
 import { useImportIndicatorStyles } from './import-indicator.styles';
 
 /** Shows an unfinished import, and then its result until the user has seen it. */

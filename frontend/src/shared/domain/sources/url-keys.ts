@@ -1,0 +1,67 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import { decodeUrlComponent, getOrigin } from './source-urls';
+
+const PLACEHOLDER_PATTERN = /^\(hidden-key-(\d+)\)$/;
+/** What precedes a key: Kavita's feed, a Nextcloud share, or a parameter with a telling name. */
+const KEY_PREFIX_PATTERN =
+  /(?:\/api\/opds\/|\/public\.php\/dav\/files\/|[?&](?:[\w-]*(?:key|token|secret|pass|password)|pwd?|auth)=)$/i;
+/** A UUID, or a long run that mixes letters and digits. */
+const RANDOM_VALUE_PATTERN = /^(?:[\da-f]{8}-[\da-f-]{27}$|(?=.*\d)(?=.*[a-z]).*[a-z\d]{20})/i;
+/** Parameters that authorise a download without identifying the file. */
+const AUTHORIZATION_PARAMETER_PATTERN =
+  /^(?:api[-_]?key|(?:access|auth)[-_]?token|sig|signature|expires|x-amz-[\w-]+)=|=\(hidden-key-\d+\)$/i;
+
+/** Maps each path segment and query value. `prefix` is the text before it. */
+function mapUrlValues(url: string, mapValue: (value: string, prefix: string) => string): string {
+  const origin = getOrigin(url);
+  const [path = '', query = ''] = url.slice(origin.length).split(/(\?.*)/);
+  return (
+    origin +
+    path.replace(/[^/]+/g, (value, offset: number) => mapValue(value, path.slice(0, offset))) +
+    query.replace(
+      /([?&][^=&]*=)([^&]+)/g,
+      (_match, prefix: string, value: string) => prefix + mapValue(value, prefix),
+    )
+  );
+}
+
+/** Returns the parts of a typed address that act as a password. */
+export function findUrlKeys(url: string): string[] {
+  const urlKeys: string[] = [];
+  mapUrlValues(url, (value, prefix) => {
+    const isKey = KEY_PREFIX_PATTERN.test(prefix) || RANDOM_VALUE_PATTERN.test(value);
+    if (isKey && !PLACEHOLDER_PATTERN.test(value)) urlKeys.push(value);
+    return value;
+  });
+  return urlKeys;
+}
+
+/** Replaces each key with a placeholder. Only the transport restores it, for one request. */
+export function redactUrlKeys(url: string, urlKeys: readonly string[]): string {
+  if (urlKeys.length === 0) return url;
+  const decodedKeys = urlKeys.map(decodeUrlComponent);
+  return mapUrlValues(url, (value) => {
+    const index = decodedKeys.indexOf(decodeUrlComponent(value));
+    return index < 0 ? value : `(hidden-key-${index + 1})`;
+  });
+}
+
+export function restoreUrlKeys(url: string, urlKeys: readonly string[]): string {
+  return mapUrlValues(
+    url,
+    (value) => urlKeys[Number(PLACEHOLDER_PATTERN.exec(value)?.[1]) - 1] ?? value,
+  );
+}
+
+/** Origin keys sync, so the query, which may hold a token of any name, is reduced to a hash. */
+export function createUrlOriginKey(url: string): string {
+  const [path, query = ''] = url.split(/\?(.*)/);
+  const identifyingQuery = query
+    .split('&')
+    .filter((parameter) => !AUTHORIZATION_PARAMETER_PATTERN.test(parameter))
+    .join('&');
+  return identifyingQuery
+    ? `url:${path}?${bytesToHex(sha256(utf8ToBytes(identifyingQuery)))}`
+    : `url:${path}`;
+}
