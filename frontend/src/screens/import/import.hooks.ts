@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useActionAfterHide } from '../../shared/components/modal/modal.hooks';
 import { useAppDispatch, useAppSelector } from '../../shared/context/store.hooks';
 import { selectionCancelled } from '../../shared/services/import/import.actions';
+import { useGetImportSummaryQuery } from '../../shared/services/import/import.api';
 import {
   importSheetClosed,
   incomingItemChanged,
@@ -14,6 +15,7 @@ import {
 
 export interface ImportSheetControls {
   isVisible: boolean;
+  hasJobs: boolean;
   selectionStep: SelectionStep | null;
   closeSheet: () => void;
   handleHidden: () => void;
@@ -26,6 +28,9 @@ export function useImportSheet(): ImportSheetControls {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const incomingItemId = useAppSelector(selectIncomingItemId);
+  const { hasJobs } = useGetImportSummaryQuery(undefined, {
+    selectFromResult: ({ data }) => ({ hasJobs: Object.values(data?.counts ?? {}).some(Boolean) }),
+  });
 
   function closeSheet(): void {
     dispatch(importSheetClosed());
@@ -44,6 +49,7 @@ export function useImportSheet(): ImportSheetControls {
   return {
     isVisible: useAppSelector(selectIsSheetOpen),
     selectionStep: useAppSelector(selectSelectionStep),
+    hasJobs,
     closeSheet,
     handleHidden: runPendingAction,
     showLibrary: () =>

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../shared/components/button/button.component';
 import { BottomSheet } from '../../shared/components/modal/bottom-sheet.component';
-import { useImportStatus } from '../../shared/widgets/import-status/import-status.hooks';
 import { ImportChoices } from './components/import-choices.component';
 import { QueueList } from './components/queue-list.component';
 import { SelectionStepView } from './components/selection-step.component';
@@ -11,9 +10,8 @@ import { useImportSheet } from './import.hooks';
 export function ImportSheet(): ReactElement {
   const { t } = useTranslation('importing');
   const sheet = useImportSheet();
-  const status = useImportStatus();
   const { selectionStep } = sheet;
-  const hasQueue = status !== null && selectionStep === null;
+  const hasQueue = sheet.hasJobs && selectionStep === null;
   return (
     <BottomSheet
       isVisible={sheet.isVisible}
@@ -27,7 +25,7 @@ export function ImportSheet(): ReactElement {
     >
       {selectionStep && <SelectionStepView step={selectionStep} />}
       {hasQueue && (
-        <QueueList status={status} onShowItem={sheet.showItem}>
+        <QueueList onShowItem={sheet.showItem}>
           <ImportChoices isCompact onShowSources={sheet.showSources} />
         </QueueList>
       )}

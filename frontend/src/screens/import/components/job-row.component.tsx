@@ -7,7 +7,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Copy from 'lucide-react-native/icons/copy';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../shared/components/app-text/app-text.component';
@@ -83,7 +83,11 @@ function JobDescription({ job }: { job: ImportJob }): ReactElement {
 }
 
 /** Each row reads its own page of the queue, so only the visible pages are in memory. */
-export function JobRow({ group, index, onShowItem }: JobRowProps): ReactElement {
+export const JobRow = memo(function JobRow({
+  group,
+  index,
+  onShowItem,
+}: JobRowProps): ReactElement {
   const { t } = useTranslation('importing');
   const styles = useImportStyles();
   const { colors, sizes } = useAppTheme();
@@ -115,4 +119,4 @@ export function JobRow({ group, index, onShowItem }: JobRowProps): ReactElement 
       )}
     </View>
   );
-}
+});

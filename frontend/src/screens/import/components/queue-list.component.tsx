@@ -6,30 +6,31 @@ import { View } from 'react-native';
 import { OptionChips } from '../../../shared/components/chip/option-chips.component';
 import { ListRow } from '../../../shared/components/list-row/list-row.component';
 import { IMPORT_GROUPS, type ImportGroup } from '../../../shared/domain/import/import-job';
-import type { ImportStatus } from '../../../shared/widgets/import-status/import-status.hooks';
+import { useImportStatus } from '../../../shared/widgets/import-status/import-status.hooks';
 import { useImportStyles } from '../import.styles';
 import { JobRow } from './job-row.component';
 import { QueueStatusCard } from './queue-status-card.component';
 
 interface QueueListProps {
-  status: ImportStatus;
   onShowItem: (itemId: string) => void;
   /** Scrolls with the list, above the status. */
   children: ReactNode;
 }
 
-export function QueueList({ status, onShowItem, children }: QueueListProps): ReactElement {
+export function QueueList({ onShowItem, children }: QueueListProps): ReactElement | null {
   const { t } = useTranslation('importing');
   const styles = useImportStyles();
-  const { counts } = status.summary;
+  const status = useImportStatus();
   const [filter, setFilter] = useState<ImportGroup | 'all'>('all');
-  const groups = IMPORT_GROUPS.filter((candidate) => counts[candidate] > 0);
+  const groups = IMPORT_GROUPS.filter((candidate) => status?.summary.counts[candidate]);
   const group = groups.find((candidate) => candidate === filter) ?? null;
-  const rowCount = group ? counts[group] : status.totalCount;
+  const rowCount = (group ? status?.summary.counts[group] : status?.totalCount) ?? 0;
   const rowIndexes = useMemo(
     () => Array.from({ length: rowCount }, (_, index) => index),
     [rowCount],
   );
+  if (!status) return null;
+  const { counts } = status.summary;
 
   return (
     <View style={styles.fill}>

@@ -47,7 +47,12 @@ function useRemainingMs(sample: ProgressSample | null): number | null {
 /** Returns null while the queue has no rows. */
 export function useImportStatus(): ImportStatus | null {
   const { t } = useTranslation('importing');
-  const { data: summary, fulfilledTimeStamp: time = 0 } = useGetImportSummaryQuery();
+  const { summary, time } = useGetImportSummaryQuery(undefined, {
+    selectFromResult: ({ data, fulfilledTimeStamp = 0 }) => ({
+      summary: data,
+      time: fulfilledTimeStamp,
+    }),
+  });
   const pauseReason = useAppSelector(selectPauseReason);
   const phase = summary && getQueuePhase(summary, pauseReason);
   const remainingMs = useRemainingMs(
