@@ -9,6 +9,7 @@ import {
   subscribeToPro,
   syncRecords,
 } from '../support/account-actions';
+import { createEmail } from '../support/api-client';
 import {
   expectVisibleText,
   listMarkedTexts,
@@ -29,8 +30,8 @@ import {
 
 const CHAPTERS = [
   { title: 'One', body: '<p>The ferry left at dawn.</p>' },
-  { title: 'Two', body: '<p>The lighthouse was empty. A kettle was still warm.</p>' },
-  { title: 'Three', body: '<p>Nobody asked why.</p>' },
+  { title: 'Two', body: '<p>The lighthouse was empty.</p>' },
+  { title: 'Three', body: '<p>A kettle was still warm.</p>' },
 ];
 
 let backend: ProductionBackend;
@@ -68,6 +69,7 @@ test('two browser profiles sync through the real server, PostgreSQL and SMTP', a
   test.slow();
   const { url } = await backend.startInstance();
   const { mailbox } = backend;
+  const email = createEmail();
   const tablet = await (await browser.newContext()).newPage();
   const tabletErrors: string[] = [];
   tablet.on(
@@ -100,7 +102,7 @@ test('two browser profiles sync through the real server, PostgreSQL and SMTP', a
     backend.addPurchase(purchaseId);
     await setBillingControls(phone, { purchaseId });
     for (const page of [phone, tablet]) await openTab(page, 'Settings');
-    const email = await signIn(phone, { mailbox });
+    await signIn(phone, { email, mailbox });
     await subscribeToPro(phone);
     await expect
       .poll(() => querySql(phone, 'SELECT syncState FROM items'))
@@ -134,6 +136,18 @@ test('two browser profiles sync through the real server, PostgreSQL and SMTP', a
     expect(await getStoredPosition(tablet)).toEqual(await getStoredPosition(phone));
   });
 
+  await test.step('an open reader offers a newer position from the other device', async () => {
+    await openItem(phone, 'The Ferry');
+    await expectVisibleText(phone, 'The lighthouse');
+    await tapPageEdge(phone, 'right');
+    await expectVisibleText(phone, 'A kettle');
+    await closeReader(phone);
+    for (const page of [phone, tablet]) await syncRecords(page);
+    await tablet.getByRole('button', { name: 'Go there' }).tap();
+    await waitForReader(tablet);
+    await expect(() => expectVisibleText(tablet, 'A kettle')).toPass();
+  });
+
   await test.step('offline edits on both devices are all kept', async () => {
     for (const page of [phone, tablet]) await setDeviceControls(page, { isOffline: true });
     await selectText(tablet, 'kettle');
@@ -152,6 +166,22 @@ test('two browser profiles sync through the real server, PostgreSQL and SMTP', a
         { quote: 'lighthouse', noteText: 'Who kept it?' },
       ]);
     }
+  });
+
+  await test.step('"Delete all data" leaves the cloud copy, and signing in restores it', async () => {
+    await openTab(tablet, 'Settings');
+    await tablet.getByRole('button', { name: 'Delete all data' }).tap();
+    await tablet
+      .getByRole('dialog')
+      .getByRole('button', { name: /^Delete/ })
+      .tap();
+    await tablet.getByRole('button', { name: 'Import files' }).waitFor();
+    await openTab(tablet, 'Settings');
+    await signIn(tablet, { email, mailbox });
+    await openTab(tablet, 'Library');
+    await expect(getItemCell(tablet, 'The Last Ferry')).toBeVisible();
+    expect(await querySql(tablet, 'SELECT id FROM annotations WHERE deleted = 0')).toHaveLength(2);
+    expect(countServerBlobs()).toBe(2);
   });
 
   await test.step('a deletion reaches the other device and frees the cloud copy', async () => {

@@ -14,6 +14,7 @@ import {
   saveCollection,
 } from '../../frontend/src/shared/database/repositories/collection.repository';
 import {
+  loadFacetOverrides,
   renameFacet,
   setFacetHidden,
 } from '../../frontend/src/shared/database/repositories/facet-override.repository';
@@ -81,12 +82,14 @@ export async function performUserAction({ services, random, ensureFile }) {
     (context) => deleteItem(context, { itemId }),
     (context) => editCollection(context, { id: context.generateUuid() }),
     (context) => renameFacet(context, { facet: 'genre', key: 'essays', label: text }),
-    (context) =>
-      setFacetHidden(context, {
-        facet: 'genre',
-        key: 'essays',
-        isHidden: random.pickElement([true, false]),
-      }),
+    async (context) => {
+      // The app offers only the change: Hide for a visible collection, Show for a hidden one.
+      const isHidden = random.pickElement([true, false]);
+      const wasHidden =
+        (await loadFacetOverrides(context.db)).get('genre/essays')?.isHidden ?? false;
+      if (isHidden !== wasHidden)
+        await setFacetHidden(context, { facet: 'genre', key: 'essays', isHidden });
+    },
     canRead && [
       (context) => markItemOpened(context, { itemId }),
       (context) =>

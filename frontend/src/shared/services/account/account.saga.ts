@@ -1,13 +1,5 @@
 import { type Account, accountSchema, TIERS } from '@endleaf/contracts/api/account';
-import {
-  call,
-  fork,
-  put,
-  select,
-  takeEvery,
-  takeLatest,
-  type SagaGenerator,
-} from 'typed-redux-saga';
+import { call, fork, put, takeEvery, takeLatest, type SagaGenerator } from 'typed-redux-saga';
 import { appForegrounded } from '../../store/app.actions';
 import { selectNetworkState } from '../../store/network.slice';
 import type { RootState } from '../../store/root-reducer';
