@@ -138,15 +138,15 @@ test('a highlight continues onto a rotated page, and a tap on it adds a note', a
 });
 
 test('search lists its matches and marks the chosen one on the page', async ({ page }) => {
-  await openPdf(page, await buildManualPdf({ title: 'Manual', pageCount: 21 }));
+  await openPdf(page, await buildManualPdf({ title: 'Manual', pageCount: 130 }));
   const sheet = await openReaderSheet(page, 'Search');
-  await sheet.getByRole('searchbox').fill('TOPIC 2');
-  await expect(sheet.getByText('3 matches')).toBeVisible();
-  await sheet.getByTestId('search-match').filter({ hasText: 'Page 20 · Chapter 4' }).tap();
+  await sheet.getByRole('searchbox').fill('TOPIC 13');
+  await expect(sheet.getByText('2 matches')).toBeVisible();
+  await sheet.getByTestId('search-match').filter({ hasText: 'Page 130 · Chapter 26' }).tap();
 
-  await expect(getReaderProgress(page)).toHaveText('20 of 21');
-  const mark = await getBox(getPdfPage(page, 20).locator('.match.is-current .line'));
-  const heading = await getBox(getTextLines(page, 20).first());
+  await expect(getReaderProgress(page)).toHaveText('130 of 130');
+  const mark = await getBox(getPdfPage(page, 130).locator('.match.is-current .line'));
+  const heading = await getBox(getTextLines(page, 130).first());
   expect(Math.hypot(mark.x - heading.x, mark.y - heading.y)).toBeLessThan(3);
   expect(mark.width).toBeLessThan(heading.width * 0.6);
 });

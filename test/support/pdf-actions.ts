@@ -87,9 +87,10 @@ export async function changePdfAppearance(page: Page, ...names: string[]) {
   await closeSheet(page);
 }
 
-export async function tapScrubber(page: Page, fraction: number) {
+/** Uses the mouse, because Chromium moves a touch near either end onto the adjacent button. */
+export async function clickScrubber(page: Page, fraction: number) {
   await showReaderBars(page);
   const slider = page.getByRole('slider', { name: 'Position' });
   const { width, height } = await getBox(slider);
-  await slider.tap({ position: { x: 4 + (width - 8) * fraction, y: height / 2 } });
+  await slider.click({ position: { x: 4 + (width - 8) * fraction, y: height / 2 } });
 }

@@ -8,9 +8,11 @@ connectDocument<PdfContract>((host) => {
   return {
     async openDocument(parameters) {
       // The worker starts first, so that both halves of pdf.js are evaluated in parallel.
-      const worker = new Worker(await host.loadWorkerUrl('pdf'));
+      const workerUrl = await host.loadWorkerUrl('pdf');
+      const startedWorkers = [new Worker(workerUrl)];
+      const createWorker = (): Worker => startedWorkers.pop() ?? new Worker(workerUrl);
       const { openPdfReader } = await import('../pdf/view/open-pdf-reader');
-      resolveReader(await openPdfReader(host, worker, parameters));
+      resolveReader(await openPdfReader(host, createWorker, parameters));
     },
     readStructure: async () => (await reader).readStructure(),
     setAppearance: async (appearance) => (await reader).setAppearance(appearance),

@@ -7,24 +7,32 @@ import {
   type PDFDocumentLoadingTask,
   type PDFDocumentProxy,
   type PDFPageProxy,
+  PDFWorker,
   VerbosityLevel,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import type { RangeReader } from '../host/range-reader';
 
 /** pdf.js never releases the bytes that it has read, so the document is reloaded past this count. */
 const MAX_RETAINED_BYTES = 48 * 1024 * 1024;
+/** A parser's worker also accumulates caches and garbage, so it is replaced at these counts. */
+const WORKER_REPLACEMENT_LIMITS = { pageCount: 100, byteCount: 32 * 1024 * 1024 };
 /** Up to this size, one read of the whole file is faster than a round trip per range. */
 const WHOLE_FILE_MAX_BYTES = 256 * 1024;
+/** Opening reads a chunk around each page object. In a large file, no two of them share a chunk. */
+const LARGE_FILE_BYTES = 32 * 1024 * 1024;
+const LARGE_FILE_CHUNK_BYTES = 8 * 1024;
 const ALLOCATION_FAILURE_PATTERN = /allocation failed|out of memory|invalid typed array length/i;
 
-export type DocumentParameters = NonNullable<Parameters<typeof getDocument>[0]>;
+type DocumentParameters = NonNullable<Parameters<typeof getDocument>[0]>;
 
 export interface PdfSourceOptions {
   file: RangeReader;
   password: string | undefined;
   readBinaryAsset: (name: string) => Promise<Uint8Array>;
   /** The parameters that differ between a document and a worker. */
-  environment: DocumentParameters;
+  environment?: DocumentParameters;
+  /** Starts the parser's worker for one load. Without it, the parser runs on this thread. */
+  createWorker?: () => Worker;
 }
 
 /** Serves pdf.js's character maps, fonts and image decoders from the app's bundle. */
@@ -51,14 +59,24 @@ function convertLoadError(error: unknown): EngineError {
 class DocumentLoad {
   isRetired = false;
   private loadingTask: PDFDocumentLoadingTask | undefined;
-  private readonly document: Promise<PDFDocumentProxy>;
+  private worker: Worker | undefined;
+  readonly visitedPageIndexes = new Set<number>();
+  readonly document: Promise<PDFDocumentProxy>;
   /** A range transport cannot report an error to pdf.js, so a failed read rejects the tasks. */
   private readonly taskRejecters = new Set<(error: unknown) => void>();
   private retainedByteCount = 0;
+  private openingByteCount = 0;
 
   constructor(options: PdfSourceOptions) {
     this.document = this.loadDocument(options);
     this.document.catch(() => this.retire());
+  }
+
+  get needsReplacement(): boolean {
+    const { pageCount, byteCount } = WORKER_REPLACEMENT_LIMITS;
+    // Repairing a damaged file reads all of it, which is too slow to repeat.
+    if (!this.worker || this.openingByteCount > byteCount) return false;
+    return this.visitedPageIndexes.size > pageCount || this.retainedByteCount > byteCount;
   }
 
   async runTask<Result>(task: (document: PDFDocumentProxy) => Promise<Result>): Promise<Result> {
@@ -75,24 +93,31 @@ class DocumentLoad {
 
   retire(): void {
     this.isRetired = true;
-    if (this.taskRejecters.size === 0) void this.loadingTask?.destroy();
+    if (this.taskRejecters.size > 0) return;
+    void this.loadingTask?.destroy().finally(() => this.worker?.terminate());
+    this.loadingTask = undefined;
   }
 
   private async loadDocument(options: PdfSourceOptions): Promise<PDFDocumentProxy> {
     const { file, password, readBinaryAsset, environment } = options;
+    const verbosity = VerbosityLevel.ERRORS;
+    this.worker = options.createWorker?.();
     this.loadingTask = getDocument({
+      worker: this.worker && PDFWorker.create({ port: this.worker, verbosity }),
       ...environment,
       ...(file.sizeBytes <= WHOLE_FILE_MAX_BYTES
         ? { data: await file.readBytes(0, file.sizeBytes) }
         : { range: this.createTransport(file), disableAutoFetch: true, disableStream: true }),
+      rangeChunkSize: file.sizeBytes > LARGE_FILE_BYTES ? LARGE_FILE_CHUNK_BYTES : undefined,
       password,
-      verbosity: VerbosityLevel.ERRORS,
+      verbosity,
       BinaryDataFactory: createBinaryDataFactory(readBinaryAsset),
     });
     const document = await this.loadingTask.promise.catch((error: unknown) => {
       throw convertLoadError(error);
     });
     // A reload would read these bytes again, so they do not count.
+    this.openingByteCount = this.retainedByteCount;
     this.retainedByteCount = 0;
     return document;
   }
@@ -117,6 +142,7 @@ class DocumentLoad {
 export class PdfSource {
   private readonly options: PdfSourceOptions;
   private load: DocumentLoad | undefined;
+  private isReplacing = false;
 
   constructor(options: PdfSourceOptions) {
     this.options = options;
@@ -128,6 +154,7 @@ export class PdfSource {
    */
   readDocument<Result>(task: (document: PDFDocumentProxy) => Promise<Result>): Promise<Result> {
     if (!this.load || this.load.isRetired) this.load = new DocumentLoad(this.options);
+    if (this.load.needsReplacement && !this.isReplacing) this.replaceLoad();
     return this.load.runTask(task);
   }
 
@@ -135,11 +162,26 @@ export class PdfSource {
     pageIndex: number,
     task: (page: PDFPageProxy) => Result | Promise<Result>,
   ): Promise<Result> {
+    this.load?.visitedPageIndexes.add(pageIndex);
     return this.readDocument(async (document) => task(await document.getPage(pageIndex + 1)));
   }
 
   /** Releases the document once its tasks end. A later read loads it again. */
   release(): void {
     this.load?.retire();
+  }
+
+  /** The current load keeps serving until its replacement is ready, and for good if that fails. */
+  private replaceLoad(): void {
+    this.isReplacing = true;
+    const replacement = new DocumentLoad(this.options);
+    replacement.document.then(
+      () => {
+        this.release();
+        this.load = replacement;
+        this.isReplacing = false;
+      },
+      () => undefined,
+    );
   }
 }

@@ -2,7 +2,6 @@ import { EngineError } from '@endleaf/contracts/engine/engine-error';
 import type { PdfContract } from '@endleaf/contracts/engine/pdf';
 import { parsePdfLocator } from '@endleaf/contracts/engine/pdf-locator';
 import type { ParametersOf } from '@endleaf/contracts/engine/rpc';
-import { PDFWorker, VerbosityLevel } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import type { DocumentHost } from '../../host/connect-document';
 import { PdfSource } from '../pdf-source';
 import { estimateGeometry } from './page-geometry';
@@ -11,7 +10,7 @@ import styleSheetText from './pdf-reader.css';
 
 export async function openPdfReader(
   host: DocumentHost<PdfContract>,
-  worker: Worker,
+  createWorker: () => Worker,
   parameters: ParametersOf<PdfContract['methods']['openDocument']>,
 ): Promise<PdfReader> {
   const { file, password, locator, zoom, appearance, labels } = parameters;
@@ -21,7 +20,7 @@ export async function openPdfReader(
     file: host.openFile(file),
     password,
     readBinaryAsset: (name) => host.readBinaryAsset(name),
-    environment: { worker: PDFWorker.create({ port: worker, verbosity: VerbosityLevel.ERRORS }) },
+    createWorker,
   });
   const pageCount = await source.readDocument(async (pdf) => pdf.numPages);
   if (pageCount < 1) throw new EngineError('noPages', `PDF has pageCount=${pageCount}`);

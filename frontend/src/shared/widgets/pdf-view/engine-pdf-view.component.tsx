@@ -3,11 +3,12 @@ import { type PdfContract, pdfContract, type PdfMatch } from '@endleaf/contracts
 import type { ParametersOf } from '@endleaf/contracts/engine/rpc';
 import { type ReactElement, useCallback, useEffect, useImperativeHandle, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
 import type { PdfViewProps } from '../../bridge/pdf-view';
 import { useLatestValue } from '../../context/latest-value.hooks';
 import { useServices } from '../../context/services.context';
 import type { EngineConnection } from '../../services/engine/engine-connection';
-import { monitorLiveness } from '../../services/pdf/liveness-monitor';
+import { monitorLiveness } from '../../services/engine/liveness-monitor';
 import { EngineHost } from '../engine-host/engine-host.component';
 
 type PdfMethods = PdfContract['methods'];
@@ -23,7 +24,10 @@ export function EnginePdfView({ ref, ...props }: PdfViewProps): ReactElement {
 
   // A command that a restart interrupts is dropped, because reconnecting restores the state.
   const sendCommand = useCallback(
-    async <Name extends keyof PdfMethods>(name: Name, parameters: ParametersOf<PdfMethods[Name]>) => {
+    async <Name extends keyof PdfMethods>(
+      name: Name,
+      parameters: ParametersOf<PdfMethods[Name]>,
+    ) => {
       await connectionRef.current?.callMethod(name, parameters).catch((error: unknown) => {
         if (getEngineErrorCode(error) !== 'terminated') crashReporter.reportError(error);
       });
@@ -57,7 +61,10 @@ export function EnginePdfView({ ref, ...props }: PdfViewProps): ReactElement {
     [sendCommand],
   );
 
-  function openDocument(connection: EngineConnection<PdfContract>, restart: () => void): () => void {
+  function openDocument(
+    connection: EngineConnection<PdfContract>,
+    restart: () => void,
+  ): () => void {
     connectionRef.current = connection;
     let markProgress: (() => void) | undefined;
     const { file } = connection.grantFile({ ...props.file, onRead: () => markProgress?.() });
@@ -70,11 +77,12 @@ export function EnginePdfView({ ref, ...props }: PdfViewProps): ReactElement {
     void sendCommand('setHighlights', highlights);
     return monitorLiveness({
       // Repairing a large file takes long, but keeps reading it.
-      checkLiveness: () =>
+      sendProbe: () =>
         Promise.race([
           connection.callMethod('checkLiveness', {}),
           new Promise<void>((resolve) => (markProgress = resolve)),
         ]),
+      isSuspended: () => AppState.currentState === 'background',
       onHang() {
         latestProps.current.onCrash();
         restart();
