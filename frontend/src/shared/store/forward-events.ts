@@ -7,6 +7,8 @@ import { networkChanged } from './network.slice';
 
 const MIN_INVALIDATION_INTERVAL_MS = 50;
 const MAX_INVALIDATION_INTERVAL_MS = 1000;
+/** Refetching items replaces every visible cell during an import, which slows the import. */
+const MAX_ITEM_INVALIDATION_INTERVAL_MS = 3000;
 
 /**
  * Invalidates queries immediately after a single write. While writes to a topic continue, as
@@ -20,11 +22,12 @@ function forwardDatabaseChanges(database: LibraryDatabase, dispatch: Dispatch): 
 
   function publishTopics(topics: ChangeTopic[], intervalMs: number): void {
     for (const topic of topics) {
+      const maxIntervalMs =
+        topic === 'items' ? MAX_ITEM_INVALIDATION_INTERVAL_MS : MAX_INVALIDATION_INTERVAL_MS;
       const timer = setTimeout(() => {
         const hasPendingChange = throttles.get(topic)?.hasPendingChange;
         throttles.delete(topic);
-        if (hasPendingChange)
-          publishTopics([topic], Math.min(intervalMs * 2, MAX_INVALIDATION_INTERVAL_MS));
+        if (hasPendingChange) publishTopics([topic], Math.min(intervalMs * 2, maxIntervalMs));
       }, intervalMs);
       throttles.set(topic, { timer, hasPendingChange: false });
     }

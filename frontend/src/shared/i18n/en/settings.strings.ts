@@ -9,7 +9,7 @@ export const settings = {
   sourcesDescription: 'Watched folders and servers',
   organizing: 'Automatic organisation',
   organizingDescription:
-    'Detects series, authors and genres, and builds collections. To fill in missing details, it sends a book’s ISBN, or its title and author, to Endleaf’s server, with nothing that identifies you.',
+    'Detects series, authors and genres, and builds collections. To fill in missing details, it sends a book’s ISBN, title and author to Endleaf’s server, with nothing that identifies you.',
   storage: 'Storage used',
   storageDescription_one: '{{count}} file · {{free}} free on this device',
   storageDescription_other: '{{count}} files · {{free}} free on this device',
