@@ -22,6 +22,9 @@ export const bookSourceSchema = z.object({
 });
 export type BookSource = z.infer<typeof bookSourceSchema>;
 
+const fileRangeSchema = z.object({ offset: z.number(), base64: z.string() });
+export type FileRange = z.infer<typeof fileRangeSchema>;
+
 const bookAppearanceSchema = z.object({
   flow: z.enum(BOOK_FLOWS),
   font: z.enum(BOOK_FONTS),
@@ -80,6 +83,8 @@ export const bookContract = {
     openBook: {
       parameters: z.object({
         source: bookSourceSchema,
+        /** Parts of the file that the app has already read. */
+        openingRanges: z.array(fileRangeSchema),
         locator: z.string().nullable(),
         appearance: bookAppearanceSchema,
         marks: bookMarksSchema,

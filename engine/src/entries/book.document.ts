@@ -1,4 +1,5 @@
 import type { BookAppearance, BookContract } from '@endleaf/contracts/engine/book';
+import { createPrefetchingReader } from '../book/epub/prefetching-reader';
 import { openBook } from '../book/model/open-book';
 import { BookSession } from '../book/session/book-session';
 import documentCss from '../book/session/document.css';
@@ -24,10 +25,10 @@ connectDocument<BookContract>((host) => {
   }
 
   return {
-    async openBook({ source, locator, appearance, marks, labels }) {
+    async openBook({ source, openingRanges, locator, appearance, marks, labels }) {
       applyDocumentAppearance(appearance);
       const [book] = await Promise.all([
-        openBook(host.openFile(source.file), source),
+        openBook(createPrefetchingReader(host.openFile(source.file), openingRanges), source),
         fonts.loadFaces(appearance.font),
       ]);
       session = new BookSession({ host, book, fonts, appearance, marks, labels });

@@ -17,7 +17,6 @@ const PACKAGE_ENTRY_PATTERNS = [
   /\.css$/,
 ];
 const MAX_PACKAGE_ENTRY_COUNT = 8;
-const HEAD_BYTES = 96 * 1024;
 /** Covers an entry's local header, whose length the central directory does not give. */
 const LOCAL_HEADER_BYTES = 1024;
 /** The ZIP reader fetches a smaller entry together with its header, and streams a larger one. */
@@ -25,7 +24,6 @@ const PREFETCHED_ENTRY_BYTES = { min: 16 * 1024, max: 4 * 1024 * 1024 };
 
 export async function openEpubArchive(file: RangeReader): Promise<EpubArchive> {
   const reader = createPrefetchingReader(file);
-  reader.prefetchRange(0, HEAD_BYTES);
   const entries = await listZipEntries(reader);
   const entriesByPath = new Map([
     ...entries.map((entry) => [getPathKey(entry.filename), entry] as const),

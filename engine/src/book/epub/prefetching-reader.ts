@@ -1,3 +1,5 @@
+import type { FileRange } from '@endleaf/contracts/engine/book';
+import { decodeBase64 } from '../../host/base64';
 import type { RangeReader } from '../../host/range-reader';
 
 export interface PrefetchingReader extends RangeReader {
@@ -6,11 +8,21 @@ export interface PrefetchingReader extends RangeReader {
 }
 
 /** Saves round trips to the app, which take longer than the transfer of a few extra kilobytes. */
-export function createPrefetchingReader(file: RangeReader): PrefetchingReader {
-  const ranges = new Set<{ start: number; end: number; bytes: Promise<Uint8Array<ArrayBuffer>> }>();
+export function createPrefetchingReader(
+  file: RangeReader,
+  initialRanges: FileRange[] = [],
+): PrefetchingReader {
+  const ranges = new Set(
+    initialRanges.map(({ offset, base64 }) => {
+      const bytes = decodeBase64(base64);
+      return { start: offset, end: offset + bytes.length, bytes: Promise.resolve(bytes) };
+    }),
+  );
 
   const readBytes: RangeReader['readBytes'] = async (offset, length) => {
-    const range = [...ranges].find(({ start, end }) => start <= offset && offset + length <= end);
+    const range = [...ranges].find(
+      ({ start, end }) => start <= offset && Math.min(offset + length, file.sizeBytes) <= end,
+    );
     return range
       ? (await range.bytes).subarray(offset - range.start, offset - range.start + length)
       : file.readBytes(offset, length);

@@ -12,6 +12,7 @@ import { ANNOTATION_SWATCHES } from '../../../../shared/theme/palettes';
 import type { EngineHostProps } from '../../../../shared/widgets/engine-host/engine-host.component';
 import type { ReadingModeProps } from '../reading-mode';
 import { useBookAppearance } from './book-appearance.hooks';
+import { readOpeningRanges } from './opening-ranges';
 
 /** After this many crashes or hangs in a row, the reader stops restarting the engine. */
 const MAX_FAILURE_COUNT = 3;
@@ -37,7 +38,8 @@ export function useBookConnection({
   ...shell
 }: Omit<ReadingModeProps, 'ref'>): BookConnection {
   const { t } = useTranslation('book');
-  const { crashReporter } = useServices().adapters;
+  const { crashReporter, fileStorage } = useServices().adapters;
+  const [openingRanges] = useState(() => readOpeningRanges(fileStorage, item));
   const [isOpen, setIsOpen] = useState(false);
   const openedRef = useRef<{
     connection: EngineConnection<BookContract>;
@@ -84,6 +86,7 @@ export function useBookConnection({
   async function openBook(connection: EngineConnection<BookContract>): Promise<void> {
     const { location, ...openedBook } = await connection.callMethod('openBook', {
       source: grantBookSource(connection, item),
+      openingRanges: await openingRanges,
       locator: shell.getCurrentLocator(),
       appearance,
       marks,
