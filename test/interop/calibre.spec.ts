@@ -56,7 +56,7 @@ test.beforeAll(async () => {
 test.afterAll(() => rmSync(stateDirectory, { recursive: true, force: true }));
 
 async function searchAndRead(page: Page) {
-  await searchSource(page, 'nonexistent');
+  await searchSource(page, 'to be or (not "');
   await expect(page.getByRole('heading', { name: 'No matches' })).toBeVisible();
   await searchSource(page, '100% + 吾輩');
   await expect(getSourceEntries(page)).toHaveCount(1);
@@ -85,7 +85,10 @@ test('open server: libraries, a whole series, and a choice of formats', async ({
   await expect(getSourceEntries(page)).toContainText([FIRST_TITLE, SECOND_TITLE]);
   await downloadAllEntries(page, 2);
   expect(
-    await querySql(page, "SELECT title, seriesIndex, tags FROM items WHERE series = 'Tides' ORDER BY 2"),
+    await querySql(
+      page,
+      "SELECT title, seriesIndex, record ->> '$.metadata.tags.value' AS tags FROM items WHERE series = 'Tides' ORDER BY 2",
+    ),
   ).toEqual([
     { title: FIRST_TITLE, seriesIndex: 1, tags: '["To read"]' },
     { title: SECOND_TITLE, seriesIndex: 2.5, tags: '["To read"]' },

@@ -10,6 +10,7 @@ import { promisify } from 'node:util';
 import { findFreePort } from '../support/postgres';
 
 const HOST = '127.0.0.1';
+const MAX_CALIBRE_ATTEMPT_COUNT = 60;
 const APACHE_MODULES = [
   'mpm_event',
   'authn_core',
@@ -116,15 +117,38 @@ export function startApache(rootDirectory: string, login: Login, stateDirectory:
   ]);
 }
 
-/** Runs Calibre's programs with a configuration of their own. Only one can run at a time. */
+/** Calibre permits one process per user, so another test run on the machine must finish first. */
+async function retryWhileCalibreRuns<Result>(operation: () => Promise<Result>) {
+  for (let attemptCount = 1; ; attemptCount += 1) {
+    try {
+      return await operation();
+    } catch (error) {
+      const isLocked = String(error).includes('Another calibre program');
+      if (!isLocked || attemptCount === MAX_CALIBRE_ATTEMPT_COUNT) throw error;
+      await delay(1000);
+    }
+  }
+}
+
+/** Runs Calibre's programs with a configuration of their own. */
 export function createCalibre(stateDirectory: string) {
-  const env = { ...process.env, CALIBRE_CONFIG_DIRECTORY: stateDirectory, CALIBRE_OVERRIDE_LANG: 'en' };
+  const env = {
+    ...process.env,
+    CALIBRE_CONFIG_DIRECTORY: stateDirectory,
+    CALIBRE_OVERRIDE_LANG: 'en',
+  };
   const userDatabaseOption = `--userdb=${path.join(stateDirectory, 'users.sqlite')}`;
+  const getServerArguments = (port: number) => [
+    ...[`--listen-on=${HOST}`, `--port=${port}`, userDatabaseOption, '--shutdown-timeout=1'],
+    ...['--disable-use-bonjour', '--disable-fallback-to-detected-interface'],
+  ];
   return {
     addBooks: (libraryDirectory: string, inputDirectory: string) =>
-      runCommand('calibredb', ['add', '-r', inputDirectory, '--with-library', libraryDirectory], {
-        env,
-      }),
+      retryWhileCalibreRuns(() =>
+        runCommand('calibredb', ['add', '-r', inputDirectory, '--with-library', libraryDirectory], {
+          env,
+        }),
+      ),
     addUser: ({ username, password }: Login) =>
       runCommand(
         'calibre-server',
@@ -132,14 +156,12 @@ export function createCalibre(stateDirectory: string) {
         { env },
       ),
     startServer: (extraArguments: string[]) =>
-      startServer(
-        'calibre-server',
-        (port) => [
-          ...[`--listen-on=${HOST}`, `--port=${port}`, userDatabaseOption, '--shutdown-timeout=1'],
-          ...['--disable-use-bonjour', '--disable-fallback-to-detected-interface'],
-          ...extraArguments,
-        ],
-        env,
+      retryWhileCalibreRuns(() =>
+        startServer(
+          'calibre-server',
+          (port) => [...getServerArguments(port), ...extraArguments],
+          env,
+        ),
       ),
   };
 }

@@ -23,6 +23,7 @@ export const useSourceBrowserStyles = defineThemedStyles(({ colors, radii, sizes
     justifyContent: 'space-between',
     minHeight: sizes.control,
     paddingLeft: sizes.screenInset,
+    paddingRight: spacing.xs,
   },
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs },
   rowBody: {
@@ -45,6 +46,7 @@ export const useSourceBrowserStyles = defineThemedStyles(({ colors, radii, sizes
   },
   listStatus: { padding: sizes.screenInset },
   failure: { gap: spacing.sm },
+  retryButton: { marginTop: spacing.md },
   centeredText: { textAlign: 'center' },
   selectionBar: { paddingHorizontal: sizes.screenInset, paddingVertical: spacing.sm },
   details: { gap: spacing.md },

@@ -34,7 +34,7 @@ export function ListingFailure({ source, listing }: ListingStatusProps): ReactEl
         color="textSecondary"
         style={styles.centeredText}
       />
-      <Button label={t('common:retry')} onPress={listing.retryRequest} />
+      <Button style={styles.retryButton} label={t('common:retry')} onPress={listing.retryRequest} />
       {listing.failure !== 'offline' && (
         <Button
           variant="text"

@@ -5,7 +5,7 @@ import type { SourceFailure } from '../../../domain/sources/source';
  * Conscrypt and OkHttp on Android. Word boundaries keep host names from matching.
  */
 const CERTIFICATE_PATTERN =
-  /(?:^|\s)certificate(?:[\s:']|\.?$)|CertPath|Trust anchor|Chain validation failed|Hostname \S+ not verified|CERT_/i;
+  /(?:^|\s)certificate(?:[\s:;,']|\.?$)|CertPath|Trust anchor|Chain validation failed|Hostname \S+ not verified|CERT_/i;
 const TLS_PATTERN = /\b(?:SSL|TLS)\b|SSL\w*Exception|EPROTO|Handshake failed/;
 
 export function classifyNetworkError(error: unknown): SourceFailure {

@@ -35,6 +35,13 @@ function setQueryParameter(url: string, name: string, value: string): string {
   return parsedUrl.href;
 }
 
+/** Quotes each word, because Calibre parses "or", "not" and brackets. `author:verne` still works. */
+function createSearchExpression(query: string): string {
+  return query.replace(/\S+/g, (word) =>
+    /^#?\w+:[^"()]+$/.test(word) ? word : `"${word.replace(/["\\]/g, '\\$&')}"`,
+  );
+}
+
 function convertCategories(
   serverUrl: string,
   categories: z.infer<typeof categoriesSchema>,
@@ -90,7 +97,7 @@ export const calibreClient: SourceClient = {
   searchEntries: (transport, request) =>
     API_URL_PATTERN.test(request.url)
       ? listPage(transport, {
-          url: setQueryParameter(request.url, 'query', request.query),
+          url: setQueryParameter(request.url, 'query', createSearchExpression(request.query)),
           signal: request.signal,
         })
       : opdsClient.searchEntries(transport, request),
