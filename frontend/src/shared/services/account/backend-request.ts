@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import type { AppServices } from '../app-services';
 import { assertSuccessStatus, BackendError, parseJsonBody } from './backend-error';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export type BackendServices = Pick<AppServices, 'adapters' | 'configuration'>;
 

@@ -2,8 +2,9 @@ import { type Account, accountSchema } from '@endleaf/contracts/api/account';
 import type { TransferRequest, TransferResponse } from '../../../bridge/file-transfer';
 import { STORAGE_DIRECTORIES } from '../../../domain/storage-paths';
 import { assertSuccessStatus, BackendError, parseJsonBody } from '../../account/backend-error';
-import { getBackendUrl, REQUEST_TIMEOUT_MS } from '../../account/backend-request';
+import { getBackendUrl } from '../../account/backend-request';
 import { getBackendSession } from '../../account/backend-session';
+import { runWithInactivityTimeout } from '../../network/inactivity-timeout';
 import { assertNotAborted, type TransferContext } from '../sync-context';
 
 export const PARTIAL_DOWNLOAD_DIRECTORY = `${STORAGE_DIRECTORIES.incoming}/sync`;
@@ -14,7 +15,7 @@ interface BlobTransfer {
   onProgress?: (transferredBytes: number) => void;
 }
 
-/** Runs an authorised transfer, and aborts it after `REQUEST_TIMEOUT_MS` without progress. */
+/** Runs an authorised transfer, and aborts it when its progress stops. */
 function runTransfer<Response extends TransferResponse>(
   { services, signal }: TransferContext,
   { hash, path, onProgress }: BlobTransfer,
@@ -22,30 +23,22 @@ function runTransfer<Response extends TransferResponse>(
 ): Promise<Response> {
   return getBackendSession(services).authorizeRequest(async (headers) => {
     assertNotAborted(signal);
-    const controller = new AbortController();
-    const abortTransfer = (): void => controller.abort();
-    let inactivityTimer = setTimeout(abortTransfer, REQUEST_TIMEOUT_MS);
-    signal.addEventListener('abort', abortTransfer);
-    try {
-      const response = await send({
+    const response = await runWithInactivityTimeout(signal, (monitor) =>
+      send({
         url: getBackendUrl(services, `/files/${hash}`),
         headers,
         path,
-        signal: controller.signal,
+        signal: monitor.signal,
         onProgress({ transferredBytes }) {
-          clearTimeout(inactivityTimer);
-          inactivityTimer = setTimeout(abortTransfer, REQUEST_TIMEOUT_MS);
+          monitor.reportActivity();
           onProgress?.(transferredBytes);
         },
-      }).catch((cause: unknown) => {
-        throw new BackendError('unreachable', { cause });
-      });
-      assertSuccessStatus(response);
-      return response;
-    } finally {
-      clearTimeout(inactivityTimer);
-      signal.removeEventListener('abort', abortTransfer);
-    }
+      }),
+    ).catch((cause: unknown) => {
+      throw new BackendError('unreachable', { cause });
+    });
+    assertSuccessStatus(response);
+    return response;
   });
 }
 
