@@ -9,15 +9,24 @@ const PRELOAD_PAGE_COUNT = 3;
 /** Lets the turned page paint before the next section's layout occupies the thread. */
 const PRELOAD_DELAY_MS = 120;
 const SETTLE_DURATION_MS = 200;
+/** How long a turn waits for a section's remaining images, which may add pages. */
+const PAGE_TURN_TIMEOUT_MS = 300;
+const SECTION_CHANGE_TIMEOUT_MS = 5000;
 
 /** One reflowable section, or the one or two fixed pages of a spread. */
 type Spread = [SectionView, ...SectionView[]];
+
+function findPageIndex(view: SectionView, offset: number): number {
+  return Math.min(view.pageCount - 1, Math.floor(view.measureOffset(offset) / view.pageLength));
+}
 
 export class PaginatedRenderer implements Renderer {
   private readonly pool: ViewPool;
   private readonly landscapeSpreads: number[][];
   private views: SectionView[] = [];
   private pageIndex = 0;
+  /** A text offset on the current page. It finds the page again after a late image has moved the breaks. */
+  private anchorOffset = 0;
   /** The sideways displacement of the page during and after a swipe. */
   private shift = 0;
   private isDragging = false;
@@ -33,23 +42,23 @@ export class PaginatedRenderer implements Renderer {
     const spread = await this.loadSpread(sectionIndex, resolveOffset);
     const view = spread.find(({ content }) => content.index === sectionIndex) ?? spread[0];
     const offset = resolveOffset(view.content);
-    this.setPage(
-      spread,
-      Math.min(view.pageCount - 1, Math.floor(view.measureOffset(offset) / view.pageLength)),
-      0,
-    );
+    this.anchorOffset = offset;
+    this.setPage(spread, findPageIndex(view, offset), 0);
     return { content: view.content, offset };
   }
 
   async turnPage(step: Step): Promise<BookPosition | null> {
     let spread = this.views as Spread;
+    const timeoutMs =
+      this.countPagesLeft(step) <= 1 ? SECTION_CHANGE_TIMEOUT_MS : PAGE_TURN_TIMEOUT_MS;
+    if (await this.pool.completeView(spread[0], timeoutMs))
+      this.pageIndex = findPageIndex(spread[0], this.anchorOffset);
     let pageIndex = this.pageIndex + step;
-    if (step > 0 && this.countPagesLeft(step) <= 1) await this.pool.completeView(spread[0]);
     if (this.countPagesLeft(step) === 0) {
       const adjacentSpread = await this.loadAdjacentSpread(step);
       if (!adjacentSpread) return null;
       spread = adjacentSpread;
-      if (step < 0) await this.pool.completeView(spread[0]);
+      if (step < 0) await this.pool.completeView(spread[0], SECTION_CHANGE_TIMEOUT_MS);
       pageIndex = step > 0 ? 0 : spread[0].pageCount - 1;
     }
     this.setPage(
@@ -57,7 +66,8 @@ export class PaginatedRenderer implements Renderer {
       pageIndex,
       this.isDragging ? this.shift + this.getPageDisplacement(step) : 0,
     );
-    return { content: spread[0].content, offset: this.listVisibleSpans()[0]?.start ?? 0 };
+    this.anchorOffset = this.listVisibleSpans()[0]?.start ?? 0;
+    return { content: spread[0].content, offset: this.anchorOffset };
   }
 
   listVisibleSpans(): VisibleSpan[] {

@@ -99,7 +99,7 @@ export class BookNavigator {
   updateView(view: SectionView): Promise<void> {
     return this.enqueueTask(async () => {
       const { renderer } = this;
-      const refreshView = (): void => this.options.pool.refreshView(view);
+      const refreshView = (): boolean => this.options.pool.refreshView(view);
       if (renderer instanceof ScrolledRenderer && renderer.hasScrolled)
         return renderer.resizeView(view, refreshView);
       refreshView();

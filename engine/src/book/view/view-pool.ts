@@ -12,7 +12,6 @@ import type { SectionView } from './section-view';
 const MEDIA_TIMEOUT_MS = 400;
 /** Lets the first page paint before the images on later pages load. */
 const REMAINING_MEDIA_DELAY_MS = 150;
-const COMPLETION_TIMEOUT_MS = 5000;
 
 function waitForDelay(delayMs: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, delayMs));
@@ -97,17 +96,19 @@ export class ViewPool {
     for (const view of this.listViews()) view.applyLayout(layout);
   }
 
-  /** Resolves once the view's remaining images have loaded, so that its page count is final. */
-  async completeView(view: SectionView): Promise<void> {
+  /** Waits for the view's remaining images, and resolves to whether its layout changed. */
+  async completeView(view: SectionView, timeoutMs: number): Promise<boolean> {
     await Promise.race([
       this.entries.get(view.content.index)?.loadAllMedia(),
-      waitForDelay(COMPLETION_TIMEOUT_MS),
+      waitForDelay(timeoutMs),
     ]);
-    this.refreshView(view);
+    return this.refreshView(view);
   }
 
-  refreshView(view: SectionView): void {
-    if (this.staleViews.delete(view) && view.frame.isConnected) view.applyLayout(this.layout);
+  refreshView(view: SectionView): boolean {
+    const isStale = this.staleViews.delete(view) && view.frame.isConnected;
+    if (isStale) view.applyLayout(this.layout);
+    return isStale;
   }
 
   private scheduleResize(content: SectionContent): void {
