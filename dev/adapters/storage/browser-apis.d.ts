@@ -9,6 +9,8 @@ interface FileSystemSyncAccessHandle {
 }
 
 interface FileSystemFileHandle {
-  createSyncAccessHandle(): Promise<FileSystemSyncAccessHandle>;
+  createSyncAccessHandle(options?: {
+    mode: 'readwrite' | 'read-only';
+  }): Promise<FileSystemSyncAccessHandle>;
   move(directory: FileSystemDirectoryHandle, name: string): Promise<void>;
 }

@@ -30,35 +30,46 @@ const writeCache = new LRUCache<string, Uint8Array<ArrayBuffer>>({
 /** Chromium never settles `createSyncAccessHandle` if the file handle is collected meanwhile. */
 const retainedHandles = new Set<FileSystemFileHandle>();
 
-/** Uses slices, because Chromium can collect a blob's stream during a read, which then never settles. */
-async function forEachChunk(
-  blob: Blob,
-  consumeChunk: (chunk: Uint8Array, offset: number) => void,
+async function accessFile(
+  { path, mode }: { path: string; mode: 'readwrite' | 'read-only' },
+  operation: (handle: FileSystemSyncAccessHandle) => unknown,
 ): Promise<void> {
-  for (let offset = 0; offset < blob.size; offset += CHUNK_BYTES) {
-    const buffer = await blob.slice(offset, offset + CHUNK_BYTES).arrayBuffer();
-    consumeChunk(new Uint8Array(buffer), offset);
-    // Frees the memory without waiting for the garbage collector.
-    buffer.transfer(0);
+  const fileHandle = await getFileHandle(path, { create: mode === 'readwrite' });
+  retainedHandles.add(fileHandle);
+  const accessHandle = await fileHandle
+    .createSyncAccessHandle({ mode })
+    .finally(() => retainedHandles.delete(fileHandle));
+  try {
+    await operation(accessHandle);
+  } finally {
+    accessHandle.close();
   }
 }
 
-async function writeFromOffset(
+function writeFromOffset(
   { path, offset }: { path: string; offset: number },
   writeContent: (handle: FileSystemSyncAccessHandle) => unknown,
 ): Promise<void> {
   writeCache.delete(path);
-  const fileHandle = await getFileHandle(path, { create: true });
-  retainedHandles.add(fileHandle);
-  const accessHandle = await fileHandle
-    .createSyncAccessHandle()
-    .finally(() => retainedHandles.delete(fileHandle));
-  try {
-    if (accessHandle.getSize() > offset) accessHandle.truncate(offset);
-    await writeContent(accessHandle);
-  } finally {
-    accessHandle.close();
-  }
+  return accessFile({ path, mode: 'readwrite' }, (handle) => {
+    if (handle.getSize() > offset) handle.truncate(offset);
+    return writeContent(handle);
+  });
+}
+
+/** Reuses one buffer, so that memory does not depend on when the garbage collector runs. */
+async function computeStoredFileHash(path: string): Promise<string> {
+  const hasher = await createSHA256();
+  await accessFile({ path, mode: 'read-only' }, async (handle) => {
+    const sizeBytes = handle.getSize();
+    const buffer = new Uint8Array(Math.min(sizeBytes, CHUNK_BYTES));
+    for (let offset = 0; offset < sizeBytes; offset += CHUNK_BYTES) {
+      hasher.update(buffer.subarray(0, handle.read(buffer, { at: offset })));
+      // Lets the worker serve a reader's ranges between chunks.
+      await new Promise((resolve) => setTimeout(resolve));
+    }
+  });
+  return hasher.digest('hex');
 }
 
 async function writeBytes(path: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
@@ -70,9 +81,13 @@ const functions: StorageFunctions = {
   async writeBlob({ path, blob, offset = 0 }) {
     if (offset === 0 && blob.size <= CHUNK_BYTES)
       return writeBytes(path, new Uint8Array(await blob.arrayBuffer()));
-    await writeFromOffset({ path, offset }, (handle) =>
-      forEachChunk(blob, (chunk, chunkOffset) => handle.write(chunk, { at: offset + chunkOffset })),
-    );
+    await writeFromOffset({ path, offset }, async (handle) => {
+      // Concurrent reads through `blob.stream()` occasionally never settle in Chromium.
+      for (let start = 0; start < blob.size; start += CHUNK_BYTES) {
+        const chunk = await blob.slice(start, start + CHUNK_BYTES).arrayBuffer();
+        handle.write(new Uint8Array(chunk), { at: offset + start });
+      }
+    });
   },
   writeFile: ({ path, content, encoding }) =>
     writeBytes(
@@ -85,9 +100,7 @@ const functions: StorageFunctions = {
     // Web Crypto is several times faster, but has no incremental interface.
     const bytes = writeCache.get(path);
     if (bytes) return new Uint8Array(await crypto.subtle.digest('SHA-256', bytes)).toHex();
-    const hasher = await createSHA256();
-    await forEachChunk(await getStoredFile(path), (chunk) => hasher.update(chunk));
-    return hasher.digest('hex');
+    return computeStoredFileHash(path);
   },
   async readRange({ path, offset, length }) {
     const bytes =
