@@ -4,8 +4,7 @@ import { WebView, type WebViewProps } from 'react-native-webview';
 import type { EngineViewProps } from '../../shared/bridge/engine-view';
 
 /** An https origin makes the document a secure context. The reserved domain never resolves. */
-const ENGINE_ORIGIN = 'https://engine.endleaf.invalid';
-const BASE_URL = `${ENGINE_ORIGIN}/`;
+const BASE_URL = 'https://engine.endleaf.invalid/';
 
 /** On iOS, an empty `menuItems` equals the property's default and is ignored. */
 const SYSTEM_MENU_ITEMS: WebViewProps['suppressMenuItems'] = [
@@ -26,7 +25,7 @@ const SYSTEM_MENU_ITEMS: WebViewProps['suppressMenuItems'] = [
 const styles = StyleSheet.create({ view: { backgroundColor: 'transparent' } });
 
 function isEngineUrl(url: string): boolean {
-  return url === BASE_URL || url.startsWith('about:') || url.startsWith(`blob:${BASE_URL}`);
+  return url === BASE_URL || url.startsWith('about:') || url.startsWith('blob:');
 }
 
 export function WebViewEngineView({
@@ -60,9 +59,10 @@ export function WebViewEngineView({
         if (!hasLoadedRef.current) onLoad();
         hasLoadedRef.current = true;
       }}
-      // Android reports the sender's origin, and iOS the URL of the sender's frame.
+      // Every frame of a book has a blob URL. The document's own sender URL varies by platform
+      // and WebView version: its origin, the base URL or `about:blank`.
       onMessage={({ nativeEvent }) =>
-        [ENGINE_ORIGIN, BASE_URL].includes(nativeEvent.url) && onMessage(nativeEvent.data)
+        !nativeEvent.url.startsWith('blob:') && onMessage(nativeEvent.data)
       }
       onContentProcessDidTerminate={() => onProcessTerminated()}
       onRenderProcessGone={() => onProcessTerminated()}

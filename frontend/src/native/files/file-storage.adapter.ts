@@ -12,17 +12,23 @@ export function createPathResolver(fileSystem: FileSystemLibrary): (path: string
   };
 }
 
-export function createNativeFileStorage(fileSystem: FileSystemLibrary): FileStorage {
+/** On iOS, the exclusion covers every file that any module later writes below the directory. */
+export function excludeIncomingFilesFromBackup(fileSystem: FileSystemLibrary): Promise<void> {
+  return fileSystem.mkdir(createPathResolver(fileSystem)(STORAGE_DIRECTORIES.incoming), {
+    NSURLIsExcludedFromBackupKey: true,
+  });
+}
+
+export function createNativeFileStorage(
+  fileSystem: FileSystemLibrary,
+  hasher: { hash(path: string, algorithm: 'sha256'): Promise<string> } = fileSystem,
+): FileStorage {
   const resolvePath = createPathResolver(fileSystem);
   // Moving and removing each test for existence first, which a concurrent call would invalidate.
   const mutex = new Mutex();
 
   function createParentDirectory(path: string): Promise<void> {
-    const isTemporary = path.startsWith(`${STORAGE_DIRECTORIES.incoming}/`);
-    return fileSystem.mkdir(
-      resolvePath(path.slice(0, path.lastIndexOf('/'))),
-      isTemporary ? { NSURLIsExcludedFromBackupKey: true } : {},
-    );
+    return fileSystem.mkdir(resolvePath(path.slice(0, path.lastIndexOf('/'))));
   }
 
   async function removeIfPresent(path: string): Promise<void> {
@@ -37,7 +43,7 @@ export function createNativeFileStorage(fileSystem: FileSystemLibrary): FileStor
         ? (await fileSystem.stat(resolvePath(path))).size
         : null;
     },
-    computeFileHash: ({ path }) => fileSystem.hash(resolvePath(path), 'sha256'),
+    computeFileHash: ({ path }) => hasher.hash(resolvePath(path), 'sha256'),
     readRange: ({ path, offset, length }) =>
       fileSystem.read(resolvePath(path), length, offset, 'base64'),
     async writeFile({ path, content, encoding }) {
