@@ -56,7 +56,7 @@ const APIS_MISSING_IN_HERMES = [
   ...['Segmenter', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Locale'].map(
     (property) => ({ object: 'Intl', property }),
   ),
-  ...['toSorted', 'randomUUID'].map((property) => ({ property })),
+  ...['toSorted', 'randomUUID', 'throwIfAborted'].map((property) => ({ property })),
   { object: 'Object', property: 'groupBy' },
   { object: 'Map', property: 'groupBy' },
 ].map((entry) => ({ ...entry, message: 'Hermes does not implement this API.' }));

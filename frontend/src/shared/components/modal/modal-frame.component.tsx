@@ -1,11 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, useWindowDimensions } from 'react-native';
+import { KeyboardAvoidingView, Platform, Pressable, useWindowDimensions } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useModalStyles } from './modal.styles';
 
 const TRANSITION_DURATION_MS = 200;
+/** On iOS, `onModalHide` precedes the dismissal of the view controller. Android has no `onDismiss`. */
+const HIDDEN_EVENT_NAME = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
 
 export interface ModalFrameProps {
   isVisible: boolean;
@@ -57,7 +59,7 @@ export function ModalFrame({
         />
       }
       onBackButtonPress={onClose}
-      onModalHide={() => onHidden?.()}
+      {...{ [HIDDEN_EVENT_NAME]: () => onHidden?.() }}
       style={styles.modal}
     >
       <KeyboardAvoidingView

@@ -1,6 +1,7 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useActionAfterHide } from '../../components/modal/modal.hooks';
 import { PromptDialog } from '../../components/modal/prompt-dialog.component';
 
 /** Asks before the user leaves a screen with unsaved input, by any back control. */
@@ -8,6 +9,7 @@ export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const { closeThenRun, runPendingAction } = useActionAfterHide(() => setBlockedAction(null));
   usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
   return (
     <PromptDialog
@@ -17,10 +19,8 @@ export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean
       confirmLabel={t('discard')}
       cancelLabel={t('keepEditing')}
       isDestructive
-      onConfirm={() => {
-        setBlockedAction(null);
-        if (blockedAction) navigation.dispatch(blockedAction);
-      }}
+      onConfirm={() => closeThenRun(() => blockedAction && navigation.dispatch(blockedAction))}
+      onHidden={runPendingAction}
       onCancel={() => setBlockedAction(null)}
     />
   );
