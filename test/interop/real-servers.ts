@@ -49,7 +49,7 @@ async function isListening(port: number) {
 }
 
 /** Starts a server on a free loopback port, and resolves once it accepts connections. */
-async function startServer(
+export async function startServer(
   command: string,
   getArguments: (port: number) => string[],
   env = process.env,
