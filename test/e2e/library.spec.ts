@@ -137,6 +137,32 @@ test('the alphabet index reaches unloaded items, and a covered library keeps its
   await expect(getItemCell(page, 'Worth Abbey')).toBeInViewport();
 });
 
+test('in landscape, a row of results is fully visible, and no title is repeated below itself', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await seedItems(page, [...SEEDS, { title: 'Ebb #3', series: 'Ebb', seriesIndex: 3 }]);
+  await searchLibrary(page, 'ebb');
+  await expect(getItemCells(page)).toHaveCount(1);
+  await expect(getItemCell(page, 'Ebb #3')).toBeInViewport({ ratio: 1 });
+  await expect(getItemCell(page, 'Ebb #3')).toHaveAccessibleName('Ebb #3, Unread');
+});
+
+test('Item Details lists an automatic collection only while organisation is on', async ({
+  page,
+}) => {
+  await seedItems(page, SEEDS);
+  await openItemDetails(page, 'Voyage');
+  await expect(page.getByRole('button', { name: 'Tides', exact: true })).toBeVisible();
+  await tapButton(page, 'Back');
+  await openTab(page, 'Settings');
+  await page.getByRole('switch', { name: 'Automatic organisation' }).tap();
+  await openTab(page, 'Library');
+  await openItemDetails(page, 'Voyage');
+  await expect(page.getByRole('heading', { name: 'Voyage' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Tides', exact: true })).toBeHidden();
+});
+
 test.describe('a cover file that is missing', () => {
   test.use({ expectedConsoleError: /Failed to load resource/ });
 

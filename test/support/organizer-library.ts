@@ -4,10 +4,8 @@ import type { ItemFormat } from '@endleaf/contracts/item';
 import type { MetadataValues } from '@endleaf/contracts/metadata';
 import type { LibraryDatabase } from '../../frontend/src/shared/database/database.types';
 import { getItem } from '../../frontend/src/shared/database/queries/item.queries';
-import {
-  insertItem,
-  patchItemMetadata,
-} from '../../frontend/src/shared/database/repositories/item.repository';
+import { editItemValues } from '../../frontend/src/shared/database/repositories/item-edit.repository';
+import { insertItem } from '../../frontend/src/shared/database/repositories/item.repository';
 import { createFilePatches } from '../../frontend/src/shared/domain/metadata/file-patches';
 import { organizeAllItems } from '../../frontend/src/shared/services/organizer/organize-items';
 import { createFakeClock, createTestDatabase } from './test-database';
@@ -46,9 +44,7 @@ export async function createOrganizedLibrary() {
       return itemId;
     },
     editItem: (itemId: string, values: Partial<MetadataValues>) =>
-      write((context) =>
-        patchItemMetadata(context, { itemId, patches: [{ provenance: 'user', values }] }),
-      ),
+      write((context) => editItemValues(context, { itemId, values })),
     getItem: async (itemId: string) => (await getItem(database.db, { itemId }))!,
     listRows: () =>
       database.db

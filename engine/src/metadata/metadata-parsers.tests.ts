@@ -17,12 +17,14 @@ test('an EPUB 3 package yields its main title, authors and series, but no set', 
     <meta refines="#a" property="collection-type">set</meta><meta refines="#a" property="group-position">9</meta>
     <meta id="b" property="belongs-to-collection">Harbour</meta>
     <meta refines="#b" property="collection-type">series</meta><meta refines="#b" property="group-position">2</meta>
+    <dc:subject>Sea stories</dc:subject><meta property="schema:genre">Fantasy</meta>
     <dc:identifier>urn:isbn:9780306406157</dc:identifier>`);
   expect(fields).toMatchObject({
     title: 'Tides',
     authors: ['Ada Marsh'],
     series: 'Harbour',
     seriesIndex: 2,
+    subjects: ['Fantasy', 'Sea stories'],
     identifiers: ['isbn:9780306406157'],
   });
 });

@@ -2,6 +2,8 @@ import type { EmbeddedFields } from '@endleaf/contracts/engine/embedded-fields';
 import { formatIdentifier, parseSeriesIndex } from './field-values';
 import { findElements, findText, parseOptionalXml, type XmlElement } from './xml';
 
+const GENRE_PROPERTIES = ['schema:genre', 'se:subject'];
+
 /** Returns the values of an EPUB 3 `property` that refines `element`. */
 function listRefinements(metas: XmlElement[], element: XmlElement, property: string): string[] {
   const { id } = element.attributes;
@@ -65,12 +67,15 @@ export function readOpfFields(document: XmlElement): EmbeddedFields {
   const [metadata] = findElements(document, 'metadata');
   if (!metadata) return {};
   const metas = findElements(metadata, 'meta');
+  const genres = metas.filter(({ attributes }) =>
+    GENRE_PROPERTIES.includes(attributes.property ?? ''),
+  );
   const [spine] = findElements(document, 'spine');
   return {
     title: readTitle(metadata, metas),
     authors: readAuthors(metadata, metas),
     ...readSeries(metas),
-    subjects: findElements(metadata, 'subject').map((subject) => subject.text),
+    subjects: [...genres, ...findElements(metadata, 'subject')].map((subject) => subject.text),
     identifiers: findElements(metadata, 'identifier').map(({ text, attributes }) =>
       formatIdentifier(text, attributes.scheme),
     ),

@@ -3,9 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 import { useDatabaseWrite } from '../../shared/context/database-write.hooks';
-import { patchItemMetadata } from '../../shared/database/repositories/item.repository';
+import { editItemValues } from '../../shared/database/repositories/item-edit.repository';
 import type { Item } from '../../shared/domain/item';
-import type { MetadataPatch } from '../../shared/domain/metadata/metadata-patch';
 import {
   createFormInput,
   extractEdits,
@@ -42,14 +41,8 @@ export function useItemForm(item: Item): ItemFormState {
   }, [isSaved, navigation]);
 
   const submitForm = handleSubmit(async (output) => {
-    const edits = extractEdits(output, initialItem);
-    const patches: MetadataPatch[] = [{ provenance: 'user', values: edits }];
-    if (edits.title !== undefined) {
-      // These were inferred from the previous title, and would disappear with it.
-      const { authors, series, seriesIndex } = initialItem.inferredValues;
-      patches.unshift({ provenance: 'fileName', values: { authors, series, seriesIndex } });
-    }
-    setIsSaved(await write((context) => patchItemMetadata(context, { itemId: item.id, patches })));
+    const values = extractEdits(output, initialItem);
+    setIsSaved(await write((context) => editItemValues(context, { itemId: item.id, values })));
   });
   return {
     control,

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../shared/components/button/button.component';
 import { ToolbarButton } from '../../shared/components/button/toolbar-button.component';
+import { useListMetrics } from '../../shared/components/paged-list/list-metrics.hooks';
 import { usePagedListStyles } from '../../shared/components/paged-list/paged-list.styles';
 import { ScreenLayout } from '../../shared/components/screen-layout/screen-layout.component';
 import { StatusView } from '../../shared/components/status-view/status-view.component';
@@ -18,6 +19,10 @@ import { SelectionButtons } from '../../shared/widgets/item-selection/selection-
 import { ImportIndicator } from '../../shared/widgets/import-status/import-indicator.component';
 import { LibraryList } from './components/library-list.component';
 import { useLibrary } from './library.hooks';
+import { useLibraryStyles } from './library.styles';
+
+/** From this width the controls share two rows, which leaves room for covers in landscape. */
+const MIN_WIDE_CONTENT_WIDTH = 600;
 
 const HeaderButtons = memo(function HeaderButtons(): ReactElement {
   const { t } = useTranslation('library');
@@ -42,20 +47,35 @@ const HeaderButtons = memo(function HeaderButtons(): ReactElement {
 
 export function LibraryScreen(): ReactElement {
   const { t } = useTranslation('library');
-  const styles = usePagedListStyles();
+  const styles = useLibraryStyles();
+  const listStyles = usePagedListStyles();
   const dispatch = useAppDispatch();
   const { filters, isLibraryEmpty, ...listProps } = useLibrary();
   const { list, selection, changeFilters } = listProps;
   const { isSelecting } = selection;
+  const { contentWidth, fontScale } = useListMetrics();
+  const isWide = contentWidth >= MIN_WIDE_CONTENT_WIDTH * fontScale;
+  const searchField = list.page && !isLibraryEmpty && (
+    <View style={isWide ? styles.headerSearch : listStyles.search}>
+      <SearchField
+        label={t('search')}
+        value={filters.searchText}
+        onChangeText={(searchText) => changeFilters({ searchText })}
+      />
+    </View>
+  );
   return (
     <ScreenLayout
       title={isSelecting ? t('selection.title', { count: selection.selectedIds.size }) : t('title')}
       actions={
-        isSelecting && list.page ? (
-          <SelectionButtons selection={selection} page={list.page} />
-        ) : (
-          <HeaderButtons />
-        )
+        <>
+          {isWide && searchField}
+          {isSelecting && list.page ? (
+            <SelectionButtons selection={selection} page={list.page} />
+          ) : (
+            <HeaderButtons />
+          )}
+        </>
       }
     >
       <ImportIndicator />
@@ -65,16 +85,13 @@ export function LibraryScreen(): ReactElement {
         </StatusView>
       ) : (
         <>
-          {list.page && (
-            <View style={styles.search}>
-              <SearchField
-                label={t('search')}
-                value={filters.searchText}
-                onChangeText={(searchText) => changeFilters({ searchText })}
-              />
-            </View>
-          )}
-          <LibraryList kind={filters.kind} readStatus={filters.readStatus} {...listProps} />
+          {!isWide && searchField}
+          <LibraryList
+            isWide={isWide}
+            kind={filters.kind}
+            readStatus={filters.readStatus}
+            {...listProps}
+          />
         </>
       )}
       {isSelecting && <BulkActionToolbar selection={selection} />}

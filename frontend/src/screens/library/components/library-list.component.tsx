@@ -1,6 +1,7 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../../../shared/components/button/button.component';
 import { StatusView } from '../../../shared/components/status-view/status-view.component';
 import { useAppDispatch, useAppSelector } from '../../../shared/context/store.hooks';
@@ -9,16 +10,18 @@ import { selectIsRescanning } from '../../../shared/services/import/import.slice
 import { ItemList } from '../../../shared/widgets/item-list/item-list.component';
 import { ListToolbar } from '../../../shared/widgets/item-list/list-toolbar.component';
 import { type LibraryFilters, type LibraryModel, NO_FILTERS } from '../library.hooks';
+import { useLibraryStyles } from '../library.styles';
 import { ContinueReading } from './continue-reading.component';
 import { KindChips } from './kind-chips.component';
 import { NoteMatches } from './note-matches.component';
 import { ViewButtons } from './view-buttons.component';
 
 type LibraryListProps = Omit<LibraryModel, 'filters' | 'isLibraryEmpty'> &
-  Omit<LibraryFilters, 'searchText'>;
+  Omit<LibraryFilters, 'searchText'> & { isWide: boolean };
 
 /** No property depends on the typed text, so a keystroke renders the list once, with its results. */
 export const LibraryList = memo(function LibraryList({
+  isWide,
   kind,
   readStatus,
   changeFilters,
@@ -27,23 +30,30 @@ export const LibraryList = memo(function LibraryList({
   startedEntries,
 }: LibraryListProps): ReactElement {
   const { t } = useTranslation('library');
+  const styles = useLibraryStyles();
   const dispatch = useAppDispatch();
   const isRescanning = useAppSelector(selectIsRescanning);
   const { isSelecting } = selection;
   const { page } = list;
   const statusSuffix = readStatus === 'all' ? '' : ` · ${t(`readStatuses.${readStatus}`)}`;
+  const toolbar = page && (
+    <ListToolbar text={`${t('itemCount', { count: page.itemCount })}${statusSuffix}`}>
+      <ViewButtons
+        readStatus={readStatus}
+        onChange={changeFilters}
+        onSelect={isSelecting ? undefined : selection.startSelection}
+      />
+    </ListToolbar>
+  );
   const header = page && (
     <>
-      <KindChips kind={kind} onChange={changeFilters} />
+      <View style={styles.controlRow}>
+        <KindChips kind={kind} onChange={changeFilters} />
+        {isWide && toolbar}
+      </View>
       {!isSelecting && page.noteMatches.length > 0 && <NoteMatches notes={page.noteMatches} />}
       {!isSelecting && startedEntries && <ContinueReading entries={startedEntries} />}
-      <ListToolbar text={`${t('itemCount', { count: page.itemCount })}${statusSuffix}`}>
-        <ViewButtons
-          readStatus={readStatus}
-          onChange={changeFilters}
-          onSelect={isSelecting ? undefined : selection.startSelection}
-        />
-      </ListToolbar>
+      {isWide ? <View style={styles.gridSpacer} /> : toolbar}
     </>
   );
   const emptyState = (

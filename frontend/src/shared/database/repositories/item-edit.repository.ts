@@ -1,15 +1,32 @@
 import type { MetadataValues } from '@endleaf/contracts/metadata';
 import { createFacetKey } from '../../domain/metadata/facet-keys';
+import { applyMetadataPatches, type MetadataPatch } from '../../domain/metadata/metadata-patch';
 import type { WriteContext } from '../database.types';
 import { getItem } from '../queries/item.queries';
-import { patchItemMetadata } from './item.repository';
+import { updateItemRecord } from './item.repository';
 
-/** Records `values` as the user's own edit. */
+/**
+ * Records `values` as the user's own edit. The organiser splits one file name into a title, authors
+ * and a series, and stops once any of them is edited, so such an edit stores the others.
+ */
 export function editItemValues(
   context: WriteContext,
   { itemId, values }: { itemId: string; values: Partial<MetadataValues> },
 ): Promise<void> {
-  return patchItemMetadata(context, { itemId, patches: [{ provenance: 'user', values }] });
+  return updateItemRecord(context, {
+    itemId,
+    getChanges({ metadata, metadataLock: { isLocked } }, { inferredValues }) {
+      const patches: MetadataPatch[] = [{ provenance: 'user', values }];
+      if ('title' in values || 'authors' in values || 'series' in values) {
+        const { title, authors, series, seriesIndex } = inferredValues;
+        patches.unshift({
+          provenance: 'fileName',
+          values: { title, authors, series, seriesIndex },
+        });
+      }
+      return { metadata: applyMetadataPatches({ metadata, patches, isLocked, now: context.now }) };
+    },
+  });
 }
 
 /** Adds and removes tags, and keeps the item's other tags. */

@@ -4,6 +4,9 @@ import { trimSeparators } from './series/series-match';
 export const BRACKET_GROUP = /\[[^[\]]*\]|\([^()]*\)|\{[^{}]*\}|【[^【】]*】/g;
 
 const EXTENSIONS = /(?:\.(?:k?epub|pdf|cb[zr]|txt|docx?|pptx?|odt|rtf|fb2|mobi|azw3?|zip|rar))+$/i;
+/** The year, language, format and group that end a dotted name: `.2019.RETAIL.EPUB.eBook-GROUP`. */
+const RELEASE_SUFFIX =
+  /(?:(?<=\w)\.(?:19|20)\d\d)?(?:\.(?:retail|hybrid|comic|epub|pdf|french|german|italian|spanish))*\.(?:ebook|epub|cb[zr])-[a-z]\w*$/i;
 const WEBSITE = String.raw`(?:www\.)?[\w-]+\.(?:com|org|net|info|ru|li|io|me|cc)`;
 const RELEASE_TAG = new RegExp(
   String.raw`^(?:\d{1,2}|(?:1[5-9]|20)\d\d|v ?\d\.\d+|retail|e?book|epub|pdf|mobi|azw3?|txt|ocr|scan(?:ned)?|digital|final|draft|copy(?: \d+)?|z-?lib(?:rary)?|pdfdrive|libgen.*|(?:isbn)? ?[\dX-]{10,17}|${WEBSITE})$`,
@@ -16,6 +19,8 @@ const DOWNLOAD_SITE = new RegExp(
 const VERSION_SUFFIXES = [
   /[ _.-]+(?:v|(?:ver|version|rev|revision)[ _.]?)\d{1,3}(?:[._]\d{1,3})*[a-z]?$/i,
   /(?<!\b(?:the|cup|grand|semi|quarter|el|la|le|juicio|point))[ _.-]+final(?:[ _-]?(?:\d|version|draft|copy))?$/i,
+  // A publisher's printing or beta number
+  /_[pb]\d{1,2}[._]0$/i,
   /[ _.-]+(?:ocr|compressed|optimi[sz]ed|converted)$/i,
   // `Rough Draft` and `Carbon Copy` are titles, so a capitalised word after a space stays.
   /(?:[_-]| - )(?:draft|copy|revised|edited|updated|latest)(?:[ _-]?\d{1,2})?$/i,
@@ -31,6 +36,8 @@ const IDENTIFIER_PATTERNS = [
   /^(?:arxiv|isbn|pg|ssrn|pmc|nihms)[ _.-]?(?:id)?\d\S*$|^\d+-(?:pdf|h|t|txt|images)$/i,
   // A journal's abbreviation with an article number
   /^(?:journal\.)?(?:[A-Z]{2,6}[a-z]{0,3}|[a-z]{1,6})[\d.-]*\d{5}$/,
+  // A BibTeX key
+  /^[a-z]+(?:19|20)\d\d[a-z]+$/,
   // Hashes and UUIDs
   /^(?=.*\d)[\da-f-]{8,}$/i,
   // One word with a counter, or a code that alternates between letters and digits
@@ -57,16 +64,15 @@ function decodePercentEscapes(text: string): string {
 
 export function getFileStem(fileName: string): string {
   const name = cleanLabel(decodePercentEscapes(truncateText(fileName, MAX_LABEL_LENGTH)));
-  return convertFullWidthForms(name).replace(EXTENSIONS, '').trim();
+  return convertFullWidthForms(name).replace(EXTENSIONS, '').replace(RELEASE_SUFFIX, '').trim();
 }
 
 /** Restores the spaces that underscores, dots, plus signs or hyphens stand for. */
 export function restoreSpaces(stem: string): string {
   let name = stem;
   if (!name.includes(' ')) {
-    if (/^[a-z]+(?:-[a-z]+)+_[a-z\d-]+$/.test(name)) {
-      return name.replaceAll('-', ' ').replace('_', ' - ');
-    }
+    const [, slug] = /^([a-z]+(?:-[a-z]+)+_[a-z\d-]+)(?:_advanced)?$/.exec(name) ?? [];
+    if (slug) return slug.replaceAll('-', ' ').replace('_', ' - ');
     // Two capitalised words are often one name, such as `JavaScript`.
     if (/^(?:[A-Z][a-z]+){3,}$/.test(name)) return name.replace(/\B[A-Z]/g, ' $&');
     if (!name.includes('_')) {

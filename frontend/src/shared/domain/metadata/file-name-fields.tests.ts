@@ -32,6 +32,8 @@ test.each([
   ['Books/Tides/03 - Ebb.epub', 'Tides', 3],
   ['Downloads/03 - Ebb.epub', undefined, undefined],
   ['report_v03.pdf', undefined, undefined],
+  ['Tides prog 2250 (2021).cbz', 'Tides', 2250],
+  ['Tides (1987) TPB.cbz', 'Tides', undefined],
 ])('%s has series=%s, seriesIndex=%s', (filePath, expectedSeries, expectedIndex) => {
   const { series, seriesIndex } = parsePath(filePath).values;
   expect([series, seriesIndex]).toEqual([expectedSeries, expectedIndex]);
@@ -52,12 +54,56 @@ test.each([
   ['Tides 2099 001 (1993).cbz', 'Tides 2099 #1'],
   ['Tides_v01c010.cbz', 'Tides Vol. 1 Ch. 10'],
   ['Tides/012.cbz', 'Tides #12'],
+  ['Slack.Water.1978.RETAIL.EPUB.eBook-GROUP.epub', 'Slack Water'],
+  ['Tides.T03.Ebb.FRENCH.CBZ-Group.cbz', 'Tides T03 Ebb'],
+  ['Slack_Water_P1.0.pdf', 'Slack Water'],
+  ['Marsh_Deep_Tide_Models_CVPR_2016_paper.pdf', 'Deep Tide Models'],
+  ['NIPS-2012-deep-tide-models-Paper.pdf', 'deep tide models'],
+  ['Taxes - 2021 - Receipts.pdf', 'Taxes - 2021 - Receipts'],
+  ['Ada Marsh - Harbour-Five (1969).pdf', 'Ada Marsh - Harbour-Five'],
 ])('%s has title=%s', (filePath, title) => {
   expect(parsePath(filePath)).toMatchObject({ values: { title }, isPlaceholder: false });
 });
 
 test.each([
+  [
+    `1984 -- Ada Marsh -- 2020 -- Quay Press -- ${'3f2a'.repeat(8)} -- Archive.epub`,
+    '1984',
+    ['Ada Marsh'],
+  ],
+  ['Ebb (Ada Marsh) (example.org).pdf', 'Ebb', ['Ada Marsh']],
+  ['Step by Step by Ada Marsh (example.org).epub', 'Step by Step', ['Ada Marsh']],
+  ['_example.com_Slack_Water_-_Ada_Marsh.epub', 'Slack Water', ['Ada Marsh']],
+  ['[Tides 04] Marsh, Ada - Ebb (1992, Quay) - example.li.epub', 'Ebb', ['Ada Marsh']],
+  [
+    '(Texts 52) Ada Marsh_ Ivo Reed - Tide-Gauge Design-Quay Press (1977).pdf',
+    'Tide-Gauge Design',
+    ['Ada Marsh', 'Ivo Reed'],
+  ],
+  ['Marsh et al. - 2017 - Tides Are Periodic.pdf', 'Tides Are Periodic', ['Marsh']],
+  ['Marsh, Ada - Tides 13 - Slack Water.epub', 'Tides 13 - Slack Water', ['Ada Marsh']],
+])('%s has title=%s, authors=%j', (filePath, title, authors) => {
+  expect(parsePath(filePath)).toMatchObject({ values: { title, authors }, isPlaceholder: false });
+});
+
+test.each([
+  'Marsh and Reed - 1979 - On tides.pdf',
+  'Marsh_1948_On tides.pdf',
+  'Marsh (2019) On tides.pdf',
+])('%s is a citation only for an article', (fileName) => {
+  const { values } = parseFileName({
+    fileName,
+    directoryNames: [],
+    format: 'pdf',
+    isArticle: true,
+  });
+  expect([values.title, values.authors[0]]).toEqual(['On tides', 'Marsh']);
+  expect(parsePath(fileName).values.authors).toBeUndefined();
+});
+
+test.each([
   '11-0.txt',
+  'marsh1978tides.pdf',
   'scan0001.pdf',
   '10.1000+j.abc.2020.1.pdf',
   '1706.03762v7.pdf',

@@ -9,6 +9,7 @@ import {
   isIdentifier,
   restoreSpaces,
 } from './file-name-cleanup';
+import { matchNameTemplate } from './file-name-templates';
 import { normalizeIsbn } from './isbn';
 import { parseBookSeries, parseLeadingNumber } from './series/book-series';
 import { findBracketedYear, formatComicTitle, parseComicSeries } from './series/comic-series';
@@ -60,6 +61,9 @@ function findAuthorSplit(name: string, knownAuthors: readonly string[]): AuthorS
     ({ authors }) => authors.some((author) => knownKeys.includes(createAuthorGroupKey(author))),
     ({ authors }) => authors.every((author) => evidentNames.includes(author)),
     ({ authors, title }) => authors.every(hasNameForm) && hasSeriesAndTitle(title),
+    // `Family, Given - Series 13 - Title`, whose unpadded number still needs a sibling
+    ({ authors, title }) =>
+      /^\S+, \S+ - \D+ \d{1,3} - /.test(name) && name.endsWith(title) && authors.every(hasNameForm),
   ];
   return criteria
     .map((criterion) => splits.filter(criterion))
@@ -126,12 +130,14 @@ function parseComicName(stem: string, directoryNames: readonly string[]): FileNa
 
 function parseBookName(
   stem: string,
-  { directoryNames, format, knownAuthors = [] }: FileNameEvidence,
+  { directoryNames, format, knownAuthors = [], isArticle = false }: FileNameEvidence,
 ): FileNameFields {
   const isbn = normalizeIsbn(/(?<![\d.])97[89](?:-?\d){10}(?!\d)/.exec(stem)?.[0] ?? '');
   const allowsShortVolume = format === 'epub';
-  const cleanName = cleanBookName(stem, { keepsVolume: allowsShortVolume }) || stem;
-  if (isIdentifier(stem) || isIdentifier(cleanName)) {
+  const template = matchNameTemplate(stem, { isArticle });
+  const cleanName =
+    cleanBookName(template?.title ?? stem, { keepsVolume: allowsShortVolume }) || stem;
+  if (!template && (isIdentifier(stem) || isIdentifier(cleanName))) {
     return {
       values: { title: isIdentifier(stem) ? stem.replaceAll('_', ' ').trim() : cleanName, isbn },
       isPlaceholder: true,
@@ -141,15 +147,9 @@ function parseBookName(
   const directoryAuthors = /\(\d+\)$/.test(directoryNames.at(-1) ?? '')
     ? directoryNames.slice(-2, -1)
     : [];
-  // A download site's tag follows the author: `Title (Author) (site.org).epub`.
-  const taggedAuthors = parseAuthors(
-    /\(([^()\d]+)\)[ _]\((?:[\w-]+\.org|z-library)\)/i.exec(stem)?.slice(1) ?? [],
-  );
-  const split = findAuthorSplit(cleanName, [
-    ...knownAuthors,
-    ...directoryAuthors,
-    ...taggedAuthors,
-  ]);
+  const split = template?.authors.length
+    ? { authors: template.authors, title: cleanName }
+    : findAuthorSplit(cleanName, [...knownAuthors, ...directoryAuthors]);
   const name = (split?.title ?? cleanName).replace(/^(.+), (The|An?)$/, '$2 $1');
   const values = { title: name, authors: split?.authors, isbn };
   const match = parseBookSeries(name, { allowsShortVolume }) ?? parseLeadingNumber(name);
@@ -171,6 +171,8 @@ export interface FileNameEvidence {
   knownAuthors?: readonly string[];
   /** True for a PDF that is classified as a comic. */
   isScannedComic?: boolean;
+  /** True for a file whose first page has a DOI or an abstract. */
+  isArticle?: boolean;
 }
 
 /** Derives a title, authors and a series from a file's name and its directories. */

@@ -104,6 +104,7 @@ export function createFilePatches({
     ...file,
     knownAuthors: [source, stated, content].flatMap(({ authors = [] }) => authors),
     isScannedComic: classifyKind(facts, false) === 'comic',
+    isArticle: isArticlePage(facts.firstPages[0] ?? []),
   });
   const kind = classifyKind(
     facts,

@@ -27,7 +27,9 @@ function joinIntoBlocks(lines: readonly TextLine[]): TextLine[] {
 }
 
 /** Reads a list of names with affiliation marks. Returns none unless every entry is a name. */
-function parseByline(text: string): string[] {
+function parseByline(block: string): string[] {
+  // Affiliations in the same font size continue the block, starting with the mark `1`.
+  const [text = ''] = block.split(/ 1(?=\p{Lu})/u);
   const unmarked = text.replace(/(?:(?<=\p{Ll})ID)?[\d*∗†‡§¶]+/gu, ',');
   const names = parseAuthors([unmarked], { allowsInversion: false });
   return !/\d{3}/.test(text) && names.every(hasNameForm) ? names : [];

@@ -115,6 +115,20 @@ test('author variants unify, and settle file names in either order', async () =>
   expect(items.flatMap((item) => item.authors)).toEqual(Array(4).fill('Ursula K. Le Guin'));
 });
 
+test.each([{ title: 'Flood' }, { authors: ['Ivo Reed'] }, { series: 'Currents' }])(
+  'the edit %j keeps the other values that were inferred from the file name',
+  async (values) => {
+    const [item] = await importAll([
+      'Ada Marsh - Tides 2 - Ebb.pdf',
+      ['a.epub', { title: 'Tides 1', authors: ['Ada Marsh'] }],
+    ]);
+    const inferred = { title: 'Ebb', authors: ['Ada Marsh'], series: 'Tides', seriesIndex: 2 };
+    expect(item.inferredValues).toMatchObject(inferred);
+    await library.editItem(item.id, values);
+    expect(await library.getItem(item.id)).toMatchObject({ ...inferred, ...values });
+  },
+);
+
 test('names with different middle initials stay apart', async () => {
   const names = ['George W. Bush', 'George H. W. Bush', 'George Bush'];
   const items = await importAll(names.map((name) => ['a.epub', { authors: [name] }]));

@@ -52,6 +52,7 @@ async function organizeBatch(
 ): Promise<number> {
   if (isOrganizingEnabled) await resumeDeferredItems(context);
   const entries = await takeQueuedItems(context, { limit: BATCH_SIZE });
+  if (entries.length === 0) return 0;
   const itemIds = entries.map(({ itemId }) => itemId);
   const changedStates = await listItemStates(context.db, { itemIds });
   const items = await inferItems(context.db, { changedStates, isOrganizingEnabled });

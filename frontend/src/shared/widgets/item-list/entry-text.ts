@@ -1,5 +1,6 @@
 import type { LibraryEntry } from '../../domain/library/library-query';
 import { i18n } from '../../i18n/i18n';
+import type { ItemLayout } from '../../services/library/library.preferences';
 
 // `useTranslation` copies the i18n instance on every mount, which is too slow for list cells.
 const t = i18n.getFixedT(null, 'library');
@@ -12,9 +13,18 @@ export function describeProgress({ percent, readStatus, format }: EntryProgressV
   return readStatus === 'finished' ? t('finishedBadge') : `${Math.round(percent)}%`;
 }
 
-export function describeSeries({ series, seriesIndex, volumeCount }: LibraryEntry): string | null {
+/** Returns null for an item without a series, and for one whose title is the same text. */
+function describeSeries({ title, series, seriesIndex, volumeCount }: LibraryEntry): string | null {
   if (volumeCount > 1) return t('volumeCount', { count: volumeCount });
-  return series === null || seriesIndex === null ? series : `${series} #${seriesIndex}`;
+  const text = series === null || seriesIndex === null ? series : `${series} #${seriesIndex}`;
+  return text === title ? null : text;
+}
+
+/** A grid cell has room for one value. The series identifies a comic better than its writer does. */
+export function describeSubtitle(entry: LibraryEntry, layout: ItemLayout): string {
+  const values = [describeSeries(entry), entry.authorLine].filter(Boolean);
+  if (layout === 'list') return values.join(' · ');
+  return values.at(entry.kind === 'comic' ? 0 : -1) ?? '';
 }
 
 /** Returns the accessible name of an entry's cell. */

@@ -6,7 +6,7 @@ import type { LibraryEntry } from '../../domain/library/library-query';
 import type { ItemLayout } from '../../services/library/library.preferences';
 import { EntryCover } from './entry-cover.component';
 import { EntryProgress } from './entry-progress.component';
-import { describeEntry, describeSeries } from './entry-text';
+import { describeEntry, describeSubtitle } from './entry-text';
 import { ROW_COVER_WIDTH, useItemCellStyles } from './item-cell.styles';
 
 interface ItemCellProps extends LibraryEntry {
@@ -29,7 +29,6 @@ export const ItemCell = memo(function ItemCell({
   const styles = useItemCellStyles();
   const { title, authorLine, percent, readStatus } = entry;
   const isGrid = layout === 'grid';
-  const seriesText = describeSeries(entry);
   const progress = (
     <EntryProgress percent={percent} readStatus={readStatus} format={entry.format} />
   );
@@ -50,7 +49,7 @@ export const ItemCell = memo(function ItemCell({
           {title}
         </AppText>
         <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-          {isGrid ? authorLine || seriesText : [seriesText, authorLine].filter(Boolean).join(' · ')}
+          {describeSubtitle(entry, layout)}
         </AppText>
         {!isGrid && progress}
       </View>

@@ -11,7 +11,7 @@ const useStyles = defineThemedStyles(({ sizes, spacing }) => ({
     paddingLeft: sizes.screenInset,
     paddingRight: spacing.xs,
   },
-  text: { flex: 1 },
+  text: { flexGrow: 1, flexShrink: 1, marginRight: spacing.sm },
 }));
 
 /** A line of text at the left, and buttons at the right. */

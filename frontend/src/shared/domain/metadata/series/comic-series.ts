@@ -8,9 +8,9 @@ const BARE_NUMBER =
   /(?<=^| |\p{L}-(?=0)|\p{L}{3}(?=0\d))(\d{1,4}(?:\.\d{1,2})?)(?:-\d{1,4})?(?:[a-c]|\.[A-Z]+)?(?=[ :]|$)/gu;
 /** After an unpadded number: the end, a subtitle, an issue count, a year or a release group. */
 const NUMBER_TERMINATOR = /^(?: *$| {2}|:| [-–—]| of \d| (?:19|20)\d\d\b| [A-Z]{2,4}(?: |$))/;
-/** A special, or an issue whose designation is a date or letters. */
+/** A special, a collected edition, or an issue whose designation is a date or letters. */
 const UNNUMBERED_ISSUE =
-  / (?:SP\d+|#[A-Z]+(?:-?\d+)?|Vol\.[a-z]+|(?:19|20)\d\d-\d\d(?:-\d\d)?)(?: .*)?$/;
+  / (?:SP\d+|TPB$|#[A-Z]+(?:-?\d+)?|Vol\.[a-z]+|(?:19|20)\d\d-\d\d(?:-\d\d)?)(?: .*)?$/;
 
 /** Finds an issue number that has no marker word. A padded one wins, because names rarely have one. */
 function findBareNumber(text: string, markers: SeriesMarker[]): NumberToken | undefined {

@@ -52,7 +52,7 @@ const MARKER_PATTERNS: [MarkerType, RegExp][] = [
     'chapter',
     createWordPattern('chapters?|chap|chp|ch|chapitre|cap[ií]tulo|kapitel|глав[аы]|ตอนที่|บทที่'),
   ],
-  ['issue', createWordPattern('issue|heft')],
+  ['issue', createWordPattern('issue|heft|prog')],
   [
     'issue',
     new RegExp(String.raw`(?:\b[Ii]ssue )?(?<!\b[CF])# ?(-?${DECIMAL}|½)${RANGE_END}(?!\d)`, 'gu'),
