@@ -7,11 +7,13 @@ import {
   Reader,
   Uint8ArrayWriter,
   ZipReader,
-} from '@zip.js/zip.js/lib/zip-core-native.js';
+} from '@zip.js/zip.js/lib/zip-core-custom.js';
 import type { RangeReader } from '../host/range-reader';
 
 /** zip.js reads an entry's header and data separately. Reading ahead saves a round trip. */
 const READ_AHEAD_BYTES = 16 * 1024;
+/** `DecompressionStream` does not support this compression method. */
+const DEFLATE64_METHOD = 9;
 
 configure({ useWebWorkers: false, chunkSize: 1024 * 1024 });
 
@@ -89,6 +91,9 @@ export async function readZipEntry(entry: ZipEntry): Promise<Uint8Array<ArrayBuf
     );
   }
   try {
+    // This entry point registers a JavaScript codec, whose tables take milliseconds to build.
+    if (entry.compressionMethod === DEFLATE64_METHOD)
+      await import('@zip.js/zip.js/lib/zip-core-native.js');
     return await entry.getData(new Uint8ArrayWriter());
   } catch (error) {
     throw new EngineError(

@@ -1,5 +1,9 @@
-/** Uses `atob`, because pdf.js replaces a missing `Uint8Array.fromBase64` with a slow polyfill. */
+/// <reference lib="esnext.typedarrays" />
+
 export function decodeBase64(base64: string): Uint8Array<ArrayBuffer> {
+  // Older WebViews lack `Uint8Array.fromBase64`, and the polyfill in pdf.js is slower than `atob`.
+  if (typeof Uint8Array.fromBase64 === 'function' && !('pdfjsLib' in globalThis))
+    return Uint8Array.fromBase64(base64);
   const binary = atob(base64);
   const bytes = new Uint8Array(binary.length);
   for (let index = 0; index < binary.length; index += 1) bytes[index] = binary.charCodeAt(index);

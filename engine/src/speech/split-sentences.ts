@@ -4,7 +4,6 @@ const MAX_SENTENCE_LENGTH = 300;
 /** `Intl.Segmenter` ends a sentence after a title or an initial. */
 const ABBREVIATION_AT_END =
   /(?:^|[\s“"(.])(?:Mrs?|Ms|Dr|St|Prof|Capt|Col|Gen|Rev|Mme|Mlle|Sra?|Hr|Fr|[A-HJ-Z])\. *$/;
-const segmenter = new Intl.Segmenter(undefined, { granularity: 'sentence' });
 
 function findCutIndex(text: string): number {
   const head = text.slice(0, MAX_SENTENCE_LENGTH);
@@ -17,6 +16,7 @@ function findCutIndex(text: string): number {
 
 /** Splits text into consecutive spans, each a sentence or a clause of a very long one. */
 export function splitSentences(text: string): { start: number; end: number }[] {
+  const segmenter = new Intl.Segmenter(undefined, { granularity: 'sentence' });
   const spans: { start: number; end: number }[] = [];
   let start = 0;
   function endSpan(end: number): void {

@@ -54,8 +54,8 @@ const CJK_PATTERNS: [Candidate['kind'], RegExp][] = [
     /^(?:序[章言]?|楔子|引子|前言|[后後][记記]|尾[声聲]|[终終]章|番外|プロローグ|エピローグ|あとがき)(?=\s|$)/,
   ],
 ];
-/** A line of at most 80 characters. Longer lines fail within 80 steps, so the scan is linear. */
-const SHORT_LINE = /^[ \t\u3000]{0,60}(\S[^\r\n]{0,79})$/gm;
+/** A line of at most 80 characters that starts with none of a-z. The scan is linear in the source. */
+const SHORT_LINE = /^[ \t\u3000]{0,60}([^\sa-z][^\r\n]{0,79})$/gm;
 const NUMERAL_LINE = new RegExp(`^(?:[IVXLC]{1,8}|${CJK_NUMBER})\\.?$`);
 
 /** Counts the blank lines before (`step` -1) or after (`step` 1) a line. A file's edge counts as many. */
@@ -142,7 +142,6 @@ export function detectHeadings(source: string): TextHeading[] {
   const allCandidates: Candidate[] = [];
   for (const match of source.matchAll(SHORT_LINE)) {
     const line = match[1] ?? '';
-    if (line >= 'a' && line < '{') continue;
     const start = match.index + match[0].length - line.length;
     const label = line.trimEnd();
     const classification = classifyLine(source, start, label);

@@ -154,10 +154,13 @@ export class ViewPool {
     const view = new (isFixedLayout ? FixedView : ReflowableView)(content, stage, labels.section);
 
     await Promise.all([styles, this.installFont(view, this.layout)]);
+    // A frame painted during the wait would lay the whole section out with the wrong styles.
+    content.root.hidden = true;
     view.mountContent();
     await Promise.race([media, timeout]);
     // The chosen font may have changed during the wait.
     await this.installFont(view, this.layout);
+    content.root.hidden = false;
     view.applyLayout(this.layout);
     // The first layout starts the load of the publisher's fonts that the text uses.
     const loadingFaces = [...view.document.fonts].filter((face) => face.status === 'loading');
