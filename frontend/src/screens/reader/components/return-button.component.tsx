@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../shared/components/button/button.component';
 import { ToolbarButton } from '../../../shared/components/button/toolbar-button.component';
-import type { ReturnPoint } from '../hooks/reading-position.hooks';
 import type { OpenedDocument } from '../modes/reading-mode';
 import { getPageLabel } from '../reader.labels';
+import type { ReturnPoint } from '../reader.preferences';
 import { useReaderStyles } from '../reader.styles';
 
 interface ReturnButtonProps {

@@ -11,12 +11,10 @@ import {
   setReadStatus,
 } from '../../../shared/database/repositories/progress.repository';
 import type { JumpTarget } from '../modes/reading-mode';
+import type { ReturnPoint } from '../reader.preferences';
+import { useReturnPoint } from './return-point.hooks';
 
 const SCROLL_IDLE_DELAY_MS = 2000;
-/** After this many page turns since a jump, the user is reading on and the way back is dropped. */
-const RETURN_POINT_TURN_LIMIT = 5;
-
-export type ReturnPoint = Pick<ReaderLocation, 'locator' | 'percent' | 'pageIndex'>;
 
 export interface PositionTracker {
   location: ReaderLocation | null;
@@ -37,6 +35,10 @@ interface PositionTrackerOptions {
   goTo: (target: JumpTarget) => void;
 }
 
+function isReadingStep({ cause }: LocationChange): boolean {
+  return cause === 'turn' || cause === 'scroll';
+}
+
 /** Tracks the location, and saves it when the user's own navigation changed it. */
 export function useReadingPosition({
   itemId,
@@ -48,20 +50,23 @@ export function useReadingPosition({
   const navigation = useNavigation();
   const writeDatabase = useDatabaseWrite();
   const [location, setLocation] = useState<ReaderLocation | null>(null);
-  const [returnPoint, setReturnPoint] = useState<ReturnPoint | null>(
-    passageLocator === undefined ? null : storedPosition,
-  );
+  const { returnPoint, recordJump, recordStep, persistReturnPoint, clearReturnPoint } =
+    useReturnPoint({ itemId, storedPosition, opensPassage: passageLocator !== undefined });
   const tracked = useRef({
     location,
     // A reflow changes the reported locator but not this one, so repeated reflows do not drift.
     anchorLocator: passageLocator ?? storedPosition?.locator ?? null,
     savedLocator: storedPosition?.locator ?? null,
-    turnCountSinceJump: 0,
+    // Set until the mode reports it, because a mode whose engine is restarting drops `goTo`.
+    requestedLocator: null as string | null,
     isReturning: false,
   }).current;
 
-  const { scheduleSave, flushSave } = useDeferredSave(({ locator, percent }: ReaderLocation) => {
+  const { scheduleSave, flushSave } = useDeferredSave((change: LocationChange) => {
+    const { locator, percent } = change.location;
     tracked.savedLocator = locator;
+    if (isReadingStep(change)) recordStep();
+    persistReturnPoint(locator);
     return writeDatabase((context) =>
       saveReadingPosition(context, { itemId, locator, percent, deviceId }),
     );
@@ -80,8 +85,10 @@ export function useReadingPosition({
         current?.locator &&
         current.locator !== previous?.locator &&
         current.locator !== tracked.savedLocator
-      )
+      ) {
+        tracked.requestedLocator = current.locator;
         goTo({ locator: current.locator });
+      }
     }
     const removeListeners = [
       navigation.addListener(
@@ -100,40 +107,44 @@ export function useReadingPosition({
 
   function updateReturnPoint({ cause, location: nextLocation }: LocationChange): void {
     const previous = tracked.location;
-    if (cause === 'turn' && ++tracked.turnCountSinceJump >= RETURN_POINT_TURN_LIMIT)
-      setReturnPoint(null);
     if (cause !== 'jump' && cause !== 'link') return;
-    if (previous && !tracked.isReturning && previous.locator !== nextLocation.locator) {
-      const origin = { ...previous, locator: tracked.anchorLocator ?? previous.locator };
-      // A link returns to its own page. Repeated scrubbing or searching returns to where it began.
-      setReturnPoint((current) => (cause === 'link' ? origin : (current ?? origin)));
-    }
-    tracked.turnCountSinceJump = 0;
+    if (previous && !tracked.isReturning && previous.locator !== nextLocation.locator)
+      recordJump({
+        origin: {
+          locator: tracked.anchorLocator ?? previous.locator,
+          percent: previous.percent,
+          pageIndex: previous.pageIndex,
+        },
+        isLink: cause === 'link',
+        isPersistent: tracked.anchorLocator !== null,
+      });
     tracked.isReturning = false;
   }
 
   return {
     location,
     returnPoint,
-    getCurrentLocator: () => tracked.anchorLocator,
+    getCurrentLocator: () => tracked.requestedLocator ?? tracked.anchorLocator,
     recordLocationChange(change) {
       updateReturnPoint(change);
       tracked.location = change.location;
       setLocation(change.location);
       if (change.cause === 'layout') return;
       tracked.anchorLocator = change.location.locator;
-      scheduleSave(change.location);
+      tracked.requestedLocator = null;
+      scheduleSave(change);
       if (change.cause !== 'scroll') void flushSave();
-      if (change.location.isAtEnd && (change.cause === 'turn' || change.cause === 'scroll'))
+      if (change.location.isAtEnd && isReadingStep(change))
         markFinished();
     },
     goToReturnPoint() {
       if (!returnPoint) return;
       tracked.isReturning = true;
-      setReturnPoint(null);
+      tracked.requestedLocator = returnPoint.locator;
+      clearReturnPoint();
       goTo({ locator: returnPoint.locator });
     },
-    dismissReturnPoint: () => setReturnPoint(null),
+    dismissReturnPoint: clearReturnPoint,
     markFinished,
     flushPosition: flushSave,
   };

@@ -21,12 +21,13 @@ const AUTOSAVE_DELAY_MS = 1000;
 
 interface NoteSheetProps {
   initialContent: AnnotationContent;
+  isStored: boolean;
   onDelete: (content: AnnotationContent) => Promise<void>;
   onHidden: () => void;
 }
 
 /** Edits a note. It saves while the user types and on every way out, so no text can be lost. */
-export function NoteSheet({ initialContent, onDelete, onHidden }: NoteSheetProps): ReactElement {
+export function NoteSheet({ initialContent, isStored, onDelete, onHidden }: NoteSheetProps): ReactElement {
   const { t } = useTranslation(['reader', 'common']);
   const styles = useSheetStyles();
   const writeDatabase = useDatabaseWrite();
@@ -50,7 +51,8 @@ export function NoteSheet({ initialContent, onDelete, onHidden }: NoteSheetProps
   }
 
   async function saveAndClose(): Promise<void> {
-    scheduleSave(content);
+    // Saving unedited content would overwrite an edit that a sync delivered in the meantime.
+    if (!isStored || content !== initialContent) scheduleSave(content);
     setState((await flushSave()) ? 'closed' : 'failed');
   }
 

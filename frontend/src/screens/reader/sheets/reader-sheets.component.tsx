@@ -46,6 +46,7 @@ export function ReaderSheets({
         <NoteSheet
           key={editing.editedNote.id}
           initialContent={editing.editedNote}
+          isStored={editing.annotations.some(({ id }) => id === editing.editedNote?.id)}
           onDelete={editing.removeAnnotation}
           onHidden={editing.closeNoteEditor}
         />

@@ -84,10 +84,11 @@ export function useBookConnection({
   }
 
   async function openBook(connection: EngineConnection<BookContract>): Promise<void> {
+    const locator = shell.getCurrentLocator();
     const { location, ...openedBook } = await connection.callMethod('openBook', {
       source: grantBookSource(connection, item),
       openingRanges: await openingRanges,
-      locator: shell.getCurrentLocator(),
+      locator,
       appearance,
       marks,
       labels: {
@@ -101,6 +102,9 @@ export function useBookConnection({
     setIsOpen(true);
     shell.onOpen({ ...openedBook, isSearchable: true });
     shell.onLocationChange({ location, cause: 'layout' });
+    const currentLocator = shell.getCurrentLocator();
+    if (currentLocator !== null && currentLocator !== locator)
+      await sendCommand('goTo', { locator: currentLocator });
   }
 
   function reportOpenError(error: unknown): void {

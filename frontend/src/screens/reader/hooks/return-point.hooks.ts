@@ -1,0 +1,71 @@
+import type { ReadingPosition } from '@endleaf/contracts/reading';
+import { useRef, useState } from 'react';
+import { usePreferences } from '../../../shared/context/preferences.hooks';
+import { type ReturnPoint, returnPointPreferences } from '../reader.preferences';
+
+/** After this many page turns or scroll pauses since a jump, the return point expires. */
+const MAX_STEP_COUNT = 5;
+
+interface Jump {
+  origin: ReturnPoint;
+  isLink: boolean;
+  /** False for the start of an unread item, which is not worth offering after a reopening. */
+  isPersistent: boolean;
+}
+
+export interface ReturnPointTracker {
+  returnPoint: ReturnPoint | null;
+  recordJump: (jump: Jump) => void;
+  recordStep: () => void;
+  /** Call when `savedLocator` replaces the stored position. */
+  persistReturnPoint: (savedLocator: string) => void;
+  clearReturnPoint: () => void;
+}
+
+/** Keeps the position that a jump replaced, also after the reader or the app closes. */
+export function useReturnPoint({
+  itemId,
+  storedPosition,
+  opensPassage,
+}: {
+  itemId: string;
+  storedPosition: ReadingPosition | null;
+  opensPassage: boolean;
+}): ReturnPointTracker {
+  const { values, hasOverride, changeValues, resetValues } = usePreferences(
+    returnPointPreferences,
+    itemId,
+  );
+  const [returnPoint, setReturnPoint] = useState<ReturnPoint | null>(() => {
+    if (!storedPosition) return null;
+    const { locator, percent } = storedPosition;
+    if (values.savedLocator === locator) return values.returnPoint;
+    return opensPassage ? { locator, percent } : null;
+  });
+  const tracked = useRef({ returnPoint, stepCount: 0, isPersistent: true }).current;
+
+  function clearReturnPoint(): void {
+    tracked.returnPoint = null;
+    setReturnPoint(null);
+    if (hasOverride) resetValues();
+  }
+
+  return {
+    returnPoint,
+    recordJump({ origin, isLink, isPersistent }) {
+      tracked.stepCount = 0;
+      // A link returns to its own page. Repeated scrubbing or searching returns to where it began.
+      if (tracked.returnPoint && !isLink) return;
+      Object.assign(tracked, { returnPoint: origin, isPersistent });
+      setReturnPoint(origin);
+    },
+    recordStep() {
+      if (++tracked.stepCount >= MAX_STEP_COUNT) clearReturnPoint();
+    },
+    persistReturnPoint(savedLocator) {
+      if (tracked.returnPoint && tracked.isPersistent)
+        changeValues({ returnPoint: tracked.returnPoint, savedLocator });
+    },
+    clearReturnPoint,
+  };
+}
