@@ -264,3 +264,23 @@ test('a TXT file reflows, lists its chapters and stores offsets in the decoded t
   await highlightSelection(page, 'blue');
   await expect.poll(() => listMarkedTexts(page)).toEqual(['Entry3x2:']);
 });
+
+test('a highlight continues onto the next page, sentence by sentence', async ({ page }) => {
+  const sentences = Array.from({ length: 60 }, (_, index) => `The ferry left at ${100 + index}.`);
+  const body = `<p>${sentences.join(' ')}</p>`;
+  await importAndOpenBook(page, createEpubFile({ chapters: [{ title: 'Timetable', body }] }));
+  const pageText = await getVisibleText(page);
+  const lastIndex = sentences.findLastIndex((sentence) => pageText.includes(sentence));
+  await selectText(page, sentences[0]!);
+  await expect(page.getByRole('button', { name: /next (page|sentence)$/ })).toHaveCount(0);
+
+  await selectText(page, sentences[lastIndex]!);
+  await page.getByRole('button', { name: 'Continue on the next page' }).tap();
+  await page.getByRole('button', { name: 'Add the next sentence' }).tap();
+  await page.getByRole('button', { name: 'Add the next sentence' }).waitFor();
+  await highlightSelection(page, 'blue');
+  await expect
+    .poll(() => listMarkedTexts(page))
+    .toEqual([sentences.slice(lastIndex, lastIndex + 3).join(' ')]);
+  await expectVisibleText(page, sentences[lastIndex + 2]!);
+});

@@ -101,6 +101,8 @@ export const bookContract = {
     goTo: { parameters: bookTargetSchema, result: z.void() },
     turnPage: { parameters: z.object({ step: z.literal([-1, 1]) }), result: z.void() },
     clearSelection: { parameters: emptySchema, result: z.void() },
+    /** Extends the selection to the next sentence end, and turns the page when that is needed. */
+    extendSelection: { parameters: emptySchema, result: z.void() },
     /** Replaces the previous search, and resolves after its last `searchMatches` event. */
     searchText: {
       parameters: z.object({ searchId: z.number(), query: z.string() }),

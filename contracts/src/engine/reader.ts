@@ -56,6 +56,8 @@ export const textSelectionSchema = z.object({
   percent: z.number(),
   sectionLabel: z.string(),
   rect: viewRectSchema,
+  /** Present when the selection can grow across a page break, which its handles cannot cross. */
+  extension: z.enum(['nextPage', 'nextSentence']).optional(),
 });
 export type TextSelection = z.infer<typeof textSelectionSchema>;
 

@@ -47,6 +47,7 @@ connectDocument<BookContract>((host) => {
     goTo: (target) => getSession().navigator.goTo(target, 'jump'),
     turnPage: ({ step }) => getSession().navigator.turnPage(step),
     clearSelection: () => getSession().selection.clearSelection(),
+    extendSelection: () => getSession().selection.extendSelection(),
     searchText: ({ searchId, query }) => getSession().searchText(searchId, query),
     endSearch: ({ searchId }) => getSession().endSearch(searchId),
     closeImage: () => getSession().imageViewer.closeImage(),

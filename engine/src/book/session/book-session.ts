@@ -53,10 +53,6 @@ export class BookSession {
     this.isDark = appearance.theme === 'dark';
     this.progress = new BookProgress(book);
     this.pageMarks = new PageMarks(book, marks);
-    this.selection = new SelectionTracker(
-      this.progress,
-      (selection) => void host.emitEvent('selectionChange', selection),
-    );
     this.imageViewer = new ImageViewer(
       labels,
       (isOpen) => void host.emitEvent('imageViewerChange', { isOpen }),
@@ -81,6 +77,11 @@ export class BookSession {
       progress: this.progress,
       onMove: (anchor, cause) => this.handleMove(anchor, cause),
       onEndReached: () => void host.emitEvent('endReached', {}),
+    });
+    this.selection = new SelectionTracker({
+      navigator: this.navigator,
+      progress: this.progress,
+      onChange: (selection) => void host.emitEvent('selectionChange', selection),
     });
     this.input = new PageInput({
       stage,

@@ -87,7 +87,7 @@ export const useReaderStyles = defineThemedStyles(
       backgroundColor: colors.control,
     },
     menuRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-    menuNote: {
+    menuTextRow: {
       height: sizes.touchTarget,
       justifyContent: 'center',
       paddingHorizontal: spacing.md,

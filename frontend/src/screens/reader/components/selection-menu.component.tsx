@@ -18,7 +18,7 @@ const BORDER_WIDTH_SUM = 2;
 
 /** Replaces the system's selection menu, which `EngineView` suppresses. */
 export function SelectionMenu({
-  target: { content, isStored, rect },
+  target: { content, isStored, rect, extension },
   editing,
 }: {
   target: MenuTarget;
@@ -29,7 +29,8 @@ export function SelectionMenu({
   const frame = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const width = (isStored ? 7 : 6) * SIZES.touchTarget + BORDER_WIDTH_SUM;
-  const height = (content.noteText === null ? 1 : 2) * SIZES.touchTarget + BORDER_WIDTH_SUM;
+  const rowCount = 1 + Number(content.noteText !== null) + Number(extension !== undefined);
+  const height = rowCount * SIZES.touchTarget + BORDER_WIDTH_SUM;
   const bounds = {
     x: insets.left + SPACING.xs,
     y: insets.top + SPACING.xs,
@@ -74,10 +75,17 @@ export function SelectionMenu({
         <Touchable
           accessibilityHint={t('annotation.editNote')}
           onPress={() => editing.openNoteEditor(content)}
-          style={styles.menuNote}
+          style={styles.menuTextRow}
         >
           <AppText variant="detail" numberOfLines={1}>
             {content.noteText}
+          </AppText>
+        </Touchable>
+      )}
+      {extension && (
+        <Touchable onPress={() => editing.extendSelection()} style={styles.menuTextRow}>
+          <AppText variant="detail" color="accent" numberOfLines={1}>
+            {t(`annotation.extendTo.${extension}`)}
           </AppText>
         </Touchable>
       )}

@@ -21,6 +21,7 @@ export interface MenuTarget {
   content: AnnotationContent;
   isStored: boolean;
   rect: ViewRect;
+  extension?: TextSelection['extension'];
 }
 
 export interface AnnotationEditing {
@@ -30,6 +31,7 @@ export interface AnnotationEditing {
   setSelection: (selection: TextSelection | null) => void;
   openAnnotationMenu: (press: { annotationId: string; rect: ViewRect }) => void;
   closeMenu: () => void;
+  extendSelection: () => void;
   applyColour: (content: AnnotationContent, colour: AnnotationColour) => void;
   copyQuote: (content: AnnotationContent) => void;
   openNoteEditor: (content: AnnotationContent) => void;
@@ -40,9 +42,11 @@ export interface AnnotationEditing {
 export function useAnnotationEditing({
   itemId,
   clearSelection,
+  extendSelection,
 }: {
   itemId: string;
   clearSelection: () => void;
+  extendSelection: () => void;
 }): AnnotationEditing {
   const { t } = useTranslation(['reader', 'common']);
   const { generateUuid, shareSheet, crashReporter } = useServices().adapters;
@@ -59,7 +63,7 @@ export function useAnnotationEditing({
     setPressedTarget(null);
   }
 
-  function createSelectionTarget({ rect, ...passage }: TextSelection): MenuTarget {
+  function createSelectionTarget({ rect, extension, ...passage }: TextSelection): MenuTarget {
     const stored = annotations.find(({ locator }) => locator === passage.locator);
     const content = stored ?? {
       ...passage,
@@ -68,12 +72,18 @@ export function useAnnotationEditing({
       colour: 'yellow',
       noteText: null,
     };
-    return { content, isStored: stored !== undefined, rect };
+    return { content, isStored: stored !== undefined, rect, extension };
+  }
+
+  /** A save or a sync can change the annotation while its menu is open. */
+  function refreshTarget(target: MenuTarget | null): MenuTarget | null {
+    const content = annotations.find(({ id }) => id === target?.content.id);
+    return target && content ? { ...target, content } : target;
   }
 
   return {
     annotations,
-    menuTarget: selectionTarget ?? pressedTarget,
+    menuTarget: refreshTarget(selectionTarget ?? pressedTarget),
     editedNote,
     setSelection(selection) {
       if (selection) setPressedTarget(null);
@@ -84,6 +94,10 @@ export function useAnnotationEditing({
       setPressedTarget(content ? { content, isStored: true, rect } : null);
     },
     closeMenu,
+    extendSelection() {
+      setSelectionTarget(null);
+      extendSelection();
+    },
     applyColour(content, colour) {
       closeMenu();
       void writeDatabase((context) => saveAnnotation(context, { ...content, colour }));

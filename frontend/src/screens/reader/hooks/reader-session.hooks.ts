@@ -67,6 +67,7 @@ export function useReaderSession({
     goTo: (target) => controllerRef.current?.goTo(target),
     turnPage: (direction) => controllerRef.current?.turnPage(direction),
     clearSelection: () => controllerRef.current?.clearSelection?.(),
+    extendSelection: () => controllerRef.current?.extendSelection?.(),
     searchText: async (options) => controllerRef.current?.searchText?.(options),
   });
   const position = useReadingPosition({
@@ -76,7 +77,11 @@ export function useReaderSession({
     goTo: commands.goTo,
   });
   const { location } = position;
-  const editing = useAnnotationEditing({ itemId, clearSelection: commands.clearSelection });
+  const editing = useAnnotationEditing({
+    itemId,
+    clearSelection: commands.clearSelection,
+    extendSelection: commands.extendSelection,
+  });
   const bookmarks = useBookmarks({
     itemId,
     location,

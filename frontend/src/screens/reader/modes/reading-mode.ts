@@ -19,6 +19,8 @@ export interface ReadingModeController {
   /** Moves one step in reading order. Serves assistive technology. */
   turnPage(direction: 'forward' | 'backward'): void;
   clearSelection?(): void;
+  /** Performs the `extension` that the reported selection offers. */
+  extendSelection?(): void;
   /** Delivers matches as it finds them and marks them on the page until `signal` aborts. */
   searchText?(options: {
     query: string;

@@ -80,6 +80,7 @@ export const reader = {
       pink: 'Highlight pink',
     },
     note: 'Note',
+    extendTo: { nextPage: 'Continue on the next page', nextSentence: 'Add the next sentence' },
     editNote: 'Edit note',
     noteField: 'Your note',
     copy: 'Copy',

@@ -28,6 +28,7 @@ export function BookView({ ref, ...props }: ReadingModeProps): ReactElement {
       turnPage: (direction) =>
         void sendCommand('turnPage', { step: direction === 'forward' ? 1 : -1 }),
       clearSelection: () => void sendCommand('clearSelection', {}),
+      extendSelection: () => void sendCommand('extendSelection', {}),
       searchText({ query, signal, onMatches }) {
         const searchId = searchRef.current.searchId + 1;
         searchRef.current = { searchId, onMatches };
