@@ -266,7 +266,7 @@ test('a TXT file reflows, lists its chapters and stores offsets in the decoded t
 });
 
 test('a highlight continues onto the next page, sentence by sentence', async ({ page }) => {
-  const sentences = Array.from({ length: 60 }, (_, index) => `The ferry left at ${100 + index}.`);
+  const sentences = Array.from({ length: 200 }, (_, index) => `The ferry left at ${100 + index}.`);
   const body = `<p>${sentences.join(' ')}</p>`;
   await importAndOpenBook(page, createEpubFile({ chapters: [{ title: 'Timetable', body }] }));
   const pageText = await getVisibleText(page);

@@ -57,6 +57,7 @@ export const useReaderStyles = defineThemedStyles(
     },
     centeredText: { textAlign: 'center' },
     shrinkingText: { flexShrink: 1 },
+    statusButton: { minHeight: sizes.touchTarget, justifyContent: 'flex-end' },
     statusLine: {
       height: STATUS_LINE_HEIGHT,
       flexDirection: 'row',

@@ -49,25 +49,33 @@ export function StatusLine({
       aria-label={t('showControls')}
       accessibilityHint={`${describeProgress()}, ${describePercent(location.percent)}`}
       onPress={() => onPress()}
-      style={{
-        paddingBottom: insets.bottom,
-        paddingLeft: insets.left,
-        paddingRight: insets.right,
-        backgroundColor: pageColors.background,
-      }}
+      style={styles.statusButton}
     >
-      <View style={styles.statusLine}>
-        <AppText testID="reader-progress" {...textProps} style={[colorStyle, styles.shrinkingText]}>
-          {describeProgress()}
-        </AppText>
-        {pages && (
-          <AppText {...textProps} style={[colorStyle, styles.statusSection]}>
-            {location.sectionLabel}
+      <View
+        style={{
+          paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+          backgroundColor: pageColors.background,
+        }}
+      >
+        <View style={styles.statusLine}>
+          <AppText
+            testID="reader-progress"
+            {...textProps}
+            style={[colorStyle, styles.shrinkingText]}
+          >
+            {describeProgress()}
           </AppText>
-        )}
-        <AppText testID="reader-percent" {...textProps} style={colorStyle}>
-          {describePercent(location.percent)}
-        </AppText>
+          {pages && (
+            <AppText {...textProps} style={[colorStyle, styles.statusSection]}>
+              {location.sectionLabel}
+            </AppText>
+          )}
+          <AppText testID="reader-percent" {...textProps} style={colorStyle}>
+            {describePercent(location.percent)}
+          </AppText>
+        </View>
       </View>
     </Pressable>
   );

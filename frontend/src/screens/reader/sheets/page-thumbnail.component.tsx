@@ -48,7 +48,7 @@ export function PageThumbnail({
         {uri != null && (
           <Image
             source={uri}
-            alt=""
+            accessibilityLabel=""
             contentFit="contain"
             cachePolicy="memory"
             recyclingKey={uri}

@@ -7,6 +7,7 @@ import {
 } from 'react-native-safe-area-context';
 import { usePreferences } from '../../../../shared/context/preferences.hooks';
 import { PAGE_THEMES } from '../../../../shared/theme/palettes';
+import { SIZES } from '../../../../shared/theme/tokens';
 import { bookPreferences } from '../../../../shared/widgets/book-appearance/book.preferences';
 import { STATUS_LINE_HEIGHT } from '../reading-mode';
 
@@ -35,7 +36,13 @@ export function useBookAppearance(itemId: string): BookAppearance {
       lineHeight: LINE_HEIGHTS[lineSpacing],
       margin: MARGIN_WIDTHS[margin],
       colors: PAGE_THEMES[values.theme],
-      insets: { top, right, bottom: bottom + STATUS_LINE_HEIGHT, left },
+      // Text under the status line's touch target could not be selected.
+      insets: {
+        top,
+        right,
+        bottom: Math.max(bottom + STATUS_LINE_HEIGHT, SIZES.touchTarget),
+        left,
+      },
     };
   }, [values, top, right, bottom, left]);
 }
