@@ -16,6 +16,7 @@ export interface StorageFunctions extends Omit<FileStorage, 'getUri'> {
 }
 
 const CHUNK_BYTES = 4 * 1024 * 1024;
+const COPY_BUFFER_BYTES = 1024 * 1024;
 const WRITE_CACHE_BYTES = 4 * CHUNK_BYTES;
 
 /**
@@ -27,18 +28,25 @@ const writeCache = new LRUCache<string, Uint8Array<ArrayBuffer>>({
   sizeCalculation: (bytes) => bytes.length + 1,
 });
 
-/** Chromium never settles `createSyncAccessHandle` if the file handle is collected meanwhile. */
-const retainedHandles = new Set<FileSystemFileHandle>();
+/** The handles of recently written files, which are usually moved next. */
+const writtenHandles = new LRUCache<string, FileSystemFileHandle>({ max: 100 });
+
+/** OPFS locks the target during a move and rejects a concurrent move to it. */
+const movesByTargetPath = new Map<string, Promise<void>>();
+
+/** Chromium never settles a call on a file handle or a blob's reader that is collected meanwhile. */
+const retainedObjects = new Set<FileSystemFileHandle | ReadableStreamBYOBReader>();
 
 async function accessFile(
   { path, mode }: { path: string; mode: 'readwrite' | 'read-only' },
   operation: (handle: FileSystemSyncAccessHandle) => unknown,
 ): Promise<void> {
   const fileHandle = await getFileHandle(path, { create: mode === 'readwrite' });
-  retainedHandles.add(fileHandle);
+  if (mode === 'readwrite') writtenHandles.set(path, fileHandle);
+  retainedObjects.add(fileHandle);
   const accessHandle = await fileHandle
     .createSyncAccessHandle({ mode })
-    .finally(() => retainedHandles.delete(fileHandle));
+    .finally(() => retainedObjects.delete(fileHandle));
   try {
     await operation(accessHandle);
   } finally {
@@ -72,6 +80,27 @@ async function computeStoredFileHash(path: string): Promise<string> {
   return hasher.digest('hex');
 }
 
+/** Reuses one buffer too. `Blob.arrayBuffer` keeps each chunk until a garbage collection. */
+async function copyBlob(
+  blob: Blob,
+  handle: FileSystemSyncAccessHandle,
+  startOffset: number,
+): Promise<void> {
+  const reader = blob.stream().getReader({ mode: 'byob' });
+  retainedObjects.add(reader);
+  try {
+    let buffer = new ArrayBuffer(COPY_BUFFER_BYTES);
+    for (let offset = startOffset; ;) {
+      const { done, value } = await reader.read(new Uint8Array(buffer));
+      if (done) return;
+      offset += handle.write(value, { at: offset });
+      buffer = value.buffer;
+    }
+  } finally {
+    retainedObjects.delete(reader);
+  }
+}
+
 async function writeBytes(path: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
   await writeFromOffset({ path, offset: 0 }, (handle) => handle.write(bytes, { at: 0 }));
   writeCache.set(path, bytes);
@@ -81,13 +110,7 @@ const functions: StorageFunctions = {
   async writeBlob({ path, blob, offset = 0 }) {
     if (offset === 0 && blob.size <= CHUNK_BYTES)
       return writeBytes(path, new Uint8Array(await blob.arrayBuffer()));
-    await writeFromOffset({ path, offset }, async (handle) => {
-      // Concurrent reads through `blob.stream()` occasionally never settle in Chromium.
-      for (let start = 0; start < blob.size; start += CHUNK_BYTES) {
-        const chunk = await blob.slice(start, start + CHUNK_BYTES).arrayBuffer();
-        handle.write(new Uint8Array(chunk), { at: offset + start });
-      }
-    });
+    await writeFromOffset({ path, offset }, (handle) => copyBlob(blob, handle, offset));
   },
   writeFile: ({ path, content, encoding }) =>
     writeBytes(
@@ -113,11 +136,15 @@ const functions: StorageFunctions = {
   async moveFile({ sourcePath, targetPath }) {
     writeCache.delete(sourcePath);
     writeCache.delete(targetPath);
-    const source = await getFileHandle(sourcePath);
-    // OPFS locks the target during a move and rejects a concurrent move to it.
-    await navigator.locks.request(`move/${targetPath}`, () =>
-      accessEntry(targetPath, (directory, name) => source.move(directory, name), { create: true }),
-    );
+    const source = writtenHandles.get(sourcePath) ?? (await getFileHandle(sourcePath));
+    writtenHandles.delete(sourcePath);
+    while (movesByTargetPath.has(targetPath))
+      await Promise.allSettled([movesByTargetPath.get(targetPath)]);
+    const move = accessEntry(targetPath, (directory, name) => source.move(directory, name), {
+      create: true,
+    }).finally(() => movesByTargetPath.delete(targetPath));
+    movesByTargetPath.set(targetPath, move);
+    await move;
   },
   async removePath({ path }) {
     for (const key of [...writeCache.keys()])

@@ -2,6 +2,7 @@ import type { analysisJobs, FileFacts } from '@endleaf/contracts/engine/analysis
 import { EngineError, getEngineErrorCode } from '@endleaf/contracts/engine/engine-error';
 import type { ItemFormat } from '@endleaf/contracts/item';
 import { analyzeComic } from '../comic/analyze-comic';
+import { bufferFileHead } from '../host/range-reader';
 import { createCoverThumbnail } from '../images/cover-thumbnail';
 import type { JobContext, JobHandlers } from '../jobs/job.types';
 import { parseOpfFields } from '../metadata/opf-fields';
@@ -9,6 +10,10 @@ import { analyzePdf } from '../pdf/analyze-pdf';
 import { analyzeEpub } from './analyze-epub';
 import { analyzeText } from './analyze-text';
 import { detectParser, isEndMarkerMissing } from './file-signature';
+
+const SMALL_FILE_BYTES = 128 * 1024;
+/** Covers the signature, and the first entries of a ZIP with their read-ahead. */
+const HEAD_BYTES = 24 * 1024;
 
 function runParser(
   context: JobContext,
@@ -30,11 +35,15 @@ function runParser(
 
 export const analysisJobHandlers: JobHandlers<typeof analysisJobs> = {
   async analyzeFile({ format, password }, context) {
-    const { file } = context;
-    if (file.sizeBytes === 0) throw new EngineError('emptyFile', 'File has sizeBytes=0');
+    const { sizeBytes } = context.file;
+    if (sizeBytes === 0) throw new EngineError('emptyFile', 'File has sizeBytes=0');
+    const file = await bufferFileHead(
+      context.file,
+      sizeBytes <= SMALL_FILE_BYTES ? sizeBytes : HEAD_BYTES,
+    );
     const parser = await detectParser(file, format);
     try {
-      return await runParser(context, parser, password);
+      return await runParser({ ...context, file }, parser, password);
     } catch (error) {
       if (getEngineErrorCode(error) === 'corruptFile' && (await isEndMarkerMissing(file, parser))) {
         throw new EngineError(

@@ -5,6 +5,23 @@ export const COVER_MAX_WIDTH = 400;
 export const COVER_MAX_HEIGHT = 600;
 const COVER_JPEG_QUALITY = 0.8;
 
+/** In Chromium, the first drawing on each new 2D canvas can block a worker on the main thread. */
+let sharedCanvas: OffscreenCanvas | undefined;
+
+/** Captures the top left `width` by `height` pixels synchronously, so `source` can be reused at once. */
+async function encodeCanvasRegion(
+  source: OffscreenCanvas,
+  width: number,
+  height: number,
+): Promise<Blob> {
+  const region = await createImageBitmap(source, 0, 0, width, height);
+  const canvas = new OffscreenCanvas(width, height);
+  const context = canvas.getContext('bitmaprenderer');
+  if (!context) throw new Error(`Bitmap context unavailable: width=${width}, height=${height}`);
+  context.transferFromImageBitmap(region);
+  return canvas.convertToBlob({ type: 'image/jpeg', quality: COVER_JPEG_QUALITY });
+}
+
 /** Scales an image down to the cover size and returns it as a base64 JPEG on a white background. */
 export async function encodeCoverThumbnail(image: ImageBitmap | OffscreenCanvas): Promise<string> {
   // A vertical strip keeps only its top, so that the cover is not a narrow line.
@@ -12,17 +29,15 @@ export async function encodeCoverThumbnail(image: ImageBitmap | OffscreenCanvas)
   const scale = Math.min(1, COVER_MAX_WIDTH / image.width, COVER_MAX_HEIGHT / sourceHeight);
   const width = Math.max(1, Math.round(image.width * scale));
   const height = Math.max(1, Math.round(sourceHeight * scale));
-  const canvas = new OffscreenCanvas(width, height);
-  const context = canvas.getContext('2d', { alpha: false, willReadFrequently: true });
+  sharedCanvas ??= new OffscreenCanvas(COVER_MAX_WIDTH, COVER_MAX_HEIGHT);
+  const context = sharedCanvas.getContext('2d', { alpha: false, willReadFrequently: true });
   if (!context) throw new Error(`2D context unavailable: width=${width}, height=${height}`);
   context.fillStyle = 'white';
-  context.fillRect(0, 0, width, height);
+  context.fillRect(0, 0, COVER_MAX_WIDTH, COVER_MAX_HEIGHT);
   // Bilinear filtering is twice as fast as mipmaps, and does not alias down to half size.
   context.imageSmoothingQuality = scale < 0.5 ? 'medium' : 'low';
   context.drawImage(image, 0, 0, image.width, sourceHeight, 0, 0, width, height);
-  return encodeBase64(
-    await canvas.convertToBlob({ type: 'image/jpeg', quality: COVER_JPEG_QUALITY }),
-  );
+  return encodeBase64(await encodeCanvasRegion(sharedCanvas, width, height));
 }
 
 /** Decodes an image file and returns its cover thumbnail. Rejects as `decodeImage` does. */

@@ -53,6 +53,8 @@ export interface LibraryDatabase {
   /** For reads outside a transaction. Using it inside `write` deadlocks: use `context.db`. */
   db: QueryBuilder;
   write<Result>(operation: (context: WriteContext) => Promise<Result>): Promise<Result>;
+  /** Notifies subscribers of committed changes that their transaction did not report. */
+  publishChanges(topics: ChangeTopic[]): void;
   /** Returns the unsubscribe function. */
   subscribe(listener: (topics: ChangeTopic[]) => void): () => void;
 }

@@ -13,8 +13,13 @@ export async function openDatabase({
   await migrateDatabase(db);
   const listeners = new Set<(topics: ChangeTopic[]) => void>();
 
+  function publishChanges(topics: ChangeTopic[]): void {
+    if (topics.length > 0) listeners.forEach((listener) => listener(topics));
+  }
+
   return {
     db,
+    publishChanges,
     async write(operation) {
       const changedTopics = new Set<ChangeTopic>();
       const result = await db.transaction().execute((transaction) =>
@@ -25,7 +30,7 @@ export async function openDatabase({
           reportChange: (...topics) => topics.forEach((topic) => changedTopics.add(topic)),
         }),
       );
-      if (changedTopics.size > 0) listeners.forEach((listener) => listener([...changedTopics]));
+      publishChanges([...changedTopics]);
       return result;
     },
     subscribe(listener) {

@@ -1,5 +1,6 @@
 import type { Dispatch } from '@reduxjs/toolkit';
-import type { ChangeTopic, LibraryDatabase } from '../database/database.types';
+import { createChangeThrottle } from '../database/change-throttle';
+import type { LibraryDatabase } from '../database/database.types';
 import type { AppServices } from '../services/app-services';
 import { appBackgrounded, appForegrounded, databaseChanged } from './app.actions';
 import { databaseApi } from './database-api';
@@ -7,45 +8,21 @@ import { networkChanged } from './network.slice';
 
 const MIN_INVALIDATION_INTERVAL_MS = 50;
 const MAX_INVALIDATION_INTERVAL_MS = 1000;
-/** Refetching items replaces every visible cell during an import, which slows the import. */
-const MAX_ITEM_INVALIDATION_INTERVAL_MS = 3000;
 
-/**
- * Invalidates queries immediately after a single write. While writes to a topic continue, as
- * during an import, the interval doubles, so that refetching does not compete with them.
- */
+/** Throttles invalidation, so that refetching does not compete with a series of writes. */
 function forwardDatabaseChanges(database: LibraryDatabase, dispatch: Dispatch): () => void {
-  const throttles = new Map<
-    ChangeTopic,
-    { timer: ReturnType<typeof setTimeout>; hasPendingChange: boolean }
-  >();
-
-  function publishTopics(topics: ChangeTopic[], intervalMs: number): void {
-    for (const topic of topics) {
-      const maxIntervalMs =
-        topic === 'items' ? MAX_ITEM_INVALIDATION_INTERVAL_MS : MAX_INVALIDATION_INTERVAL_MS;
-      const timer = setTimeout(() => {
-        const hasPendingChange = throttles.get(topic)?.hasPendingChange;
-        throttles.delete(topic);
-        if (hasPendingChange) publishTopics([topic], Math.min(intervalMs * 2, maxIntervalMs));
-      }, intervalMs);
-      throttles.set(topic, { timer, hasPendingChange: false });
-    }
-    dispatch(databaseApi.util.invalidateTags(topics));
-    dispatch(databaseChanged({ topics }));
-  }
-
-  const unsubscribe = database.subscribe((topics) => {
-    const idleTopics = topics.filter((topic) => !throttles.has(topic));
-    for (const topic of topics) {
-      const throttle = throttles.get(topic);
-      if (throttle) throttle.hasPendingChange = true;
-    }
-    if (idleTopics.length > 0) publishTopics(idleTopics, MIN_INVALIDATION_INTERVAL_MS);
+  const throttle = createChangeThrottle({
+    minIntervalMs: MIN_INVALIDATION_INTERVAL_MS,
+    maxIntervalMs: MAX_INVALIDATION_INTERVAL_MS,
+    onPublish(topics) {
+      dispatch(databaseApi.util.invalidateTags(topics));
+      dispatch(databaseChanged({ topics }));
+    },
   });
+  const unsubscribe = database.subscribe(throttle.reportChanges);
   return () => {
     unsubscribe();
-    throttles.forEach(({ timer }) => clearTimeout(timer));
+    throttle.takePendingTopics();
   };
 }
 

@@ -16,6 +16,7 @@ import {
 import { appBackgrounded, appForegrounded } from '../../store/app.actions';
 import { networkChanged, selectNetworkState } from '../../store/network.slice';
 import type { AppServices } from '../app-services';
+import { organizeAllItems } from '../organizer/organize-items';
 import { selectIsOrganizingEnabled } from '../organizer/organizer.selectors';
 import { queueCancelled } from './import.actions';
 import {
@@ -32,11 +33,14 @@ import { importFile } from './pipeline/import-file';
 import { getJobPaths, recoverInterruptedJobs } from './pipeline/job-files';
 import { createJobWriter, type JobWriter } from './pipeline/job-writer';
 import { createSpaceCheck, type SpaceCheck } from './pipeline/space-check';
+import { createThrottledDatabase, type ThrottledDatabase } from './pipeline/throttled-database';
 
 const MAX_COPYING_JOB_COUNT = 6;
 /** Copied files wait for the engine, so that its workers never wait for a copy or a commit. */
 const MAX_ACTIVE_JOB_COUNT = 24;
 const PROGRESS_INTERVAL_MS = 500;
+/** The organiser's saga sees only the throttled changes, so the queue runs it between them. */
+const JOBS_PER_ORGANIZER_RUN = 80;
 
 type JobOutcome = Omit<JobUpdate, 'jobId'>;
 
@@ -56,7 +60,9 @@ interface ImportQueue {
   wakeChannel: Channel<true>;
   progressChannel: Channel<ReturnType<typeof copyProgressed>>;
   hasSpace: SpaceCheck;
+  throttledDatabase: ThrottledDatabase;
   writer: JobWriter;
+  completedJobCount: number;
 }
 
 function getFailureUpdate(job: ActiveJob, error: ImportErrorCode): JobOutcome {
@@ -65,6 +71,15 @@ function getFailureUpdate(job: ActiveJob, error: ImportErrorCode): JobOutcome {
   const isInterrupted =
     error === 'storageFull' || (job.wasBackgrounded && RETRYABLE_ERROR_CODES.includes(error));
   return isInterrupted ? { state: 'queued' } : { state: 'failed', error };
+}
+
+function* organizeImportedItems(queue: ImportQueue): SagaIterator {
+  const isOrganizingEnabled = yield* select(selectIsOrganizingEnabled);
+  yield* call(() =>
+    organizeAllItems(queue.throttledDatabase, { isOrganizingEnabled }).catch((error: unknown) =>
+      queue.services.adapters.crashReporter.reportError(error),
+    ),
+  );
 }
 
 function* runJob(queue: ImportQueue, job: ClaimedJob): SagaIterator {
@@ -99,6 +114,9 @@ function* runJob(queue: ImportQueue, job: ClaimedJob): SagaIterator {
         queue.progressChannel.put(copyProgressed({ jobId: job.id, copiedBytes }));
       },
     });
+    queue.completedJobCount += 1;
+    if (queue.completedJobCount % JOBS_PER_ORGANIZER_RUN === 0)
+      yield* fork(organizeImportedItems, queue);
   } catch (error) {
     const code = getImportErrorCode(error);
     if (code === 'storageFull' && !activeJob.abortUpdate) yield* put(queuePaused('storageFull'));
@@ -149,6 +167,7 @@ function* scheduleJobs(queue: ImportQueue): SagaIterator {
       } else if (queue.activeJobs.size === 0 && releaseWakeLock) {
         releaseWakeLock();
         releaseWakeLock = undefined;
+        queue.throttledDatabase.flushChanges();
         yield* put(queueStopped());
         yield* call(clearObsoletePause, queue);
       }
@@ -187,12 +206,15 @@ function* watchQueueActions(queue: ImportQueue): SagaIterator {
 
 /** Runs the persisted jobs with bounded concurrency. Any write to `importJobs` wakes it. */
 export function* runImportQueue(services: AppServices): SagaIterator {
+  const throttledDatabase = createThrottledDatabase(services.database);
   const queue: ImportQueue = {
     services,
     activeJobs: new Set(),
     wakeChannel: channel(buffers.sliding(1)),
     progressChannel: channel(),
-    writer: createJobWriter(services.database),
+    throttledDatabase,
+    writer: createJobWriter(throttledDatabase),
+    completedJobCount: 0,
     hasSpace: createSpaceCheck(services.adapters.fileStorage),
   };
   const unsubscribe = services.database.subscribe((topics) => {
@@ -205,5 +227,6 @@ export function* runImportQueue(services: AppServices): SagaIterator {
     yield* call(scheduleJobs, queue);
   } finally {
     unsubscribe();
+    throttledDatabase.flushChanges();
   }
 }
