@@ -24,6 +24,8 @@ import { useLibraryStyles } from './library.styles';
 /** From this width the controls share two rows, which leaves room for covers in landscape. */
 const MIN_WIDE_CONTENT_WIDTH = 600;
 
+const MemoizedImportIndicator = memo(ImportIndicator);
+
 const HeaderButtons = memo(function HeaderButtons(): ReactElement {
   const { t } = useTranslation('library');
   const navigation = useNavigation();
@@ -78,7 +80,7 @@ export function LibraryScreen(): ReactElement {
         </>
       }
     >
-      <ImportIndicator />
+      <MemoizedImportIndicator />
       {isLibraryEmpty ? (
         <StatusView icon={LibraryBig} title={t('emptyTitle')} message={t('emptyMessage')}>
           <Button label={t('importFiles')} onPress={() => dispatch(importSheetOpened())} />

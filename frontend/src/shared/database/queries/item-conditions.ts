@@ -74,7 +74,7 @@ export function compileItemFilter({ filter, now }: AtTime<{ filter: ItemFilter }
   const {
     kind,
     readStatus,
-    searchText,
+    searchText = '',
     rules = [],
     manualCollectionId,
     excludedCollectionId,
@@ -95,7 +95,9 @@ export function compileItemFilter({ filter, now }: AtTime<{ filter: ItemFilter }
         : compileFacetCondition(facet, sql`key = ${key}`),
     );
   }
-  const isSelective = manualCollectionId ?? facetValue ?? readStatus === 'reading';
+  // One character matches so many items that a covering index is faster than their table rows.
+  const isSelective =
+    manualCollectionId || facetValue || readStatus === 'reading' || searchText.length > 1;
   conditions.push(isSelective ? sql`+items.deleted = 0` : sql`items.deleted = 0`);
   return sql`${sql.join(conditions, sql` AND `)}`;
 }

@@ -1,4 +1,5 @@
 import { type NotNull, sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/sqlite';
 import {
   createLibraryEntry,
   type ItemFilter,
@@ -17,6 +18,7 @@ import { countRows, listIndexSections } from './index-sections';
 import { type AtTime, compileItemFilter, compileNoteSearch } from './item-conditions';
 import { compileEntrySource, compileItemOrder } from './item-order';
 import {
+  type ItemSummaryRow,
   parseItemSummary,
   PERCENT_EXPRESSION,
   READ_STATUS_EXPRESSION,
@@ -66,6 +68,15 @@ async function listStacks(
   return rows;
 }
 
+/** Drivers return one JSON value much faster than the same values as rows. */
+async function listSummaryRows(db: QueryBuilder, itemIds: string[]): Promise<ItemSummaryRow[]> {
+  const rows = selectItemSummaries(db).clearWhere().where('id', 'in', createValueList(itemIds));
+  const { json } = await db
+    .selectNoFrom(jsonArrayFrom(rows).$castTo<string>().as('json'))
+    .executeTakeFirstOrThrow();
+  return JSON.parse(json) as ItemSummaryRow[];
+}
+
 /** Orders narrow index rows first, and then reads only the table rows that the range contains. */
 export async function listLibraryEntries(
   db: QueryBuilder,
@@ -83,10 +94,10 @@ export async function listLibraryEntries(
   );
   const stacks = new Map(stackRows.map((stack) => [stack.seriesKey, stack]));
   const partialEntries = rows.map(({ id, stackKey }) => stacks.get(stackKey) ?? { id });
-  const summaryRows = await selectItemSummaries(db)
-    .clearWhere()
-    .where('id', 'in', createValueList(partialEntries.map(({ id }) => id)))
-    .execute();
+  const summaryRows = await listSummaryRows(
+    db,
+    partialEntries.map(({ id }) => id),
+  );
   const summaries = new Map(summaryRows.map((row) => [row.id, row]));
   return partialEntries.flatMap((partialEntry) => {
     const summary = summaries.get(partialEntry.id);

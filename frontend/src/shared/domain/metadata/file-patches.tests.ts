@@ -139,3 +139,14 @@ test('only an article takes its authors from the names below its title', () => {
   ]);
   expect(deriveValues('a.pdf', { pages: [[...heading, body]] }).authors).toEqual([]);
 });
+
+test('affiliations in the font size of the names are not authors', () => {
+  const page = [
+    '# Tides of the North Sea',
+    'Ada Marsh1,2*, Ben J Stone1',
+    '1Harbour Institute,',
+    'London, United Kingdom',
+    'Abstract',
+  ];
+  expect(deriveValues('a.pdf', { pages: [page] }).authors).toEqual(['Ada Marsh', 'Ben J Stone']);
+});
