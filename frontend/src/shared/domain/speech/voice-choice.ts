@@ -1,3 +1,14 @@
+/** Returns a book's language as a BCP 47 tag, or undefined when `tag` names no single language. */
+export function normalizeLanguageTag(tag = ''): string | undefined {
+  const hyphenatedTag = tag.trim().replaceAll('_', '-');
+  if (!/^(?!und|mul|zxx)[a-z]{2,3}(-|$)/i.test(hyphenatedTag)) return undefined;
+  try {
+    return Intl.getCanonicalLocales(hyphenatedTag)[0];
+  } catch {
+    return undefined;
+  }
+}
+
 function splitTag(language: string): string[] {
   return language.toLowerCase().split(/[-_]/);
 }

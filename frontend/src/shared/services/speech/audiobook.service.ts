@@ -15,11 +15,14 @@ import {
 import type { Item } from '../../domain/item';
 import { getResumePosition } from '../../domain/resume-position';
 import { inferScriptLanguage } from '../../domain/speech/speech-text';
-import { rankVoices } from '../../domain/speech/voice-choice';
+import { normalizeLanguageTag, rankVoices } from '../../domain/speech/voice-choice';
 import type { AppServices } from '../app-services';
 import { SentenceSource } from './sentence-source';
 import type { SpeechDocument } from './speech-document';
 import { type PlayerState, SpeechPlayer } from './speech-player';
+
+/** Each saved reading position starts a sync, so continuous speech saves it no more often than this. */
+const POSITION_SAVE_INTERVAL_MS = 30_000;
 
 export type SeekTarget = { locator: string } | { percent: number };
 
@@ -71,7 +74,7 @@ export async function openAudiobook(
 
   const deviceLanguage = Intl.DateTimeFormat().resolvedOptions().locale;
   const language =
-    book.language ??
+    normalizeLanguageTag(book.language) ??
     inferScriptLanguage(
       (await source.loadSection(cursor.sectionIndex)).map(({ text }) => text).join(''),
     ) ??
@@ -81,15 +84,22 @@ export async function openAudiobook(
   if (!voice) return 'noVoice';
 
   let sentenceLocator = cursor.sentence.locator;
+  let positionSavedAt = adapters.clock.getTime();
   function saveCheckpoint({
     status,
     rate,
     voiceId,
     cursor: { sentence, sectionIndex, charIndex },
   }: PlayerState): void {
+    const now = adapters.clock.getTime();
+    const isDue =
+      status !== 'playing' || Math.abs(now - positionSavedAt) >= POSITION_SAVE_INTERVAL_MS;
     // The first sentence may begin on the previous page, so it leaves the reading position as it is.
-    const hasMoved = sentence.locator !== sentenceLocator;
-    if (hasMoved) locator = sentenceLocator = sentence.locator;
+    const shouldSavePosition = isDue && sentence.locator !== sentenceLocator;
+    if (shouldSavePosition) {
+      locator = sentenceLocator = sentence.locator;
+      positionSavedAt = now;
+    }
     const checkpoint = {
       itemId,
       locator,
@@ -100,7 +110,7 @@ export async function openAudiobook(
     };
     writeDatabase(async (context) => {
       await saveAudioSession(context, checkpoint);
-      if (hasMoved)
+      if (shouldSavePosition)
         await saveReadingPosition(context, {
           itemId,
           locator: sentence.locator,
