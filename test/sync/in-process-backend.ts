@@ -14,9 +14,9 @@ import { createFakeClock } from '../support/test-database';
 export const configuration = { backendUrl: 'http://localhost' };
 
 /** The in-memory backend, reached without sockets. Its clock advances with each request. */
-export async function createInProcessBackend() {
+export async function createInProcessBackend(overrides = {}) {
   const clock = createFakeClock();
-  const dependencies = createFakeDependencies(clock.getTime);
+  const dependencies = { ...createFakeDependencies(clock.getTime), ...overrides };
   const server = createFastify();
   await server.register(registerApiRoutes, { dependencies });
   await server.ready();
