@@ -87,6 +87,35 @@ test('acceptance 12 the sync toggle opens the plans when signed out, and nothing
   expect(urls.filter((url) => /\/(sync|files)\//.test(url))).toEqual([]);
 });
 
+test('"Delete all data" during a sync deletes nothing from the cloud', async ({ page }) => {
+  const listItems = () => querySql(page, 'SELECT title, syncState, deleted FROM items');
+  const expectedItems = [{ title: 'Field Notes', syncState: 'synced', deleted: 0 }];
+  await importFiles(page, [TEXT_FILE]);
+  await openTab(page, 'Settings');
+  const email = await signIn(page);
+  await subscribeToPro(page);
+  await expect.poll(listItems).toEqual(expectedItems);
+
+  // The pull stays unanswered, so the erasure begins in the middle of an exchange.
+  const urls = recordBackendRequests(page);
+  await page.route('**', (route) => {
+    const header = route.request().headers()[RELAY_REQUEST_HEADER];
+    if (!header || !decodeRelayHeader(header).url.endsWith('/sync/pull')) void route.continue();
+  });
+  await page.getByRole('button', { name: 'Sync now' }).tap();
+  await expect.poll(() => urls).toContainEqual(expect.stringContaining('/sync/pull'));
+  await page.getByRole('button', { name: 'Delete all data' }).tap();
+  await page.getByRole('button', { name: 'Delete everything' }).tap();
+  await expect(page.getByText('Your library is empty')).toBeVisible();
+  await expect.poll(() => urls).toContainEqual(expect.stringContaining('/auth/sign-out'));
+  expect(urls.filter((url) => /\/(sync\/push|files)/.test(url))).toEqual([]);
+
+  await page.unrouteAll();
+  await openTab(page, 'Settings');
+  await signIn(page, { email });
+  await expect.poll(listItems).toEqual(expectedItems);
+});
+
 test('a lookup queued offline fills an author and a cover after reconnecting', async ({ page }) => {
   const [{ title, author }] = CATALOG_BOOKS;
   const urls = recordBackendRequests(page);

@@ -5,10 +5,12 @@ function isFutureTimestamp(key: string, value: unknown, maxTime: number): boolea
 
 export function hasFutureTimestamp(value: unknown, maxTime: number): boolean {
   if (typeof value !== 'object' || value === null) return false;
-  return Object.entries(value).some(
-    ([key, property]) =>
-      isFutureTimestamp(key, property, maxTime) || hasFutureTimestamp(property, maxTime),
-  );
+  for (const key in value) {
+    const property = (value as Record<string, unknown>)[key];
+    if (isFutureTimestamp(key, property, maxTime) || hasFutureTimestamp(property, maxTime))
+      return true;
+  }
+  return false;
 }
 
 /** Lowers each timestamp to `maxTime`, at any depth. Returns `value` itself when none exceeds it. */

@@ -69,10 +69,14 @@ async function listUnreferencedHashes(
   ];
 }
 
-/** Returns the rows that a push affects, before and after it. It writes nothing. */
+/**
+ * Returns the rows that a push affects, before and after it. It writes nothing. A record that the
+ * merge leaves as it is keeps its row from `pushedRows` or from the store, and is not encoded again.
+ */
 export async function mergeWithStoredRecords(
   transaction: AccountTransaction,
   records: SyncRecord[],
+  pushedRows: ReadonlyMap<SyncRecord, RecordContent>,
 ): Promise<{ rows: RecordContent[]; previousRows: RecordContent[]; unreferencedHashes: string[] }> {
   const annotatedItemIds = listValues(records, 'annotation').map(({ itemId }) =>
     getItemRowId(itemId),
@@ -83,6 +87,7 @@ export async function mergeWithStoredRecords(
   });
   const merged: MergedRecords = new Map(previousRows.map((row) => [row.id, decodeRecord(row)]));
   const previousRecords = [...merged.values()];
+  const storedRows = new Map(previousRecords.map((record, index) => [record, previousRows[index]]));
   for (const record of records) {
     const rowId = getRowId(record);
     const current = merged.get(rowId);
@@ -90,7 +95,9 @@ export async function mergeWithStoredRecords(
   }
   await retainAnnotatedItems(transaction, merged);
   return {
-    rows: [...merged.values()].map(encodeRecord),
+    rows: [...merged.values()].map(
+      (record) => pushedRows.get(record) ?? storedRows.get(record) ?? encodeRecord(record),
+    ),
     previousRows,
     unreferencedHashes: await listUnreferencedHashes(transaction, merged, previousRecords),
   };

@@ -67,9 +67,11 @@ async function applyPush(
     isLocked,
   }: PushRequest & { clampedRecords: SyncRecord[]; now: number; isLocked: boolean },
 ): Promise<PushResult> {
+  const pushedRows = new Map(records.map((record) => [record, encodeRecord(record)]));
   const { rows, previousRows, unreferencedHashes } = await mergeWithStoredRecords(
     transaction,
     clampedRecords,
+    pushedRows,
   );
   const releasedBlobs = await getStoredBlobs(transaction, {
     accountId: transaction.account.id,
@@ -89,7 +91,7 @@ async function applyPush(
     previousRows: [...previousRows, ...releasedBlobs.map(encodeBlob)],
     now,
   });
-  const pushedJson = indexJsonById(records.map(encodeRecord));
+  const pushedJson = indexJsonById([...pushedRows.values()]);
   return {
     account,
     releasedStorageKeys,

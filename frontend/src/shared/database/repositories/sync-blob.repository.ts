@@ -58,6 +58,12 @@ export async function reconcileSyncStates(context: WriteContext): Promise<void> 
   if (rows.length > 0) context.reportChange('items');
 }
 
+/** Makes every item `local`, for an account whose cloud data no longer exists. */
+export async function forgetRemoteBlobs(context: WriteContext): Promise<void> {
+  await context.db.deleteFrom('remoteBlobs').execute();
+  await reconcileSyncStates(context);
+}
+
 /** Shows each downloaded cover that its item still waits for. Any other counts as replaced. */
 export async function completeCoverDownloads(
   context: WriteContext,

@@ -24,6 +24,18 @@ export async function linkLibrary(
   return link;
 }
 
+/**
+ * Restarts sync if the library is linked to `account`. A cursor is trusted for one session only,
+ * because a server that was restored from a backup assigns the same sequence numbers again.
+ */
+export async function relinkLibrary(
+  context: WriteContext,
+  account: Pick<SyncLink, 'userId' | 'email'>,
+): Promise<void> {
+  if ((await getSyncLink(context.db))?.userId === account.userId)
+    await linkLibrary(context, account);
+}
+
 export async function updateSyncLink(
   { db }: WriteContext,
   changes: Partial<SyncLink>,

@@ -5,6 +5,8 @@ import {
 } from '@endleaf/contracts/api/auth';
 import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
+import { forgetRemoteBlobs } from '../../database/repositories/sync-blob.repository';
+import { relinkLibrary } from '../../database/repositories/sync-link.repository';
 import type { RootState } from '../../store/root-reducer';
 import type { AppServices } from '../app-services';
 import { sessionEnded, sessionRejected, sessionStarted } from './account.slice';
@@ -48,6 +50,7 @@ export function signIn(body: VerifyCodeRequest): AccountThunk {
       body,
       responseSchema: sessionSchema,
     });
+    await services.database.write((context) => relinkLibrary(context, session.account));
     await getBackendSession(services).saveSession(session);
     dispatch(sessionStarted(session.account));
   };
@@ -69,5 +72,6 @@ export function deleteAccount(): AccountThunk {
     );
     dispatch(sessionEnded());
     await getBackendSession(services).clearSession({ shouldRevoke: false });
+    await services.database.write(forgetRemoteBlobs);
   };
 }
