@@ -57,6 +57,8 @@ describe('testConnection', () => {
     ['wrongType', () => new Response('<html>Welcome</html>')],
     ['wrongType', () => new Response('<feed><entry><link href="/post"/></entry></feed>')],
     ['loginPage', () => new Response(BODIES.loginPage)],
+    ['wrongType', ({ url }) => createStatusResponse(url.endsWith('/') ? 403 : 404)],
+    ['forbidden', () => createStatusResponse(403)],
     ['serverError', () => createStatusResponse(502)],
   ])('reports %s', async (failure, handleRequest) => {
     expect(await runTest('opds', 'nas.example/', handleRequest)).toMatchObject({ failure });

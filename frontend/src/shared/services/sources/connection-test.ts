@@ -83,10 +83,11 @@ async function findRootUrl(
       failures.push(getFailure(error));
     }
   }
-  // Any web application has a login page. Only one on every path indicates a sign-in gateway.
-  if (failures.every((failure) => failure === 'loginPage')) throw new SourceError('loginPage');
   const [failure = 'notFound'] = failures;
-  throw new SourceError(['notFound', 'loginPage'].includes(failure) ? 'wrongType' : failure);
+  // Many servers have a login page or refuse one path. Access is the cause only if all paths agree.
+  const isIncidental =
+    ['loginPage', 'forbidden'].includes(failure) && failures.some((other) => other !== failure);
+  throw new SourceError(isIncidental || failure === 'notFound' ? 'wrongType' : failure);
 }
 
 async function completeBaseUrl(
