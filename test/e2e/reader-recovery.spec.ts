@@ -6,6 +6,7 @@ import {
   importAndOpenBook,
   listMarkedTexts,
   selectText,
+  tapPageEdge,
   tapText,
 } from '../support/book-actions';
 import { BOOK_TITLE, createEpubFile } from '../support/book-fixtures';
@@ -104,7 +105,9 @@ test('the position that listening stored survives an engine restart on the way b
   await expectVisibleText(page, 'Entry5x9:');
 });
 
-test('a note that arrives while its menu or editor is open is not overwritten', async ({ page }) => {
+test('a note that arrives while its menu or editor is open is not overwritten', async ({
+  page,
+}) => {
   const listAnnotations = () => querySql(page, 'SELECT colour, noteText FROM annotations');
   await importAndOpenBook(page, createEpubFile());
   await selectText(page, 'Entry1x2:');
@@ -124,4 +127,20 @@ test('a note that arrives while its menu or editor is open is not overwritten', 
   await page.getByRole('button', { name: 'Save' }).tap();
   await waitForSheetToClose(page);
   expect(await listAnnotations()).toEqual([{ colour: 'pink', noteText: 'Second draft' }]);
+});
+
+test('reading a linked appendix to its last page does not finish the book', async ({ page }) => {
+  const chapters = [
+    { title: 'One', body: '<p>See <a href="chapter-3.xhtml">the appendix</a>.</p>' },
+    { title: 'Two', body: '<p>Unread</p>' },
+    { title: 'Appendix', body: '<p>High water</p><p style="break-before: column">Low water</p>' },
+  ];
+  await importAndOpenBook(page, createEpubFile({ chapters }));
+  await tapText(page, 'the appendix');
+  await expectVisibleText(page, 'High water');
+  await tapPageEdge(page, 'right');
+  await expect.poll(async () => (await getStoredPosition(page))?.percent).toBe(100);
+  await getReturnButton(page).tap();
+  await expectVisibleText(page, 'See the appendix');
+  expect(await querySql(page, 'SELECT status FROM readStatuses')).toEqual([{ status: 'reading' }]);
 });

@@ -50,8 +50,14 @@ export function useReadingPosition({
   const navigation = useNavigation();
   const writeDatabase = useDatabaseWrite();
   const [location, setLocation] = useState<ReaderLocation | null>(null);
-  const { returnPoint, recordJump, recordStep, persistReturnPoint, clearReturnPoint } =
-    useReturnPoint({ itemId, storedPosition, opensPassage: passageLocator !== undefined });
+  const {
+    returnPoint,
+    recordJump,
+    recordStep,
+    isFollowingLink,
+    persistReturnPoint,
+    clearReturnPoint,
+  } = useReturnPoint({ itemId, storedPosition, opensPassage: passageLocator !== undefined });
   const tracked = useRef({
     location,
     // A reflow changes the reported locator but not this one, so repeated reflows do not drift.
@@ -134,8 +140,8 @@ export function useReadingPosition({
       tracked.requestedLocator = null;
       scheduleSave(change);
       if (change.cause !== 'scroll') void flushSave();
-      if (change.location.isAtEnd && isReadingStep(change))
-        markFinished();
+      // Reading a linked endnote on the last page does not finish the item.
+      if (change.location.isAtEnd && isReadingStep(change) && !isFollowingLink()) markFinished();
     },
     goToReturnPoint() {
       if (!returnPoint) return;

@@ -17,6 +17,8 @@ export interface ReturnPointTracker {
   returnPoint: ReturnPoint | null;
   recordJump: (jump: Jump) => void;
   recordStep: () => void;
+  /** Whether the return point is the page of a link that the user followed. */
+  isFollowingLink: () => boolean;
   /** Call when `savedLocator` replaces the stored position. */
   persistReturnPoint: (savedLocator: string) => void;
   clearReturnPoint: () => void;
@@ -42,7 +44,7 @@ export function useReturnPoint({
     if (values.savedLocator === locator) return values.returnPoint;
     return opensPassage ? { locator, percent } : null;
   });
-  const tracked = useRef({ returnPoint, stepCount: 0, isPersistent: true }).current;
+  const tracked = useRef({ returnPoint, stepCount: 0, isLink: false, isPersistent: true }).current;
 
   function clearReturnPoint(): void {
     tracked.returnPoint = null;
@@ -56,12 +58,13 @@ export function useReturnPoint({
       tracked.stepCount = 0;
       // A link returns to its own page. Repeated scrubbing or searching returns to where it began.
       if (tracked.returnPoint && !isLink) return;
-      Object.assign(tracked, { returnPoint: origin, isPersistent });
+      Object.assign(tracked, { returnPoint: origin, isLink, isPersistent });
       setReturnPoint(origin);
     },
     recordStep() {
       if (++tracked.stepCount >= MAX_STEP_COUNT) clearReturnPoint();
     },
+    isFollowingLink: () => tracked.returnPoint !== null && tracked.isLink,
     persistReturnPoint(savedLocator) {
       if (tracked.returnPoint && tracked.isPersistent)
         changeValues({ returnPoint: tracked.returnPoint, savedLocator });
