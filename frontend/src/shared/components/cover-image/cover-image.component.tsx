@@ -29,7 +29,7 @@ export const CoverImage = memo(function CoverImage({
     <Image
       source={uri}
       recyclingKey={uri}
-      alt=""
+      accessibilityLabel=""
       cachePolicy="memory"
       onError={() => setFailedUri(uri)}
       style={[styles.cover, { width, height }]}
