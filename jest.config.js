@@ -33,6 +33,8 @@ module.exports = {
       displayName: 'unit',
       roots,
       testMatch: ['**/*.tests.ts'],
+      // Each global lookup crosses the vm context, which slows pixel loops.
+      sandboxInjectedGlobals: ['Math'],
       transform: {
         '\\.(tsx?|m?js)$': [
           '@swc/jest',
