@@ -12,9 +12,7 @@ export function runPanelJob(
   return page.evaluate(
     async ({ base64, parameters }) => {
       const path = 'cache/inspected-page';
-      const blob = new Blob([
-        Uint8Array.from(atob(base64), (character) => character.charCodeAt(0)),
-      ]);
+      const blob = new Blob([Uint8Array.fromBase64(base64)]);
       await window.endleaf.writeBlob({ path, blob });
       return window.endleaf.services.engine.runJob({
         name: 'detectPanels',

@@ -1,7 +1,7 @@
 import { buildCbr } from '../../dev/file-builders/build-cbr';
 import { buildCbz } from '../../dev/file-builders/build-cbz';
 import {
-  changeComicSetting,
+  changeComicSettings,
   drawPanelPage,
   drawPlainPage,
   encodePages,
@@ -46,7 +46,7 @@ for (const { title, fileName, buildArchive, isRightToLeft } of [
       fileName,
       buildArchive({ pages, comicInfo: { Manga: isRightToLeft ? 'YesAndRightToLeft' : 'No' } }),
     );
-    await changeComicSetting(page, 'radio', 'Guided');
+    await changeComicSettings(page, 'Guided');
 
     for (const [panelIndex, cellNumber] of expectedCells.entries()) {
       await expectComicView(page, `Page 1, Panel ${panelIndex + 1} of 4`);
@@ -66,15 +66,21 @@ for (const { title, fileName, buildArchive, isRightToLeft } of [
   });
 }
 
-test('a double tap shows the whole page, and the panel survives a mode change and a restart', async ({
+test('a double tap picks a panel, which survives a mode change and a restart, and the next issue keeps the settings', async ({
   page,
 }) => {
-  await openComic(
+  const pages = await encodePages([drawPanelPage(1), drawPlainPage(2)]);
+  await importFiles(
     page,
-    'Tides.cbz',
-    buildCbz({ pages: await encodePages([1, 2].map(drawPanelPage)) }),
+    ['Ebb', 'Flow'].map((title, index) => ({
+      name: `${title}.cbz`,
+      buffer: buildCbz({ pages, comicInfo: { Title: title, Series: 'Tides', Number: index + 1 } }),
+    })),
   );
-  await changeComicSetting(page, 'radio', 'Guided');
+  const firstIssue = getItemCells(page).filter({ hasText: 'Ebb' });
+  await firstIssue.tap();
+  await expectComicView(page, 'Page 1');
+  await changeComicSettings(page, 'Guided');
   await expectCellAt(page, CENTER, '1/1');
   await expectCellAt(page, { x: 195, y: 790 }, 'dark');
   expect(await getStoredPosition(page)).toBeUndefined();
@@ -85,29 +91,23 @@ test('a double tap shows the whole page, and the panel survives a mode change an
   await expectCellAt(page, CENTER, '1/3');
   await expect.poll(() => getStoredPosition(page)).toMatchObject({ locator: '1:3' });
 
-  await changeComicSetting(page, 'radio', 'Vertical strip');
+  await changeComicSettings(page, 'Vertical strip');
   await expectComicView(page, 'Page 1');
   await restartApp(page);
-  await getItemCells(page).tap();
-  await changeComicSetting(page, 'radio', 'Guided');
+  await firstIssue.tap();
+  await changeComicSettings(page, 'Guided');
   await expectComicView(page, 'Page 1, Panel 3 of 4');
-});
 
-test('the next issue of a series opens with the same mode and direction', async ({ page }) => {
-  const pages = await encodePages([drawPanelPage(1), drawPlainPage(2)]);
-  await importFiles(
-    page,
-    ['Ebb', 'Flow'].map((title, index) => ({
-      name: `${title}.cbz`,
-      buffer: buildCbz({ pages, comicInfo: { Title: title, Series: 'Tides', Number: index + 1 } }),
-    })),
-  );
-  await getItemCells(page).filter({ hasText: 'Ebb' }).tap();
-  await changeComicSetting(page, 'radio', 'Guided');
-  await changeComicSetting(page, 'switch', 'Right to left');
+  await changeComicSettings(page, 'Right to left');
   await goToPage(page, 2);
   await expectCellAt(page, CENTER, '2/1');
   await performSwipe(page, 'right');
-  await page.getByRole('button', { name: 'Read next' }).tap();
+  // A tap can be lost directly after a swipe, while the sheet is still sliding in.
+  const readNextButton = page.getByRole('button', { name: 'Read next' });
+  await readNextButton.waitFor();
+  await expect(async () => {
+    if (await readNextButton.isVisible()) await readNextButton.tap({ timeout: 5000 });
+    await expect(readNextButton).toBeHidden({ timeout: 5000 });
+  }).toPass();
   await expectCellAt(page, CENTER, '1/2');
 });

@@ -1,7 +1,7 @@
+import { Uint8ArrayReader, Uint8ArrayWriter, ZipWriter } from '@zip.js/zip.js';
 import { buildCbz } from '../../dev/file-builders/build-cbz';
-import { buildPdf } from '../../dev/file-builders/build-pdf';
 import {
-  changeComicSetting,
+  changeComicSettings,
   drawPanelPage,
   drawPlainPage,
   encodePages,
@@ -11,7 +11,6 @@ import {
   performDoubleTap,
 } from '../support/comic-actions';
 import { performDrag, performPinch, performSwipe } from '../support/gestures';
-import { importFiles } from '../support/import-files';
 import { getItemCells } from '../support/library-actions';
 import { expect, test } from '../support/preview-test';
 import {
@@ -22,6 +21,16 @@ import {
 } from '../support/reader-actions';
 
 const CENTER = { x: 195, y: 410 };
+
+// The specs of guided mode cover animated steps.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+async function buildZip64(entries: Record<string, Uint8Array>) {
+  const writer = new ZipWriter(new Uint8ArrayWriter(), { zip64: true, useWebWorkers: false });
+  for (const [name, bytes] of Object.entries(entries))
+    await writer.add(name, new Uint8ArrayReader(new Uint8Array(bytes)));
+  return writer.close();
+}
 
 test('page mode turns by tap and swipe, zooms, pans and jumps by thumbnail', async ({ page }) => {
   const topLeft = { x: 100, y: 260 };
@@ -86,11 +95,12 @@ test('landscape pairs pages from the right in manga, and shows covers and wide p
 test('a strip taller than a texture scrolls to its end and resumes within a page', async ({
   page,
 }) => {
-  const pages = await encodePages(
-    [1, 2].map((number) => drawPlainPage(number, { width: 1000, height: 10_000, bandCount: 5 })),
-  );
+  const pages = await encodePages([
+    drawPlainPage(1, { width: 840, height: 8400, bandCount: 5 }),
+    drawPlainPage(2),
+  ]);
   await openComic(page, 'Tower.cbz', buildCbz({ pages }));
-  await changeComicSetting(page, 'radio', 'Vertical strip');
+  await changeComicSettings(page, 'Vertical strip');
   await showReaderBars(page);
   for (let stepCount = 0; stepCount < 3; stepCount += 1)
     await page.getByRole('button', { name: 'Next page' }).tap();
@@ -108,10 +118,10 @@ test('a strip taller than a texture scrolls to its end and resumes within a page
   await expect.poll(() => getStoredPosition(page)).toMatchObject({ percent: 100 });
 });
 
-test('every image format shows, in natural order, and an undecodable page shows a message', async ({
+test('a ZIP64 archive shows every image format in natural order, and a message for an undecodable page', async ({
   page,
 }) => {
-  const extraEntries = {
+  const entries = {
     'art/10.gif': await drawPlainPage(5).gif().toBuffer(),
     'art/2.5.webp': await drawPlainPage(3).webp().toBuffer(),
     'art/2.avif': await drawPlainPage(2).avif({ effort: 0 }).toBuffer(),
@@ -120,24 +130,35 @@ test('every image format shows, in natural order, and an undecodable page shows 
     'art/11.jpg': await drawPlainPage(6).linear(0, 160).toColourspace('b-w').jpeg().toBuffer(),
     '__MACOSX/art/._1.png': Buffer.from('resource fork'),
   };
-  await openComic(page, 'Formats.cbr', buildCbz({ pages: [], extraEntries }));
-  for (const [pageIndex, expectedCell] of ['1/1', '2/1', '3/1', null, '5/1', '4/4'].entries()) {
-    if (pageIndex > 0) await page.touchscreen.tap(370, 400);
-    await expectComicView(page, `Page ${pageIndex + 1}`);
+  await openComic(page, 'Formats.cbr', await buildZip64(entries));
+  async function turnToPage(pageNumber: number, expectedCell?: string) {
+    await page.touchscreen.tap(370, 400);
+    await expectComicView(page, `Page ${pageNumber}`);
     if (expectedCell) await expectCellAt(page, CENTER, expectedCell);
-    else await expect(page.getByText('Page 4 can’t be shown')).toBeInViewport({ ratio: 1 });
   }
-});
-
-test('a scanned PDF can be read as a comic', async ({ page }) => {
-  const [jpeg] = await encodePages([drawPanelPage(1)]);
-  await importFiles(page, [
-    { name: 'Tides.pdf', buffer: await buildPdf({ pages: Array(21).fill({ jpeg }) }) },
-  ]);
-  await getItemCells(page).tap();
-  await changeComicSetting(page, 'switch', 'Read as comic');
-  await changeComicSetting(page, 'radio', 'Guided');
   await expectCellAt(page, CENTER, '1/1');
-  await performSwipe(page, 'left');
-  await expectCellAt(page, CENTER, '1/2');
+  await turnToPage(2, '2/1');
+  await turnToPage(3, '3/1');
+
+  await test.step('with reduced motion, the message arrives without intermediate positions', async () => {
+    const message = page.getByText('Page 4 can’t be shown');
+    const positions = await message.evaluateHandle((element) => {
+      const values = new Set<number>();
+      const recordPosition = () => values.add(Math.round(element.getBoundingClientRect().x));
+      const observer = new MutationObserver(recordPosition);
+      const startRecording = () => {
+        recordPosition();
+        observer.observe(element.parentElement!, { attributes: true });
+      };
+      window.addEventListener('pointerdown', startRecording, { capture: true, once: true });
+      return values;
+    });
+    await expect(message).not.toBeInViewport();
+    await turnToPage(4);
+    await expect(message).toBeInViewport({ ratio: 1 });
+    expect(await positions.evaluate((values) => [...values])).toHaveLength(2);
+  });
+
+  await turnToPage(5, '5/1');
+  await turnToPage(6, '4/4');
 });

@@ -64,22 +64,21 @@ export async function expectComicView(page: Page, label: string) {
 }
 
 /** Waits until the pixel at `point` belongs to `expectedCell` ("page/cell"), or is "dark". */
-export function expectCellAt(page: Page, point: Point, expectedCell: string) {
-  return expect
-    .poll(
-      async () => {
-        const screenshot = await page.screenshot();
-        const [red, green, blue] = await sharp(screenshot)
-          .extract({ left: point.x, top: point.y, width: 1, height: 1 })
-          .raw()
-          .toBuffer();
-        return blue < PANEL_BLUE / 3
-          ? 'dark'
-          : `${Math.round(red / COLOR_STEP)}/${Math.round(green / COLOR_STEP)}`;
-      },
-      { intervals: [50] },
-    )
-    .toBe(expectedCell);
+export async function expectCellAt(page: Page, point: Point, expectedCell: string) {
+  // `page.screenshot` also prepares every frame of the page, and compresses the image.
+  const client = await page.context().newCDPSession(page);
+  async function readCell() {
+    const { data } = await client.send('Page.captureScreenshot', { optimizeForSpeed: true });
+    const [red, green, blue] = await sharp(Buffer.from(data, 'base64'))
+      .extract({ left: point.x, top: point.y, width: 1, height: 1 })
+      .raw()
+      .toBuffer();
+    return blue < PANEL_BLUE / 3
+      ? 'dark'
+      : `${Math.round(red / COLOR_STEP)}/${Math.round(green / COLOR_STEP)}`;
+  }
+  await expect.poll(readCell, { intervals: [50] }).toBe(expectedCell);
+  await client.detach();
 }
 
 export async function openComic(page: Page, name: string, buffer: Uint8Array) {
@@ -88,9 +87,13 @@ export async function openComic(page: Page, name: string, buffer: Uint8Array) {
   await expectComicView(page, 'Page 1');
 }
 
-export async function changeComicSetting(page: Page, role: 'radio' | 'switch', name: string) {
+/** Taps the options and switches called `names` in the Appearance sheet. */
+export async function changeComicSettings(page: Page, ...names: string[]) {
   const sheet = await openReaderSheet(page, 'Appearance');
-  await sheet.getByRole(role, { name, exact: true }).tap();
+  for (const name of names) {
+    const options = { name, exact: true };
+    await sheet.getByRole('radio', options).or(sheet.getByRole('switch', options)).tap();
+  }
   await closeSheet(page);
   await hideReaderBars(page);
 }

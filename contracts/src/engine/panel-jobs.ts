@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { MethodContracts } from './rpc';
 
 /** Increment when the detector's results change, so that cached results are discarded. */
-export const PANEL_DETECTOR_VERSION = 2;
+export const PANEL_DETECTOR_VERSION = 3;
 
 /** A rectangle in fractions of the page width and height. */
 const panelSchema = z.object({

@@ -1,4 +1,3 @@
-import type { Panel } from '@endleaf/contracts/engine/panel-jobs';
 import fc from 'fast-check';
 import {
   ARTWORK,
@@ -8,8 +7,12 @@ import {
   DrawnPage,
   WHITE,
 } from '../../../test/support/drawn-page';
+import {
+  detectBoxes,
+  expectPanels,
+  expectShownWhole,
+} from '../../../test/support/panel-assertions';
 import { type Box, computeContainedFraction, expandBox } from './box';
-import { detectPanels } from './detect-panels';
 import { getAnalysisSize } from './page-image';
 
 const YELLOWED: Color = [232, 205, 140];
@@ -19,36 +22,6 @@ const GRID = [
   createBox(40, 420, 295, 780),
   createBox(305, 420, 560, 780),
 ];
-
-function detectBoxes(page: DrawnPage, isRightToLeft = false) {
-  const convertToPixels = ({ x, y, width, height }: Panel) =>
-    createBox(
-      Math.round(x * page.width),
-      Math.round(y * page.height),
-      Math.round((x + width) * page.width),
-      Math.round((y + height) * page.height),
-    );
-  const { panels, viewRegions } = detectPanels(page, { isRightToLeft });
-  return { panels: panels.map(convertToPixels), viewRegions: viewRegions.map(convertToPixels) };
-}
-
-/** `tolerance` is in pixels. A cut through a balloon may lie anywhere in the gutter. */
-function expectPanels(page: DrawnPage, expectedBoxes: Box[], isRightToLeft = false, tolerance = 4) {
-  const precision = -Math.log10(2 * tolerance + 1);
-  expect(detectBoxes(page, isRightToLeft).panels).toEqual(
-    expectedBoxes.map((box) =>
-      Object.fromEntries(
-        Object.entries(box).map(([side, value]) => [side, expect.closeTo(value, precision)]),
-      ),
-    ),
-  );
-}
-
-function expectShownWhole(page: DrawnPage, box: Box) {
-  expect(
-    detectBoxes(page).viewRegions.map((region) => computeContainedFraction(box, region)),
-  ).toContain(1);
-}
 
 function splitInterval(start: number, end: number, weights: number[], gap: number) {
   const scale = (end - start + gap) / weights.reduce((sum, weight) => sum + weight);

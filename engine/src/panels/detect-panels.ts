@@ -1,12 +1,13 @@
 import type { Panel } from '@endleaf/contracts/engine/panel-jobs';
 import { assemblePanels } from './assemble-panels';
 import { type Box, getHeight, getWidth } from './box';
+import { findInsets } from './insets';
 import { type PageImage, type Size } from './page-image';
 import { findLayout, type PageLayout } from './page-layout';
 import { listPaperColors } from './paper-color';
-import { sortInReadingOrder } from './reading-order';
+import { sortInReadingOrder, sortWithInsets } from './reading-order';
 import { type Segmentation, segmentPage } from './segmentation';
-import { computeViewRegions } from './view-regions';
+import { computeViewRegions, padViewBox } from './view-regions';
 
 export interface PanelDetection {
   panels: Panel[];
@@ -51,14 +52,21 @@ export function detectPanels(
   const analysis = findBestLayout(image);
   if (!analysis) return { panels: [], viewRegions: [] };
   const { page, layout } = analysis;
-  const panels = sortInReadingOrder(
+  const outerPanels = sortInReadingOrder(
     assemblePanels(layout.blocks, page.unit, isRightToLeft),
     image,
     isRightToLeft,
   );
-  if (panels.length === 0) return { panels: [], viewRegions: [] };
+  if (outerPanels.length === 0) return { panels: [], viewRegions: [] };
+  // The outer panels cover the page by themselves, so a false inset hides nothing.
+  const outerRegions = computeViewRegions(page, layout, outerPanels);
+  const panels = outerPanels.flatMap((host) =>
+    sortWithInsets(host, findInsets(page, host), isRightToLeft),
+  );
   return {
     panels: panels.map((box) => normalizeBox(box, image)),
-    viewRegions: computeViewRegions(page, layout, panels).map((box) => normalizeBox(box, image)),
+    viewRegions: panels.map((box) =>
+      normalizeBox(outerRegions[outerPanels.indexOf(box)] ?? padViewBox(page, box), image),
+    ),
   };
 }

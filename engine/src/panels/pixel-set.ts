@@ -40,10 +40,15 @@ function skipValue(bytes: DataView, start: number, end: number, value: number): 
 }
 
 /** `mask` holds only 0 and 1. */
-export function listRuns(mask: Uint8Array, width: number, value: 0 | 1): Run[] {
+export function listRuns(
+  mask: Uint8Array,
+  width: number,
+  value: 0 | 1,
+  { firstRow = 0 } = {},
+): Run[] {
   const bytes = new DataView(mask.buffer, mask.byteOffset, mask.length);
   const runs: Run[] = [];
-  for (let y = 0, rowStart = 0; rowStart < mask.length; y += 1, rowStart += width) {
+  for (let y = firstRow, rowStart = y * width; rowStart < mask.length; y += 1, rowStart += width) {
     const rowEnd = rowStart + width;
     let start = skipValue(bytes, rowStart, rowEnd, 1 - value);
     while (start < rowEnd) {

@@ -1,4 +1,4 @@
-import type { Box } from './box';
+import { type Box, getHeight, getWidth } from './box';
 import type { Size } from './page-image';
 
 type GetInterval = (box: Box) => [start: number, end: number];
@@ -63,4 +63,19 @@ export function sortInReadingOrder(boxes: Box[], size: Size, isRightToLeft: bool
   return (isRightToLeft ? pages.reverse() : pages).flatMap((pageBoxes) =>
     sortPageBoxes(pageBoxes, isRightToLeft),
   );
+}
+
+/** An inset in the half of `host` where reading starts comes before it, and any other after it. */
+export function sortWithInsets(host: Box, insets: Box[], isRightToLeft: boolean): Box[] {
+  const isLeading = ({ left, top, right, bottom }: Box): boolean => {
+    const offsetX = (left + right - host.left - host.right) / getWidth(host);
+    const offsetY = (top + bottom - host.top - host.bottom) / getHeight(host);
+    return offsetY + (isRightToLeft ? -offsetX : offsetX) < 0;
+  };
+  const sortedInsets = sortPageBoxes(insets, isRightToLeft);
+  return [
+    ...sortedInsets.filter(isLeading),
+    host,
+    ...sortedInsets.filter((box) => !isLeading(box)),
+  ];
 }

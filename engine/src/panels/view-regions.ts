@@ -46,12 +46,15 @@ function findUncoveredDetail(image: PageImage, regions: Box[]): Box[] {
   return cells;
 }
 
+export function padViewBox(page: Segmentation, box: Box): Box {
+  return intersectBoxes(expandBox(box, page.unit * VIEW_PADDING), getPageBox(page));
+}
+
 /** Extends the panels so that they cover all ink, and each balloon is whole in at least one of them. */
 export function computeViewRegions(page: Segmentation, layout: PageLayout, panels: Box[]): Box[] {
-  const padBox = (box: Box): Box => expandBox(box, page.unit * VIEW_PADDING);
-  const regions = panels.map(padBox);
+  const regions = panels.map((box) => padViewBox(page, box));
   function coverBox(box: Box, index = findNearestIndex(box, panels)): void {
-    regions[index] = uniteBoxes(regions[index]!, padBox(box));
+    regions[index] = uniteBoxes(regions[index]!, padViewBox(page, box));
   }
 
   for (const { box } of layout.blocks) coverBox(box);
@@ -63,5 +66,5 @@ export function computeViewRegions(page: Segmentation, layout: PageLayout, panel
     });
   }
   for (const cell of findUncoveredDetail(page.image, regions)) coverBox(cell);
-  return regions.map((region) => intersectBoxes(region, getPageBox(page)));
+  return regions;
 }

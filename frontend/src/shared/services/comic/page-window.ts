@@ -20,15 +20,18 @@ export class PageWindow<Value> {
     return this.slots.get(pageIndex)?.value;
   }
 
-  /** `pageIndices` is in descending priority. */
-  setPages(pageIndices: readonly number[]): void {
+  /**
+   * Keeps the values of `retainedIndices` only, and starts loading `requestedIndices`, a subset in
+   * descending priority.
+   */
+  setPages(retainedIndices: readonly number[], requestedIndices = retainedIndices): void {
     for (const [pageIndex, { controller, value }] of this.slots) {
-      if (pageIndices.includes(pageIndex)) continue;
+      if (retainedIndices.includes(pageIndex)) continue;
       this.slots.delete(pageIndex);
       controller.abort();
       if (value !== undefined) this.options.disposeValue?.(value);
     }
-    for (const [rank, pageIndex] of pageIndices.entries()) {
+    for (const [rank, pageIndex] of requestedIndices.entries()) {
       if (!this.slots.has(pageIndex)) void this.loadSlot(pageIndex, -rank);
     }
   }

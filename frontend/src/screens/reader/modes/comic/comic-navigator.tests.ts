@@ -110,6 +110,29 @@ test('guided mode waits for detection instead of skipping panels', () => {
   expect(getLocator()).toBe('2:1');
 });
 
+test('guided mode scrolls through a long panel of a strip at the width of the screen', () => {
+  const { navigator, getLocator } = createNavigator({
+    viewMode: 'guided',
+    getPageSize: () => ({ width: 1000, height: 6000 }),
+    getRegions: () => createRows(2),
+  });
+  const describeView = () => {
+    const { y, width } = projectRect(navigator.getLayout().limits.bounds, navigator.getCamera());
+    return `${getLocator()} y=${Math.round(y)} width=${Math.round(width)}`;
+  };
+  const views = [describeView()];
+  for (const direction of ['forward', 'forward', 'backward'] as const) {
+    navigator.moveOneStep(direction, { isSwipe: true });
+    views.push(describeView());
+  }
+  expect(views).toEqual([
+    '1:1 y=0 width=388',
+    '1:1 y=-364 width=388',
+    '1:2 y=0 width=388',
+    '1:1 y=-364 width=388',
+  ]);
+});
+
 test('spreads cover every page once, and never pair the cover or a wide page', () => {
   fc.assert(
     fc.property(fc.array(fc.boolean(), { minLength: 1 }), (wideFlags) => {

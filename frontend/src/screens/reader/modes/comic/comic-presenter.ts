@@ -150,13 +150,10 @@ export class ComicPresenter {
           },
     );
     this.sceneBuilder.commitScene(scene, layout);
-    this.detectNearbyPanels(progress);
+    const isLoading = scene.loadingIndices.length > 0;
+    this.detectNearbyPanels(progress, isLoading);
 
-    const status = {
-      label: describeView(progress),
-      isLoading: scene.isLoading,
-      placeholders: scene.placeholders,
-    };
+    const status = { label: describeView(progress), isLoading, placeholders: scene.placeholders };
     if (this.recordValue('status', status)) this.options.onStatusChange(status);
     if (cause === 'scroll')
       this.scrollReportTimer ??= setTimeout(
@@ -176,13 +173,13 @@ export class ComicPresenter {
       scheduleOnUI(updateStage, this.options.stage, rules, tiles, command);
   }
 
-  private detectNearbyPanels({ position: { pageIndex } }: ViewProgress): void {
+  private detectNearbyPanels({ position: { pageIndex } }: ViewProgress, isLoading: boolean): void {
     const { pageCount } = this.options.session;
-    this.regions.setPages(
+    const pageIndices =
       this.viewOptions.viewMode === 'guided'
         ? listNearbyPages({ pageIndex, pageCount, ...DETECTION_RANGE })
-        : [],
-    );
+        : [];
+    this.regions.setPages(pageIndices, isLoading ? pageIndices.slice(0, 1) : pageIndices);
   }
 
   private reportLocation(cause: ViewChange['cause']): void {

@@ -1,4 +1,5 @@
 import { clampCamera, getSubrect, type Point, type Rect } from '../stage/camera';
+import { isTallPage, MAX_PAGE_HEIGHT_RATIO } from './page-geometry';
 import { pageAdapter } from './page.adapter';
 import type { LayoutContext, ViewAdapter, ViewState } from './view-adapter';
 
@@ -37,17 +38,22 @@ export const guidedAdapter: ViewAdapter = {
         initialCamera: clampCamera({ ...layout.initialCamera, y }, layout.limits),
       };
     }
+    // A long panel of a strip is unreadable when fitted to the screen, so it scrolls.
+    const isScrolled =
+      isTallPage(state.pageIndex, context) && bounds.height > bounds.width * MAX_PAGE_HEIGHT_RATIO;
     const minScale = Math.min(
       (viewport.width - 2 * PANEL_MARGIN) / bounds.width,
-      (viewport.height - 2 * PANEL_MARGIN) / bounds.height,
+      (viewport.height - 2 * PANEL_MARGIN) / (isScrolled ? bounds.width : bounds.height),
       Math.min(viewport.width, viewport.height) /
         (Math.min(pageRect.width, pageRect.height) * MIN_VISIBLE_PAGE_FRACTION),
     );
     const limits = { viewport, bounds, minScale };
+    // Going back arrives at the bottom of a panel that scrolls.
+    const y = state.scrollFraction === 1 ? -Infinity : Infinity;
     return {
       pages: layout.pages,
       limits,
-      initialCamera: clampCamera({ x: 0, y: 0, scale: minScale }, limits),
+      initialCamera: clampCamera({ x: 0, y, scale: minScale }, limits),
       focusRect: bounds,
     };
   },
@@ -73,7 +79,8 @@ export const guidedAdapter: ViewAdapter = {
     const regions = context.getRegions(state.pageIndex);
     if (!regions) return 'pending';
     const panelIndex = resolvePanelIndex(state, regions) + (isForward ? 1 : -1);
-    if (regions[panelIndex]) return { ...state, panelIndex, isOverview: false };
+    if (regions[panelIndex])
+      return { ...state, panelIndex, scrollFraction: isForward ? 0 : 1, isOverview: false };
     const pageState = pageAdapter.getAdjacentState(state, direction, getPageContext(context));
     if (!pageState) return null;
     const panelCount = context.getRegions(pageState.pageIndex)?.length;
@@ -93,6 +100,7 @@ export const guidedAdapter: ViewAdapter = {
     return {
       ...state,
       panelIndex: tappedIndex < 0 ? state.panelIndex : tappedIndex,
+      scrollFraction: 0,
       isOverview: false,
     };
   },

@@ -10,7 +10,7 @@ import type { LayoutContext } from './view-adapter';
 /** Height over width of a page that has not loaded yet. */
 const ESTIMATED_HEIGHT_RATIO = 1.5;
 /** A taller page is a strip, which is unreadable when fitted to the screen. */
-const MAX_PAGE_HEIGHT_RATIO = 2.5;
+export const MAX_PAGE_HEIGHT_RATIO = 2.5;
 
 export function getHeightRatio(pageIndex: number, context: LayoutContext): number {
   const size = context.getPageSize(pageIndex);

@@ -34,8 +34,8 @@ export interface PagePlaceholder {
 export interface Scene {
   tiles: StageTile[];
   placeholders: PagePlaceholder[];
-  /** Whether part of the screen is waiting for its image. */
-  isLoading: boolean;
+  /** The pages on screen that are waiting for an image. */
+  loadingIndices: number[];
   requests: TileRequest[];
 }
 
@@ -64,7 +64,7 @@ export class SceneBuilder {
   }
 
   buildScene({ pages, limits: { viewport } }: Layout, camera: Camera): Scene {
-    const scene: Scene = { tiles: [], placeholders: [], isLoading: false, requests: [] };
+    const scene: Scene = { tiles: [], placeholders: [], loadingIndices: [], requests: [] };
     const isNearViewport = (rect: Rect): boolean => {
       const { y, height } = projectRect(rect, camera);
       return (
@@ -83,7 +83,7 @@ export class SceneBuilder {
       const pageImage = this.pageImages.getValue(page.pageIndex);
       const previousTileCount = scene.tiles.length;
       let failure = pageImage?.failure;
-      scene.isLoading ||= !pageImage && getDecodeDelay(page.rect) === 0;
+      let isLoading = !pageImage && getDecodeDelay(page.rect) === 0;
       for (const tile of pageImage?.tiles ?? []) {
         const rect = getSubrect(page.rect, tile.area);
         if (!isNearViewport(rect)) continue;
@@ -92,23 +92,29 @@ export class SceneBuilder {
         scene.requests.push({ tile, delayMs });
         if (image) scene.tiles.push({ image, rect });
         else if (image === null) failure = 'undecodable';
-        else scene.isLoading ||= delayMs === 0;
+        else isLoading ||= delayMs === 0;
       }
-      if (scene.tiles.length === previousTileCount) scene.placeholders.push({ ...page, failure });
+      if (isLoading) scene.loadingIndices.push(page.pageIndex);
+      // Every turn leaves an off-screen page waiting for the decoder, which needs no spinner.
+      const needsPlaceholder = isLoading || !pageImage || failure !== undefined;
+      if (needsPlaceholder && scene.tiles.length === previousTileCount)
+        scene.placeholders.push({ ...page, failure });
     }
     return scene;
   }
 
   /** Loads what `scene` lacks and frees the rest. Call after the stage has received its tiles. */
-  commitScene({ requests }: Scene, { pages }: Layout): void {
+  commitScene({ requests, loadingIndices }: Scene, { pages }: Layout): void {
     const layoutIndices = pages.map(({ pageIndex }) => pageIndex);
     const nearbyIndices = listNearbyPages({
       pageIndex: layoutIndices[0] ?? 0,
       pageCount: this.pageCount,
       ...PREFETCH_RANGE,
     });
+    const pageIndices = [...new Set([...layoutIndices, ...nearbyIndices])];
     this.decoder.setRequests(requests);
-    this.pageImages.setPages([...new Set([...layoutIndices, ...nearbyIndices])]);
+    // Prefetching would compete with the pages that the user is waiting for.
+    this.pageImages.setPages(pageIndices, loadingIndices.length > 0 ? loadingIndices : pageIndices);
   }
 
   dispose(): void {

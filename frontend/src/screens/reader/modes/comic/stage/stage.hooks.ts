@@ -1,6 +1,12 @@
 import type { SkPicture } from '@shopify/react-native-skia';
 import { useEffect, useState } from 'react';
-import { makeMutable, type SharedValue, useAnimatedReaction } from 'react-native-reanimated';
+import {
+  makeMutable,
+  type SharedValue,
+  startMapper,
+  stopMapper,
+  useAnimatedReaction,
+} from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { type Camera, clampCamera } from './camera';
 import { recordFrame } from './record-frame';
@@ -33,12 +39,23 @@ export function useStagePicture(stage: Stage): SharedValue<SkPicture> {
     current: makeMutable(recordFrame(null)),
     previous: makeMutable<SkPicture | null>(null),
   }));
-  const { x, y, scale, tiles, focusArea, dimming } = stage;
-  useAnimatedReaction(
-    () => [x.get(), y.get(), scale.get(), tiles.get(), focusArea.get(), dimming.get()],
-    () => presentFrame(frames, stage),
-  );
-  useEffect(() => () => scheduleOnUI(clearFrames, frames), [frames]);
+  useEffect(() => {
+    const { x, y, scale, tiles, focusArea, dimming } = stage;
+    // The declared output orders this mapper before the canvas's own. A reaction has no outputs, so
+    // the canvas would draw each picture one frame late.
+    const mapperId = startMapper(
+      () => {
+        'worklet';
+        presentFrame(frames, stage);
+      },
+      [x, y, scale, tiles, focusArea, dimming],
+      [frames.current as SharedValue<unknown>],
+    );
+    return () => {
+      stopMapper(mapperId);
+      scheduleOnUI(clearFrames, frames);
+    };
+  }, [frames, stage]);
   return frames.current;
 }
 

@@ -1,9 +1,10 @@
 import type { SkImage } from '@shopify/react-native-skia';
-import { Easing, makeMutable, type SharedValue, withTiming } from 'react-native-reanimated';
+import { makeMutable, type SharedValue, withTiming } from 'react-native-reanimated';
 import type { TurnDirection } from '../adapters/view-adapter';
 import type { Camera, CameraLimits, Rect } from './camera';
 
 export const CAMERA_ANIMATION_MS = 280;
+const FRAME_DURATION_MS = 1000 / 60;
 
 /** Null where no step is possible yet. */
 export type StepCameras = Record<TurnDirection, Camera | null>;
@@ -67,17 +68,20 @@ export function setCamera(stage: Stage, camera: Camera): void {
   stage.scale.set(camera.scale);
 }
 
+/** A cubic ease-out that starts one frame in, so that the first frame after an input has moved. */
+function easeProgress(progress: number): number {
+  'worklet';
+  const remaining = Math.min(1, 1 - progress) * (1 - FRAME_DURATION_MS / CAMERA_ANIMATION_MS);
+  return 1 - remaining ** 3;
+}
+
 /** With the system's reduced motion setting, `withTiming` jumps to the end. */
 function animateTo<Value extends number | number[]>(
   value: Value,
   onEnd?: (isFinished?: boolean) => void,
 ): Value {
   'worklet';
-  return withTiming(
-    value,
-    { duration: CAMERA_ANIMATION_MS, easing: Easing.out(Easing.cubic) },
-    onEnd,
-  );
+  return withTiming(value, { duration: CAMERA_ANIMATION_MS, easing: easeProgress }, onEnd);
 }
 
 export function animateCamera(stage: Stage, camera: Camera): void {

@@ -10,12 +10,21 @@ import {
 const PAGE_DIMENSION = 2800;
 const THUMBNAIL_DIMENSION = 480;
 
-export async function openPdfComicArchive({
-  services,
-  item,
-  password,
-}: ArchiveOptions): Promise<ComicArchive> {
-  if (!item.pageCount) throw new EngineError('noPages', `PDF has no page count: itemId=${item.id}`);
+/** The item of a locked PDF has no page count in the session that first unlocks it. */
+async function loadPageCount({ services, item, password }: ArchiveOptions): Promise<number> {
+  if (item.pageCount) return item.pageCount;
+  const { contentInfo } = await services.engine.runJob({
+    name: 'analyzeFile',
+    parameters: { format: item.format, password },
+    file: getArchiveFile(item),
+    lane: 'interactive',
+  });
+  if (contentInfo.pageCount) return contentInfo.pageCount;
+  throw new EngineError('noPages', `PDF has no page count: itemId=${item.id}`);
+}
+
+export async function openPdfComicArchive(options: ArchiveOptions): Promise<ComicArchive> {
+  const { services, item, password } = options;
 
   async function renderPage(
     pageIndex: number,
@@ -33,7 +42,7 @@ export async function openPdfComicArchive({
   }
 
   return {
-    pageCount: item.pageCount,
+    pageCount: await loadPageCount(options),
     isSequential: false,
     async extractPages({ pageIndices, outputDirectory, signal }) {
       for (const pageIndex of pageIndices) {

@@ -14,16 +14,18 @@ export async function openZipComicArchive({
   const index = await loadComicIndex({ services, item, parser: 'cbz' });
 
   /** Resolves to false when the platform cannot extract the entry or create a file of its name. */
-  async function extractByName(entryName: string, targetPath: string): Promise<boolean> {
-    const outputDirectory = `${targetPath}.partial`;
+  async function extractByName({
+    entryName,
+    outputDirectory,
+    targetPath,
+  }: Record<'entryName' | 'outputDirectory' | 'targetPath', string>): Promise<boolean> {
     try {
       await zipArchive.extractEntry({ archivePath: item.fileUri, entryName, outputDirectory });
       await fileStorage.moveFile({ sourcePath: `${outputDirectory}/${entryName}`, targetPath });
       return true;
     } catch {
-      return false;
-    } finally {
       await fileStorage.removePath({ path: outputDirectory });
+      return false;
     }
   }
 
@@ -34,7 +36,14 @@ export async function openZipComicArchive({
       for (const pageIndex of pageIndices) {
         const { entryIndex, safeName } = getPageEntry(index, pageIndex);
         const path = getPagePath(outputDirectory, pageIndex);
-        if (safeName !== undefined && (await extractByName(safeName, path))) continue;
+        const isExtracted =
+          safeName !== undefined &&
+          (await extractByName({
+            entryName: safeName,
+            outputDirectory: `${outputDirectory}/staging`,
+            targetPath: path,
+          }));
+        if (isExtracted) continue;
         await services.engine.runJob({
           name: 'extractZipEntry',
           parameters: { entryIndex },
