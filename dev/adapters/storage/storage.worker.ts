@@ -17,7 +17,7 @@ export interface StorageFunctions extends Omit<FileStorage, 'getUri'> {
 
 const CHUNK_BYTES = 4 * 1024 * 1024;
 const COPY_BUFFER_BYTES = 1024 * 1024;
-const WRITE_CACHE_BYTES = 4 * CHUNK_BYTES;
+const WRITE_CACHE_BYTES = 8 * CHUNK_BYTES;
 
 /**
  * The content of small files between their write and their move. Each OPFS read costs several

@@ -2,6 +2,19 @@ import type { DatabaseDriver } from '@endleaf/frontend/src/shared/bridge/databas
 import type { Database, PreparedStatement } from '@sqlite.org/sqlite-wasm';
 import { LRUCache } from 'lru-cache';
 
+/** `statement.get({})` would decode the column names again for each row. */
+function readRows(statement: PreparedStatement): unknown[] {
+  const rows: unknown[] = [];
+  let columnNames: string[] | undefined;
+  while (statement.step()) {
+    columnNames ??= statement.getColumnNames();
+    const row: Record<string, unknown> = {};
+    columnNames.forEach((name, index) => (row[name] = statement.get(index)));
+    rows.push(row);
+  }
+  return rows;
+}
+
 /** Runs statements on sqlite-wasm, in the preview's worker and in unit tests. */
 export function createWasmDatabaseDriver(pendingDatabase: Promise<Database>): DatabaseDriver {
   const statements = new LRUCache<string, PreparedStatement>({
@@ -15,8 +28,7 @@ export function createWasmDatabaseDriver(pendingDatabase: Promise<Database>): Da
       statements.set(sql, statement);
       try {
         if (parameters.length > 0) statement.bind(parameters);
-        const rows: unknown[] = [];
-        while (statement.step()) rows.push(statement.get({}));
+        const rows = readRows(statement);
         statement.reset(true);
         return rows;
       } catch (error) {

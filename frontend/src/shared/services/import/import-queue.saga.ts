@@ -16,7 +16,6 @@ import {
 import { appBackgrounded, appForegrounded } from '../../store/app.actions';
 import { networkChanged, selectNetworkState } from '../../store/network.slice';
 import type { AppServices } from '../app-services';
-import { organizeAllItems } from '../organizer/organize-items';
 import { selectIsOrganizingEnabled } from '../organizer/organizer.selectors';
 import { queueCancelled } from './import.actions';
 import {
@@ -28,6 +27,7 @@ import {
   queueStopped,
   selectPauseReason,
 } from './import.slice';
+import { organizeDuringImport } from './organize-imports.saga';
 import { getImportErrorCode } from './pipeline/import-errors';
 import { importFile } from './pipeline/import-file';
 import { getJobPaths, recoverInterruptedJobs } from './pipeline/job-files';
@@ -37,10 +37,8 @@ import { createThrottledDatabase, type ThrottledDatabase } from './pipeline/thro
 
 const MAX_COPYING_JOB_COUNT = 6;
 /** Copied files wait for the engine, so that its workers never wait for a copy or a commit. */
-const MAX_ACTIVE_JOB_COUNT = 24;
+const MAX_ACTIVE_JOB_COUNT = 42;
 const PROGRESS_INTERVAL_MS = 500;
-/** The organiser's saga sees only the throttled changes, so the queue runs it between them. */
-const JOBS_PER_ORGANIZER_RUN = 80;
 
 type JobOutcome = Omit<JobUpdate, 'jobId'>;
 
@@ -56,13 +54,14 @@ interface ActiveJob {
 interface ImportQueue {
   services: AppServices;
   activeJobs: Set<ActiveJob>;
+  /** Since the queue was last idle. */
+  finishedJobCount: number;
   /** Receives a message whenever a job may have become runnable. */
   wakeChannel: Channel<true>;
   progressChannel: Channel<ReturnType<typeof copyProgressed>>;
   hasSpace: SpaceCheck;
   throttledDatabase: ThrottledDatabase;
   writer: JobWriter;
-  completedJobCount: number;
 }
 
 function getFailureUpdate(job: ActiveJob, error: ImportErrorCode): JobOutcome {
@@ -71,15 +70,6 @@ function getFailureUpdate(job: ActiveJob, error: ImportErrorCode): JobOutcome {
   const isInterrupted =
     error === 'storageFull' || (job.wasBackgrounded && RETRYABLE_ERROR_CODES.includes(error));
   return isInterrupted ? { state: 'queued' } : { state: 'failed', error };
-}
-
-function* organizeImportedItems(queue: ImportQueue): SagaIterator {
-  const isOrganizingEnabled = yield* select(selectIsOrganizingEnabled);
-  yield* call(() =>
-    organizeAllItems(queue.throttledDatabase, { isOrganizingEnabled }).catch((error: unknown) =>
-      queue.services.adapters.crashReporter.reportError(error),
-    ),
-  );
 }
 
 function* runJob(queue: ImportQueue, job: ClaimedJob): SagaIterator {
@@ -114,9 +104,6 @@ function* runJob(queue: ImportQueue, job: ClaimedJob): SagaIterator {
         queue.progressChannel.put(copyProgressed({ jobId: job.id, copiedBytes }));
       },
     });
-    queue.completedJobCount += 1;
-    if (queue.completedJobCount % JOBS_PER_ORGANIZER_RUN === 0)
-      yield* fork(organizeImportedItems, queue);
   } catch (error) {
     const code = getImportErrorCode(error);
     if (code === 'storageFull' && !activeJob.abortUpdate) yield* put(queuePaused('storageFull'));
@@ -125,6 +112,7 @@ function* runJob(queue: ImportQueue, job: ClaimedJob): SagaIterator {
   } finally {
     activeJob.controller.abort();
     queue.activeJobs.delete(activeJob);
+    queue.finishedJobCount += 1;
     if (reportedAt !== startedAt) yield* put(copyEnded({ jobId: job.id }));
     queue.wakeChannel.put(true);
   }
@@ -137,8 +125,12 @@ function abortActiveJobs({ activeJobs }: ImportQueue, abortUpdate: JobOutcome): 
   }
 }
 
-/** Returns 0 until a whole group of copies fits, so that the jobs share their transactions. */
-function getClaimLimit({ activeJobs }: ImportQueue): number {
+/**
+ * Returns 0 until a whole group of copies fits, so that the jobs share their transactions. A run
+ * starts with one group, so that further copies do not delay its first items.
+ */
+function getClaimLimit({ activeJobs, finishedJobCount }: ImportQueue): number {
+  if (activeJobs.size >= MAX_COPYING_JOB_COUNT * (finishedJobCount + 1)) return 0;
   if (activeJobs.size + MAX_COPYING_JOB_COUNT > MAX_ACTIVE_JOB_COUNT) return 0;
   return MAX_COPYING_JOB_COUNT - [...activeJobs].filter(({ isCopying }) => isCopying).length;
 }
@@ -167,6 +159,7 @@ function* scheduleJobs(queue: ImportQueue): SagaIterator {
       } else if (queue.activeJobs.size === 0 && releaseWakeLock) {
         releaseWakeLock();
         releaseWakeLock = undefined;
+        queue.finishedJobCount = 0;
         queue.throttledDatabase.flushChanges();
         yield* put(queueStopped());
         yield* call(clearObsoletePause, queue);
@@ -210,11 +203,11 @@ export function* runImportQueue(services: AppServices): SagaIterator {
   const queue: ImportQueue = {
     services,
     activeJobs: new Set(),
+    finishedJobCount: 0,
     wakeChannel: channel(buffers.sliding(1)),
     progressChannel: channel(),
     throttledDatabase,
-    writer: createJobWriter(throttledDatabase),
-    completedJobCount: 0,
+    writer: createJobWriter(throttledDatabase, () => queue.activeJobs.size > MAX_ACTIVE_JOB_COUNT / 2),
     hasSpace: createSpaceCheck(services.adapters.fileStorage),
   };
   const unsubscribe = services.database.subscribe((topics) => {
@@ -222,6 +215,7 @@ export function* runImportQueue(services: AppServices): SagaIterator {
   });
   try {
     yield* fork(watchQueueActions, queue);
+    yield* fork(organizeDuringImport, services, throttledDatabase);
     yield* call(recoverInterruptedJobs, services);
     yield* call(() => services.database.write(releaseWaitingJobs));
     yield* call(scheduleJobs, queue);

@@ -45,6 +45,29 @@ async function createFixture(documents: Record<string, string>) {
   };
 }
 
+test('a running import throttles its own library changes, but not those of the user', async () => {
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
+  const app = await createFixture({ 'Slow.epub': 'slow', 'Salt.epub': 'salt', 'Tide.epub': 'tide' });
+  const { runJob } = app.engine;
+  let resumeAnalysis!: () => void;
+  jest.spyOn(app.engine, 'runJob').mockImplementationOnce(async (job) => {
+    await new Promise<void>((resolve) => (resumeAnalysis = resolve));
+    return runJob(job);
+  });
+  let refreshCount = 0;
+  app.database.subscribe((topics) => void (refreshCount += Number(topics.includes('items'))));
+
+  for (const fileName of ['Slow.epub', 'Salt.epub', 'Tide.epub']) await app.enqueueFiles([fileName]);
+  expect(await app.listTitles()).toEqual(['Salt', 'Tide']);
+  expect(refreshCount).toBe(1);
+  await app.database.write(async (context) => context.reportChange('items'));
+  expect(refreshCount).toBe(2);
+  resumeAnalysis();
+  await flushMicrotasks();
+  expect(refreshCount).toBe(3);
+  jest.useRealTimers();
+});
+
 describe('a watched directory', () => {
   test('is rescanned without rereading unchanged files', async () => {
     const app = await createFixture({ 'Shelf/Salt.epub': 'salt' });

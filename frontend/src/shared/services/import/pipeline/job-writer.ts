@@ -18,6 +18,8 @@ import {
 } from '../../../database/repositories/item.repository';
 import { createBatchedWrite } from './batched-write';
 
+const COMMIT_INTERVAL_MS = 200;
+
 interface DuplicateCheck extends FileIdentity {
   jobId: string;
   isRescan: boolean;
@@ -86,10 +88,12 @@ async function completeJobs(context: WriteContext, completions: JobCompletion[])
   await updateImportJobs(context, updates);
 }
 
-export function createJobWriter(database: LibraryDatabase): JobWriter {
+/** While `isEngineSaturated`, a later commit delays no other job, so more jobs share each one. */
+export function createJobWriter(database: LibraryDatabase, isEngineSaturated: () => boolean): JobWriter {
+  const getMinIntervalMs = (): number => (isEngineSaturated() ? COMMIT_INTERVAL_MS : 0);
   return {
-    updateJob: createBatchedWrite(database, updateImportJobs),
+    updateJob: createBatchedWrite(database, updateImportJobs, getMinIntervalMs),
     resolveExistingItem: createBatchedWrite(database, resolveExistingItems),
-    completeJob: createBatchedWrite(database, completeJobs),
+    completeJob: createBatchedWrite(database, completeJobs, getMinIntervalMs),
   };
 }
