@@ -24,6 +24,7 @@ const UNSPACED_BREAK_PATTERN = new RegExp(
   `(${UNSPACED_CHARACTER})\\n(?=${UNSPACED_CHARACTER})`,
   'gu',
 );
+const HYPHENATED_BREAK_PATTERN = /[-‐]\n(?<=([-‐\p{L}]*\p{Ll}).\n)(?=(\p{Ll}(?:[-‐]?\p{L})*))/gu;
 
 /** Removes case, accents and typographic variants without changing any character's offset. */
 function foldCharacters(text: string): string {
@@ -61,11 +62,24 @@ export function joinRuns(runs: readonly Pick<TextRun, 'text' | 'isLineEnd'>[]): 
   return runs.map((run) => (run.isLineEnd ? `${run.text}\n` : run.text)).join('');
 }
 
-/** Turns printed lines into running text, and rejoins the words that a line break hyphenated. */
-export function unwrapLines(text: string): string {
+/** Typesetters break a compound only at its own hyphens. */
+function isCompoundWord(head: string, tail: string, pageText: string): boolean {
+  return (
+    /[-‐]/.test(head + tail) || pageText.toLowerCase().includes(`${head}-${tail}`.toLowerCase())
+  );
+}
+
+/**
+ * Turns printed lines into running text, and rejoins the words that a line break hyphenated. A word
+ * keeps its hyphen if it has another one, or if `pageText` has it hyphenated within a line.
+ */
+export function unwrapLines(text: string, pageText = text): string {
   return text
-    .replace(/(\p{Ll})[-\u00ad‐]\n(?=\p{Ll})/gu, '$1')
-    .replace(/(\S-)\n/g, '$1')
+    .replace(HYPHENATED_BREAK_PATTERN, (lineBreak, head: string, tail: string) =>
+      isCompoundWord(head, tail, pageText) ? lineBreak : '',
+    )
+    .replaceAll('\u00ad\n', '')
+    .replace(/(\S[-‐])\n/g, '$1')
     .replace(UNSPACED_BREAK_PATTERN, '$1')
     .replace(/[\s\p{Cc}]+/gu, ' ');
 }
@@ -95,15 +109,15 @@ export function findPageMatches({ pageIndex, size, runs }: PageText, pattern: Re
       normalizeRect(getRunRect(runs[slice.runIndex] as TextRun, slice), { x: 0, y: 0, ...size }),
     );
     const contextStart = Math.max(0, start - CONTEXT_LENGTH);
-    const textBefore = unwrapLines(text.slice(contextStart, start));
+    const textBefore = unwrapLines(text.slice(contextStart, start), text);
     const contextEnd = end + CONTEXT_LENGTH;
-    const textAfter = unwrapLines(text.slice(end, contextEnd));
+    const textAfter = unwrapLines(text.slice(end, contextEnd), text);
     return {
       slices,
       match: {
         locator: formatPdfRegions([{ pageIndex, rects }]),
         textBefore: contextStart > 0 ? textBefore.replace(/^\S{0,20} /, '…') : textBefore,
-        matchedText: unwrapLines(text.slice(start, end)),
+        matchedText: unwrapLines(text.slice(start, end), text),
         textAfter: contextEnd < text.length ? textAfter.replace(/ \S{0,20}$/, '…') : textAfter,
       },
     };

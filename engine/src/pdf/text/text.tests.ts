@@ -66,6 +66,16 @@ test('unwrapLines removes hyphenation and keeps other hyphens', () => {
   expect(unwrapLines('ingre-\ndient of\nCOVID-\n19 -\nsee')).toBe('ingredient of COVID-19 - see');
 });
 
+test.each([
+  ['state-of-\nthe-art', '', 'state-of-the-art'],
+  ['end-\nto-end', '', 'end-to-end'],
+  ['fine-\ntuning', 'Fine-tuning helps', 'fine-tuning'],
+  ['ex-\ntra-\nordinary', '', 'extraordinary'],
+  ['well-estab\u00ad\nlished', '', 'well-established'],
+])('unwrapLines tells a compound from hyphenation in %j', (text, pageText, expectedText) => {
+  expect(unwrapLines(text, pageText)).toBe(expectedText);
+});
+
 test('buildTextLines ignores the size of a drop cap and of a margin stamp', () => {
   const runs = [
     createRun('arXiv:2004.07180', { fontSize: 20, y: 420, angle: -Math.PI / 2 }),

@@ -1,7 +1,7 @@
 import type { PdfSelection } from '@endleaf/contracts/engine/pdf';
 import { formatPdfRegions } from '@endleaf/contracts/engine/pdf-locator';
 import { intersectRects, uniteRects } from '../geometry';
-import { unwrapLines } from '../text/text-search';
+import { joinRuns, unwrapLines } from '../text/text-search';
 import { createBox, getSelectedRange } from './dom';
 import type { PageView } from './page-view';
 
@@ -18,12 +18,14 @@ function describeSelection(pages: readonly PageView[]): PdfSelection | null {
     const screenRects = textLayer.measureSlices(slices);
     if (screenRects.length === 0) return [];
     const rects = overlay.convertScreenRects(screenRects);
-    return { pageIndex, rects, screenRects, text: textLayer.readSlices(slices) };
+    const { runs } = textLayer.text;
+    return { pageIndex, rects, screenRects, runs, text: textLayer.readSlices(slices) };
   });
   if (parts.length === 0) return null;
   const bounds = parts.flatMap((part) => part.screenRects).reduce(uniteRects);
   const rect = intersectRects(bounds, { x: 0, y: 0, width: innerWidth, height: innerHeight });
-  const quote = unwrapLines(parts.map((part) => part.text).join('\n')).trim();
+  const pageText = joinRuns(parts.flatMap((part) => part.runs));
+  const quote = unwrapLines(parts.map((part) => part.text).join('\n'), pageText).trim();
   return rect && { locator: formatPdfRegions(parts), quote, rect };
 }
 
