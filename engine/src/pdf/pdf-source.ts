@@ -21,6 +21,7 @@ const WHOLE_FILE_MAX_BYTES = 256 * 1024;
 /** Opening reads a chunk around each page object. In a large file, no two of them share a chunk. */
 const LARGE_FILE_BYTES = 32 * 1024 * 1024;
 const LARGE_FILE_CHUNK_BYTES = 8 * 1024;
+const CHUNK_BYTES = 64 * 1024;
 const ALLOCATION_FAILURE_PATTERN = /allocation failed|out of memory|invalid typed array length/i;
 
 type DocumentParameters = NonNullable<Parameters<typeof getDocument>[0]>;
@@ -53,6 +54,18 @@ function convertLoadError(error: unknown): EngineError {
   // pdf.js allocates one buffer of the file's size.
   const code = ALLOCATION_FAILURE_PATTERN.test(String(error)) ? 'entryTooLarge' : 'corruptFile';
   return new EngineError(code, `PDF failed to load: cause=${String(error)}`);
+}
+
+/** Reads the header's and the trailer's chunk while the parser starts. The keys are their offsets. */
+function prefetchEdgeChunks(
+  file: RangeReader,
+  chunkSize: number,
+): Map<number, Promise<Uint8Array>> {
+  const offsets = [0, Math.floor((file.sizeBytes - 1) / chunkSize) * chunkSize];
+  const chunks = new Map(offsets.map((offset) => [offset, file.readBytes(offset, chunkSize)]));
+  // A failed read is reported only if the parser requests its chunk.
+  void Promise.allSettled(chunks.values());
+  return chunks;
 }
 
 /** One pdf.js document. Once retired, it is destroyed when its last task ends. */
@@ -101,14 +114,19 @@ class DocumentLoad {
   private async loadDocument(options: PdfSourceOptions): Promise<PDFDocumentProxy> {
     const { file, password, readBinaryAsset, environment } = options;
     const verbosity = VerbosityLevel.ERRORS;
+    const rangeChunkSize = file.sizeBytes > LARGE_FILE_BYTES ? LARGE_FILE_CHUNK_BYTES : CHUNK_BYTES;
     this.worker = options.createWorker?.();
     this.loadingTask = getDocument({
       worker: this.worker && PDFWorker.create({ port: this.worker, verbosity }),
       ...environment,
       ...(file.sizeBytes <= WHOLE_FILE_MAX_BYTES
         ? { data: await file.readBytes(0, file.sizeBytes) }
-        : { range: this.createTransport(file), disableAutoFetch: true, disableStream: true }),
-      rangeChunkSize: file.sizeBytes > LARGE_FILE_BYTES ? LARGE_FILE_CHUNK_BYTES : undefined,
+        : {
+            range: this.createTransport(file, rangeChunkSize),
+            disableAutoFetch: true,
+            disableStream: true,
+          }),
+      rangeChunkSize,
       password,
       verbosity,
       BinaryDataFactory: createBinaryDataFactory(readBinaryAsset),
@@ -122,12 +140,14 @@ class DocumentLoad {
     return document;
   }
 
-  private createTransport(file: RangeReader): PDFDataRangeTransport {
+  private createTransport(file: RangeReader, chunkSize: number): PDFDataRangeTransport {
+    const edgeChunks = prefetchEdgeChunks(file, chunkSize);
     const transport = new PDFDataRangeTransport(file.sizeBytes, null);
     transport.requestDataRange = (begin, end) => {
       this.retainedByteCount += end - begin;
-      file
-        .readBytes(begin, end - begin)
+      const prefetchedChunk = end - begin <= chunkSize ? edgeChunks.get(begin) : undefined;
+      edgeChunks.delete(begin);
+      (prefetchedChunk ?? file.readBytes(begin, end - begin))
         .then((bytes) => transport.onDataRange(begin, bytes))
         .catch((error: unknown) => {
           this.taskRejecters.forEach((reject) => reject(error));

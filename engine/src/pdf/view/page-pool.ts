@@ -75,12 +75,14 @@ export class PagePool {
 
   /** A distant page that holds part of the selection keeps its text, so that the selection lasts. */
   private unmountPages(nearbyIndexes: readonly number[]): void {
+    // Reading the selection forces a layout, so it precedes the removals.
+    const selectedRange = getSelectedRange();
     this.pages = this.pages.filter((page) => {
       const isDistant = !nearbyIndexes.includes(page.pageIndex);
       page.element.classList.toggle('is-distant', isDistant);
       if (!isDistant) return true;
       page.releaseResources();
-      if (getSelectedRange()?.intersectsNode(page.element)) return true;
+      if (selectedRange?.intersectsNode(page.element)) return true;
       page.element.remove();
       return false;
     });
