@@ -1,3 +1,4 @@
+import { PDFDocument } from 'pdf-lib';
 import { buildManualPdf, MANUAL_LINK_URL } from '../../dev/file-builders/build-manual-pdf';
 import { performPinch, performSwipe } from '../support/gestures';
 import {
@@ -59,6 +60,21 @@ test('the outline, printed labels, thumbnails and links all lead to their pages'
   await expect(getTextLines(page, 16).first()).toHaveText('Topic 16 in brief');
 });
 
+test('the page buttons of a document work, and a long outline is complete', async ({ page }) => {
+  const manual = await buildManualPdf({ title: 'Manual', pageCount: 40, pagesPerChapter: 1 });
+  const pdf = await PDFDocument.load(manual);
+  for (const [pageIndex, action] of ['NextPage', 'LastPage'].entries()) {
+    const link = { Subtype: 'Link', Rect: [250, 400, 350, 440], A: { S: 'Named', N: action } };
+    pdf.getPage(pageIndex).node.addAnnot(pdf.context.register(pdf.context.obj(link)));
+  }
+  await openPdf(page, await pdf.save());
+  await tapCenter(getPdfPage(page, 1).getByRole('link').last());
+  await expect(getReaderProgress(page)).toHaveText('2 of 40');
+  await tapCenter(getPdfPage(page, 2).getByRole('link'));
+  await expect(getReaderProgress(page)).toHaveText('40 of 40');
+  await expect((await openReaderSheet(page, 'Contents')).getByText('Chapter 40')).toBeVisible();
+});
+
 test('the offset within a page survives a restart of the app and crashes of the engine', async ({
   page,
 }) => {
@@ -109,6 +125,32 @@ test('a double tap fits a column, and a pinch zooms sharply about its centre', a
   await expect
     .poll(() => tile.evaluate((canvas: HTMLCanvasElement) => canvas.width - canvas.offsetWidth))
     .toBe(0);
+});
+
+test('a link and a search match keep the whole column on a zoomed-in screen', async ({ page }) => {
+  const paper = await buildManualPdf({ title: 'Paper', pageCount: 4, columnCount: 2 });
+  const pdf = await PDFDocument.load(paper);
+  const destination = [pdf.getPage(2).ref, 'XYZ', 50, 770, null];
+  const link = { Subtype: 'Link', Rect: [310, 300, 520, 500], Dest: destination };
+  pdf.getPage(0).node.addAnnot(pdf.context.register(pdf.context.obj(link)));
+  await openPdf(page, await pdf.save());
+  const expectFittedColumn = (pageNumber: number) =>
+    expect
+      .poll(async () => (await getBox(getTextLines(page, pageNumber).first())).x)
+      .toBeCloseTo(10, -1);
+
+  await doubleTapPdf(page, await getCenter(getTextLines(page, 1).nth(75)));
+  await tapCenter(getPdfPage(page, 1).getByRole('link').last());
+  await expectFittedColumn(3);
+
+  const sheet = await openReaderSheet(page, 'Search');
+  await sheet.getByRole('searchbox').fill('2 in brief');
+  await getPdfFrame(page)
+    .locator('.scroller')
+    .evaluate((scroller) => scroller.scrollBy({ left: 400 }));
+  await sheet.getByTestId('search-match').tap();
+  await expect(getReaderProgress(page)).toHaveText('2 of 4');
+  await expectFittedColumn(2);
 });
 
 test('the single-page layout turns by swipe and by tap, up to the end', async ({ page }) => {

@@ -1,5 +1,12 @@
-import { measureDistance, mergeLineRects, type Point, type Rect, uniteRects } from '../geometry';
-import { getRunRect, isSideways, type TextRun } from './text-runs';
+import {
+  measureDistance,
+  mergeLineRects,
+  normalizeRect,
+  type Point,
+  type Rect,
+  uniteRects,
+} from '../geometry';
+import { getRunRect, isSideways, type PageText, type TextRun } from './text-runs';
 
 /** In font sizes. A wider gap is a gutter. */
 const MAX_WORD_GAP = 1.4;
@@ -10,7 +17,10 @@ const MAX_WIDTH_RATIO = 1.3;
 /** Returns the bounds of the lines around `point` that share its column. Lengths are in points. */
 export function findTextColumn(runs: readonly TextRun[], point: Point): Rect | null {
   const horizontalRuns = runs.filter((run) => run.text.trim() !== '' && !isSideways(run));
-  const lines = mergeLineRects(horizontalRuns.map((run) => getRunRect(run)), MAX_WORD_GAP)
+  const lines = mergeLineRects(
+    horizontalRuns.map((run) => getRunRect(run)),
+    MAX_WORD_GAP,
+  )
     .filter((line) => point.x >= line.x && point.x <= line.x + line.width)
     .sort((first, second) => measureDistance(point, first) - measureDistance(point, second))
     .slice(0, SAMPLE_LINE_COUNT);
@@ -19,4 +29,10 @@ export function findTextColumn(runs: readonly TextRun[], point: Point): Rect | n
   const widths = lines.map((line) => line.width).sort((first, second) => first - second);
   const typicalWidth = Math.max(nearestLine.width, widths[widths.length >> 1] ?? 0);
   return lines.filter((line) => line.width <= typicalWidth * MAX_WIDTH_RATIO).reduce(uniteRects);
+}
+
+/** Like `findTextColumn`, with `point` and the result in fractions of the page. */
+export function findPageColumn({ runs, size }: PageText, point: Point): Rect | null {
+  const bounds = findTextColumn(runs, { x: point.x * size.width, y: point.y * size.height });
+  return bounds && normalizeRect(bounds, { x: 0, y: 0, ...size });
 }

@@ -21,9 +21,14 @@ import type { ContentTransform, ScrollArea } from './scroll-area';
 /** The line on screen, as a fraction of its height, that selects the page and shows a match. */
 const READING_LINE = 0.35;
 
+interface ViewportTarget extends PdfLocator {
+  /** The text column around the target, in fractions of the page. It is centred if it fits. */
+  column?: Rect;
+}
+
 export interface ViewportState {
   pageCount: number;
-  target: PdfLocator;
+  target: ViewportTarget;
   zoom: number;
   isSinglePage: boolean;
   /** Assumed for every page until that page is measured. */
@@ -93,7 +98,18 @@ export class DocumentViewport {
     this.state.target = { ...target, pageIndex };
     this.isTargetMeasured = false;
     this.layout = this.createLayout();
-    this.area.scrollTo(this.layout.contentSize, this.locateTarget(this.state.target));
+    const { x, y } = this.locateTarget(this.state.target);
+    const column = target.column && projectRect(target.column, this.getSheetRect(pageIndex));
+    const columnMargin = (this.area.viewport.width - (column?.width ?? 0)) / 2;
+    this.area.scrollTo(this.layout.contentSize, {
+      x: column && columnMargin >= 0 ? column.x - columnMargin : x,
+      y,
+    });
+  }
+
+  /** Does nothing once the user has moved the content. */
+  showColumn(column: Rect): void {
+    if (!this.isTargetMeasured) this.showTarget({ ...this.state.target, column });
   }
 
   /** Makes the position on screen the target, after the user has moved the content. */
@@ -130,10 +146,11 @@ export class DocumentViewport {
   describeViewport(): Omit<PdfViewportChange, 'cause' | 'excerpt'> {
     const { pageCount } = this.state;
     // After a resize, a target that lies above its page can be on another page.
-    const target: PdfLocator =
+    const target: ViewportTarget =
       this.state.target.y < 0 ? this.measurePosition(this.findCurrentPage()) : this.state.target;
+    const isExact = !target.regions && !target.column;
     return {
-      locator: formatPdfPosition(target.regions ? this.measurePosition(target.pageIndex) : target),
+      locator: formatPdfPosition(isExact ? target : this.measurePosition(target.pageIndex)),
       pageCount,
       progress: getPageProgress(target),
       isAtEnd: target.pageIndex === pageCount - 1 && !this.area.canScroll('y', 1),

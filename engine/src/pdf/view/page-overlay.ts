@@ -8,7 +8,7 @@ import {
   type Rect,
   type Size,
 } from '../geometry';
-import type { Destination } from '../pdf-structure';
+import { type Destination, isPageAction } from '../pdf-structure';
 import { findPageMatches } from '../text/text-search';
 import { createBox, positionElement } from './dom';
 import type { PageGeometry } from './page-geometry';
@@ -18,9 +18,7 @@ export type PageHighlight = PdfHighlight & { rects: Rect[] };
 
 /** Something on a page that reacts to a tap. */
 export type TapTarget = { rects: Rect[] } & (
-  | { annotationId: string }
-  | { url: string }
-  | { destination: Destination }
+  { annotationId: string } | { url: string } | { destination: Destination }
 );
 
 export interface SearchMarks {
@@ -34,12 +32,13 @@ interface LinkAnnotation {
   rect: [number, number, number, number];
   url?: string;
   dest?: Destination;
+  action?: string;
 }
 
 async function readLinks(page: PDFPageProxy): Promise<TapTarget[]> {
   const viewport = page.getViewport({ scale: 1 });
   const annotations = (await page.getAnnotations()) as LinkAnnotation[];
-  return annotations.flatMap(({ annotationType, rect, url, dest }): TapTarget | [] => {
+  return annotations.flatMap(({ annotationType, rect, url, dest, action }): TapTarget | [] => {
     if (annotationType !== AnnotationType.LINK) return [];
     const corners = [rect.slice(0, 2), rect.slice(2)].map(([pdfX = 0, pdfY = 0]) => {
       const [x = 0, y = 0] = viewport.convertToViewportPoint(pdfX, pdfY);
@@ -47,6 +46,8 @@ async function readLinks(page: PDFPageProxy): Promise<TapTarget[]> {
     });
     const rects = [getBoundingRect(corners)];
     if (url) return { rects, url };
+    if (action && isPageAction(action))
+      return { rects, destination: { action, pageIndex: page.pageNumber - 1 } };
     return dest ? { rects, destination: dest } : [];
   });
 }

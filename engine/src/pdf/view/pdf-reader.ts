@@ -7,9 +7,11 @@ import type {
 } from '@endleaf/contracts/engine/pdf';
 import { formatPdfPosition, parsePdfLocator } from '@endleaf/contracts/engine/pdf-locator';
 import type { DocumentHost } from '../../host/connect-document';
-import { uniteRects } from '../geometry';
+import { type Point, uniteRects } from '../geometry';
 import { readPdfStructure, resolveDestination } from '../pdf-structure';
 import { DocumentSearch } from '../text/document-search';
+import { findPageColumn } from '../text/text-column';
+import { readPageText } from '../text/text-runs';
 import { compileQuery } from '../text/text-search';
 import { DocumentViewport, type ViewportState } from './document-viewport';
 import { recognizeGestures } from './gesture-recognizer';
@@ -23,6 +25,8 @@ import { ScrollArea } from './scroll-area';
 import { observeSelection } from './text-selection';
 
 const SCROLL_REPORT_INTERVAL_MS = 150;
+/** A link's destination is a corner outside its text. This far in, in fractions of the page, is the text. */
+const DESTINATION_INSET = { x: 0.1, y: 0.035 };
 
 export function applyDocumentColors({ backgroundColor, pageTheme }: PdfAppearance): void {
   const { style, classList } = document.documentElement;
@@ -42,6 +46,7 @@ export class PdfReader {
   private readonly refreshSelection: () => void;
   private searchController = new AbortController();
   private requestedAppearance: PdfAppearance;
+  private jumpCount = 0;
   private reportCount = 0;
   private reportedAt = 0;
 
@@ -125,6 +130,13 @@ export class PdfReader {
     this.viewport.showTarget(parsePdfLocator(locator));
     this.updateScreen(cause);
     this.showMatches({ ...this.context.searchMarks, currentLocator: locator });
+    this.jumpCount += 1;
+    const { pageIndex, x, y, regions } = this.viewport.getState().target;
+    const passageRect = regions?.[0]?.rects[0];
+    if (passageRect)
+      void this.alignColumn(pageIndex, { x: passageRect.x + passageRect.width / 2, y });
+    else if (cause === 'link' && x !== undefined)
+      void this.alignColumn(pageIndex, { x: x + DESTINATION_INSET.x, y: y + DESTINATION_INSET.y });
   }
 
   turnPage(step: 1 | -1, dragOffset = 0): void {
@@ -149,6 +161,17 @@ export class PdfReader {
     await this.search.findMatches(pattern, this.searchController.signal, (matches) =>
       this.host.emitEvent('matchesFound', { searchId, matches }),
     );
+  }
+
+  /** Shows whole lines of the column at `point`, which a zoomed-in jump would otherwise cut off. */
+  private async alignColumn(pageIndex: number, point: Point): Promise<void> {
+    if (this.viewport.getState().zoom === 1) return;
+    const { jumpCount } = this;
+    const text = await this.context.source.readPage(pageIndex, readPageText).catch(() => null);
+    const column = text && findPageColumn(text, point);
+    if (!column || jumpCount !== this.jumpCount) return;
+    this.viewport.showColumn(column);
+    this.updateScreen('layout');
   }
 
   private showMatches(searchMarks: SearchMarks): void {

@@ -1,6 +1,6 @@
 import { MAX_PDF_ZOOM } from '@endleaf/contracts/engine/pdf-locator';
-import { clampValue, measureDistance, normalizeRect, type Point, projectRect } from '../geometry';
-import { findTextColumn } from '../text/text-column';
+import { clampValue, measureDistance, type Point, projectRect } from '../geometry';
+import { findPageColumn } from '../text/text-column';
 import type { DocumentViewport } from './document-viewport';
 import type { DragHandler, GestureListeners } from './gesture-recognizer';
 import type { TapTarget } from './page-overlay';
@@ -47,10 +47,8 @@ export function createGestureListeners(
   function fitColumn(point: Point): { zoom: number; x: number } | null {
     const { pageIndex, x, y } = viewport.findPagePoint(point);
     const text = pool.findPage(pageIndex)?.overlay.textLayer?.text;
-    if (!text) return null;
-    const bounds = findTextColumn(text.runs, { x: x * text.size.width, y: y * text.size.height });
-    if (!bounds) return null;
-    const fractions = normalizeRect(bounds, { x: 0, y: 0, ...text.size });
+    const fractions = text && findPageColumn(text, { x, y });
+    if (!fractions) return null;
     const column = projectRect(fractions, viewport.getSheetRect(pageIndex));
     const zoom = (area.viewport.width - 2 * COLUMN_PADDING) / column.width;
     if (zoom < COLUMN_ZOOM_RANGE.min || zoom > COLUMN_ZOOM_RANGE.max) return null;
