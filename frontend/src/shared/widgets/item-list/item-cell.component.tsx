@@ -27,7 +27,7 @@ export const ItemCell = memo(function ItemCell({
   ...entry
 }: ItemCellProps): ReactElement {
   const styles = useItemCellStyles();
-  const { title, authorLine, percent, readStatus } = entry;
+  const { title, percent, readStatus } = entry;
   const isGrid = layout === 'grid';
   const progress = (
     <EntryProgress percent={percent} readStatus={readStatus} format={entry.format} />
