@@ -1,10 +1,10 @@
 import { createChangeThrottle } from './change-throttle';
 
-function createThrottle() {
+function createThrottle(resetDelayMs = 0) {
   const onPublish = jest.fn();
   return {
     onPublish,
-    ...createChangeThrottle({ minIntervalMs: 100, maxIntervalMs: 400, onPublish }),
+    ...createChangeThrottle({ minIntervalMs: 100, maxIntervalMs: 400, resetDelayMs, onPublish }),
   };
 }
 
@@ -31,4 +31,16 @@ test('a throttled topic does not delay another topic', () => {
   expect(takePendingTopics()).toEqual(['items']);
   jest.runAllTimers();
   expect(onPublish.mock.calls).toEqual([[['items']], [['progress']]]);
+});
+
+test('the interval keeps growing across gaps shorter than resetDelayMs', () => {
+  const { onPublish, reportChanges } = createThrottle(1000);
+  const publishTimes: number[] = [];
+  onPublish.mockImplementation(() => publishTimes.push(Date.now()));
+  while (Date.now() < 1000) {
+    reportChanges(['items']);
+    jest.advanceTimersByTime(160);
+  }
+  jest.runAllTimers();
+  expect(publishTimes).toEqual([0, 160, 360, 760, 1160]);
 });

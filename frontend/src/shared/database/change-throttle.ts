@@ -6,48 +6,65 @@ export interface ChangeThrottle {
   takePendingTopics(): ChangeTopic[];
 }
 
+interface TopicState {
+  /** `open`: the interval ended without a change, so the next change is published immediately. */
+  phase: 'throttled' | 'pending' | 'open';
+  nextIntervalMs: number;
+  timer: ReturnType<typeof setTimeout>;
+}
+
 /**
  * Publishes a single change immediately. While changes to a topic continue, the interval between
- * its publications doubles from `minIntervalMs` to `maxIntervalMs`.
+ * its publications doubles from `minIntervalMs` to `maxIntervalMs`. It returns to the minimum
+ * `resetDelayMs` after an interval without a change.
  */
 export function createChangeThrottle({
   minIntervalMs,
   maxIntervalMs,
+  resetDelayMs = 0,
   onPublish,
 }: {
   minIntervalMs: number;
   maxIntervalMs: number;
+  resetDelayMs?: number;
   onPublish: (topics: ChangeTopic[]) => void;
 }): ChangeThrottle {
-  const timers = new Map<ChangeTopic, ReturnType<typeof setTimeout>>();
-  const pendingTopics = new Set<ChangeTopic>();
+  const states = new Map<ChangeTopic, TopicState>();
+  const isPending = (topic: ChangeTopic): boolean => states.get(topic)?.phase === 'pending';
 
-  function publishTopics(topics: ChangeTopic[], intervalMs: number): void {
-    if (topics.length === 0) return;
-    const timer = setTimeout(() => {
-      topics.forEach((topic) => timers.delete(topic));
-      publishTopics(
-        topics.filter((topic) => pendingTopics.delete(topic)),
-        Math.min(intervalMs * 2, maxIntervalMs),
-      );
-    }, intervalMs);
-    topics.forEach((topic) => timers.set(topic, timer));
-    onPublish(topics);
+  function startInterval(topic: ChangeTopic): void {
+    const previousState = states.get(topic);
+    clearTimeout(previousState?.timer);
+    const intervalMs = previousState?.nextIntervalMs ?? minIntervalMs;
+    const state: TopicState = {
+      phase: 'throttled',
+      nextIntervalMs: Math.min(intervalMs * 2, maxIntervalMs),
+      timer: setTimeout(() => {
+        if (isPending(topic)) return publishTopics([topic]);
+        state.phase = 'open';
+        state.timer = setTimeout(() => states.delete(topic), resetDelayMs);
+      }, intervalMs),
+    };
+    states.set(topic, state);
+  }
+
+  function publishTopics(topics: ChangeTopic[]): void {
+    topics.forEach(startInterval);
+    if (topics.length > 0) onPublish(topics);
   }
 
   return {
     reportChanges(topics) {
-      for (const topic of topics) if (timers.has(topic)) pendingTopics.add(topic);
-      publishTopics(
-        topics.filter((topic) => !timers.has(topic)),
-        minIntervalMs,
-      );
+      for (const topic of topics) {
+        const state = states.get(topic);
+        if (state?.phase === 'throttled') state.phase = 'pending';
+      }
+      publishTopics(topics.filter((topic) => !isPending(topic)));
     },
     takePendingTopics() {
-      const topics = [...pendingTopics];
-      timers.forEach((timer) => clearTimeout(timer));
-      timers.clear();
-      pendingTopics.clear();
+      const topics = [...states.keys()].filter(isPending);
+      states.forEach(({ timer }) => clearTimeout(timer));
+      states.clear();
       return topics;
     },
   };

@@ -3,6 +3,8 @@ import type { ChangeTopic, LibraryDatabase } from '../../../database/database.ty
 
 const MIN_REFRESH_INTERVAL_MS = 250;
 const MAX_REFRESH_INTERVAL_MS = 20_000;
+/** Items that arrive further apart than this, such as downloads, each appear immediately. */
+const REFRESH_RESET_DELAY_MS = 3000;
 
 export interface ThrottledDatabase extends LibraryDatabase {
   flushChanges(): void;
@@ -16,6 +18,7 @@ export function createThrottledDatabase(database: LibraryDatabase): ThrottledDat
   const throttle = createChangeThrottle({
     minIntervalMs: MIN_REFRESH_INTERVAL_MS,
     maxIntervalMs: MAX_REFRESH_INTERVAL_MS,
+    resetDelayMs: REFRESH_RESET_DELAY_MS,
     onPublish: database.publishChanges,
   });
   return {
