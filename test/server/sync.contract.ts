@@ -165,6 +165,20 @@ export function describeSyncContract({ clock, createSubscriber, dependencies }) 
     },
   );
 
+  it("orders an item's tombstone after those of its annotations", async () => {
+    const item = createItemRecord('content');
+    const annotation = createAnnotationRecord({ itemId: item.value.id });
+    await client.pushRecords([item, annotation]);
+    await client.pushRecords([
+      createItemTombstone(item),
+      changeRecord(annotation, { deleted: true }),
+    ]);
+    expect((await client.pullPage()).records.map(({ entity }) => entity)).toEqual([
+      'annotation',
+      'item',
+    ]);
+  });
+
   it('refuses a cursor that is ahead of the account', async () => {
     expect((await client.sendRequest('POST', '/sync/pull', { cursor: 1 })).body.code).toBe(
       'cursorInvalid',

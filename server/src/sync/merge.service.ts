@@ -44,11 +44,15 @@ async function retainAnnotatedItems(
     merged,
     deletedItems.map((item) => item.id),
   );
-  for (const item of deletedItems)
+  for (const item of deletedItems) {
+    // Moves the item behind its annotations' tombstones. A device that pulled it on an earlier
+    // page than those would retain it for annotations that are already deleted.
+    merged.delete(getItemRowId(item.id));
     merged.set(getItemRowId(item.id), {
       entity: 'item',
       value: retainAnnotatedItem(item, annotationIds.get(item.id) ?? []),
     });
+  }
 }
 
 /** Returns the files of deleted items, and the replaced covers that no other item shows. */
