@@ -18,12 +18,14 @@ interface RecordTable<Value> {
   keyExpression: string;
   /** SQL that is false for a tombstone. */
   liveCondition: string;
+  /** SQL for the columns that `decodeRow` reads. The default is all of them. */
+  columns?: string;
   decodeRow: (row: never) => Value;
 }
 
 function defineTable<Name extends keyof Tables, Value>(
   name: Name,
-  definition: Pick<RecordTable<Value>, 'keyExpression' | 'liveCondition'> & {
+  definition: Pick<RecordTable<Value>, 'keyExpression' | 'liveCondition' | 'columns'> & {
     decodeRow: (row: Selectable<Tables[Name]>) => Value;
   },
 ): RecordTable<Value> {
@@ -34,6 +36,7 @@ export const RECORD_TABLES: { [Entity in SyncEntity]: RecordTable<SyncValues[Ent
   item: defineTable('items', {
     keyExpression: 'id',
     liveCondition: 'deleted = 0',
+    columns: 'record, inferredValues, deleted',
     decodeRow: (row) => parseItemState(row).record,
   }),
   position: defineTable('readingPositions', {
@@ -90,8 +93,8 @@ export async function getSyncRecords(
 ): Promise<SyncRecord[]> {
   const records: SyncRecord[] = [];
   for (const [entity, keys] of groupKeysByEntity(references)) {
-    const { name, keyExpression, decodeRow } = RECORD_TABLES[entity];
-    const { rows } = await sql<never>`SELECT * FROM ${sql.table(name)}
+    const { name, keyExpression, columns = '*', decodeRow } = RECORD_TABLES[entity];
+    const { rows } = await sql<never>`SELECT ${sql.raw(columns)} FROM ${sql.table(name)}
       WHERE ${sql.raw(keyExpression)} IN ${createValueList(keys)}`.execute(db);
     records.push(...rows.map((row) => ({ entity, value: decodeRow(row) }) as SyncRecord));
   }

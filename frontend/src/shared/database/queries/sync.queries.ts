@@ -15,17 +15,17 @@ export async function getSyncLink(db: QueryBuilder): Promise<SyncLink | null> {
 }
 
 /** Returns the oldest changes first, so an item's deletion never precedes that of its notes. */
-export function listOutboxEntries(
+export async function listOutboxEntries(
   db: QueryBuilder,
   { afterSequence, limit }: { afterSequence: number; limit: number },
 ): Promise<Selectable<Tables['syncOutbox']>[]> {
-  return db
-    .selectFrom('syncOutbox')
-    .selectAll()
-    .where('sequence', '>', afterSequence)
-    .orderBy('sequence')
-    .limit(limit)
-    .execute();
+  // One JSON value crosses the driver much faster than one row per entry.
+  const { rows } = await sql<{ json: string }>`
+    SELECT json_group_array(
+      json_object('sequence', sequence, 'entity', entity, 'key', key) ORDER BY sequence) AS json
+    FROM (SELECT * FROM syncOutbox WHERE sequence > ${afterSequence} ORDER BY sequence LIMIT ${limit})
+  `.execute(db);
+  return JSON.parse(rows[0]?.json ?? '[]') as Selectable<Tables['syncOutbox']>[];
 }
 
 /** Returns the annotations of an item that exist and have changes to push. */

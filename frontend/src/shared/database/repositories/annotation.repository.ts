@@ -5,6 +5,7 @@ import { getNextTimestamp } from '../../domain/timestamps';
 import { encodeBoolean } from '../column-types';
 import type { WriteContext } from '../database.types';
 import { getAnnotation } from '../queries/annotation.queries';
+import { replaceRows } from './bulk-statements';
 import { markForSync } from './sync-outbox.repository';
 import { createTombstoneColumns, type RecordSelector } from './tombstones';
 
@@ -13,9 +14,9 @@ export type AnnotationContent = Pick<
   'id' | 'itemId' | 'locator' | 'percent' | 'sectionLabel' | 'quote' | 'colour' | 'noteText'
 >;
 
-const REPLACED_COLUMNS = Object.fromEntries(
-  Object.keys(annotationSchema.shape).map((name) => [name, sql.ref(`excluded.${name}`)]),
-);
+const COLUMNS = Object.keys(annotationSchema.shape);
+const EXTRACTIONS = sql.raw(COLUMNS.map((column) => `value ->> '${column}'`).join());
+const ASSIGNMENTS = sql.raw(COLUMNS.map((column) => `${column} = excluded.${column}`).join());
 
 /** Stores and indexes up to 500 records as given, without marking them for sync. */
 export async function storeAnnotations(
@@ -24,29 +25,23 @@ export async function storeAnnotations(
 ): Promise<void> {
   if (annotations.length === 0) return;
   const { db } = context;
-  const rows = await db
-    .insertInto('annotations')
-    .values(
-      annotations.map((annotation) => ({
-        ...annotation,
-        deleted: encodeBoolean(annotation.deleted),
-      })),
-    )
-    .onConflict((conflict) => conflict.column('id').doUpdateSet(REPLACED_COLUMNS))
-    .returning(['rowId', 'id'])
-    .execute();
-  const rowIds = new Map(rows.map(({ id, rowId }) => [id, rowId]));
+  // One JSON parameter crosses the driver much faster than one parameter per value.
+  const { rows } = await sql<{ id: string; storedRowId: number }>`
+    INSERT INTO annotations (${sql.raw(COLUMNS.join())})
+    SELECT ${EXTRACTIONS} FROM json_each(${JSON.stringify(annotations)}) WHERE true
+    ON CONFLICT (id) DO UPDATE SET ${ASSIGNMENTS}
+    RETURNING id, rowId AS storedRowId`.execute(db);
+  const rowIds = new Map(rows.map(({ id, storedRowId }) => [id, storedRowId]));
   // A tombstone has no text, so its entry replaces the indexed words with none.
-  await db
-    .replaceInto('annotationSearch')
-    .values(
-      annotations.map(({ id, noteText, quote }) => ({
-        rowid: rowIds.get(id) as number,
-        noteText: createSearchText(noteText ?? ''),
-        quote: createSearchText(quote),
-      })),
-    )
-    .execute();
+  await replaceRows(
+    db,
+    'annotationSearch',
+    annotations.map(({ id, noteText, quote }) => ({
+      rowid: rowIds.get(id) as number,
+      noteText: createSearchText(noteText ?? ''),
+      quote: createSearchText(quote),
+    })),
+  );
   context.reportChange('annotations');
 }
 

@@ -17,11 +17,8 @@ export async function markForSync(
 export async function removeOutboxEntries(
   { db }: WriteContext,
   sequences: readonly number[],
-): Promise<{ entity: SyncEntity }[]> {
-  if (sequences.length === 0) return [];
-  return db
-    .deleteFrom('syncOutbox')
-    .where('sequence', 'in', sequences)
-    .returning('entity')
-    .execute();
+): Promise<void> {
+  if (sequences.length === 0) return;
+  await sql`DELETE FROM syncOutbox
+    WHERE sequence IN (SELECT value FROM json_each(${JSON.stringify(sequences)}))`.execute(db);
 }

@@ -2,8 +2,13 @@ import { createEmail } from '../../../../../test/support/api-client';
 import { createAnnotationRecord } from '../../../../../test/support/sync-records';
 import { waitUntil } from '../../../../../test/support/wait-until';
 import { backend, startDevice, startSyncedDevice } from '../../../../../test/sync/synced-devices';
-import { saveAnnotation } from '../../database/repositories/annotation.repository';
+import { listItemAnnotations } from '../../database/queries/annotation.queries';
+import {
+  saveAnnotation,
+  storeAnnotations,
+} from '../../database/repositories/annotation.repository';
 import { saveReadingPosition } from '../../database/repositories/progress.repository';
+import { markForSync } from '../../database/repositories/sync-outbox.repository';
 import { syncPreferences } from './sync.preferences';
 import { syncRequested } from './sync.slice';
 
@@ -153,4 +158,34 @@ it('lets neither a damaged file nor an over-long note block the rest', async () 
     (await device.getItem(damagedId)).syncState,
     device.getActivity().rejectedRecordCount,
   ]).toEqual(['error', 1]);
+});
+
+it('pushes several batches whole when a response is lost and a note changes meanwhile', async () => {
+  const { device, email, itemId } = await startSyncedDevice();
+  const notes = Array.from({ length: 1100 }, () => createAnnotationRecord({ itemId }).value);
+  await device.services.database.write(async (context) => {
+    for (const index of [0, 500, 1000])
+      await storeAnnotations(context, notes.slice(index, index + 500));
+    await markForSync(context, { entity: 'annotation', keys: notes.map(({ id }) => id) });
+  });
+  device.sendRequest.mockClear().mockImplementation(async (request) => {
+    const response = await backend.sendRequest(request);
+    if (!request.url.endsWith('push') || device.countRequests(/push/) !== 2) return response;
+    await device.services.database.write((context) =>
+      saveAnnotation(context, { ...notes.at(-1), noteText: 'Edited during the push' }),
+    );
+    throw new Error('Connection reset');
+  });
+  await device.syncRecords();
+  expect(device.getActivity().phase).toBe('failed');
+  await device.syncRecords();
+
+  const other = await startDevice();
+  await other.signIn(email);
+  await other.waitForSyncState(itemId, 'synced');
+  const pulledNotes = await listItemAnnotations(other.services.database.db, { itemId });
+  expect(pulledNotes).toHaveLength(notes.length);
+  expect(pulledNotes.filter(({ noteText }) => noteText !== 'A note')).toMatchObject([
+    { id: notes.at(-1).id, noteText: 'Edited during the push' },
+  ]);
 });

@@ -12,7 +12,7 @@ import { hasErrorCode } from '../../account/backend-error';
 import { getBackendSession } from '../../account/backend-session';
 import { type SyncContext, writeUnlessAborted } from '../sync-context';
 import { applySyncResponse } from './apply-response';
-import { preparePushBatch } from './push-batch';
+import { preparePushBatch, type PushBatch } from './push-batch';
 
 export interface ExchangeResult {
   lastSyncAt: number;
@@ -54,24 +54,23 @@ export class RecordExchange {
   }
 
   async pushRecords(context: SyncContext): Promise<ExchangeResult> {
+    let serverTime = 0;
+    const prepareBatch = (afterSequence: number | null): Promise<PushBatch> | null => {
+      if (afterSequence === null) return null;
+      // Two edits of one record in consecutive batches must not be clamped to the same time.
+      serverTime = Math.max(this.serverTime, serverTime + 1);
+      const range = { afterSequence, serverTime };
+      return writeUnlessAborted(context, (write) => preparePushBatch(write, range));
+    };
     let rejectedCount = 0;
-    let continuationSequence: number | null = 0;
-    while (continuationSequence !== null) {
-      const range: { afterSequence: number; serverTime: number } = {
-        afterSequence: continuationSequence,
-        serverTime: this.serverTime,
-      };
-      const batch = await writeUnlessAborted(context, (write) => preparePushBatch(write, range));
-      if (batch.sequences.length > 0) {
-        const body = { cursor: this.cursor, records: batch.records };
-        await this.storeResponse(
-          context,
-          await postRequest(context, '/sync/push', body, pushResponseSchema),
-          batch.sequences,
-        );
-      }
+    let batch = await prepareBatch(0);
+    while (batch) {
       rejectedCount += batch.rejectedCount;
-      continuationSequence = batch.continuationSequence;
+      // The next batch is read while the server merges this one.
+      [, batch] = await Promise.all([
+        this.pushBatch(context, batch),
+        prepareBatch(batch.continuationSequence),
+      ]);
     }
 
     const { hasBlobChanges } = this;
@@ -82,6 +81,14 @@ export class RecordExchange {
     });
     this.hasBlobChanges = false;
     return { lastSyncAt, hasBlobChanges, rejectedCount };
+  }
+
+  private async pushBatch(context: SyncContext, { records, sequences }: PushBatch): Promise<void> {
+    if (sequences.length === 0) return;
+    this.hasBlobChanges ||= records.some(({ entity }) => entity === 'item');
+    const body = { cursor: this.cursor, records };
+    const response = await postRequest(context, '/sync/push', body, pushResponseSchema);
+    await this.storeResponse(context, response, sequences);
   }
 
   private async pullPages(context: SyncContext): Promise<void> {
@@ -104,11 +111,10 @@ export class RecordExchange {
     completedSequences: number[] = [],
   ): Promise<void> {
     await writeUnlessAborted(context, async (write) => {
-      const pushedEntities = await removeOutboxEntries(write, completedSequences);
+      await removeOutboxEntries(write, completedSequences);
       await applySyncResponse(write, response);
       this.hasBlobChanges ||=
-        response.blobs.length > 0 ||
-        [...pushedEntities, ...response.records].some(({ entity }) => entity === 'item');
+        response.blobs.length > 0 || response.records.some(({ entity }) => entity === 'item');
     });
     this.cursor = response.cursor;
     this.serverTime = response.serverTime;
