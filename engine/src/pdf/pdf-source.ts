@@ -71,6 +71,7 @@ function prefetchEdgeChunks(
 /** One pdf.js document. Once retired, it is destroyed when its last task ends. */
 class DocumentLoad {
   isRetired = false;
+  private isLoading = true;
   private loadingTask: PDFDocumentLoadingTask | undefined;
   private worker: Worker | undefined;
   readonly visitedPageIndexes = new Set<number>();
@@ -107,7 +108,9 @@ class DocumentLoad {
   retire(): void {
     this.isRetired = true;
     if (this.taskRejecters.size > 0) return;
-    void this.loadingTask?.destroy().finally(() => this.worker?.terminate());
+    // Destroying an unfinished load raises an unhandled rejection in pdf.js, so it is abandoned.
+    if (this.isLoading) this.worker?.terminate();
+    else void this.loadingTask?.destroy().finally(() => this.worker?.terminate());
     this.loadingTask = undefined;
   }
 
@@ -131,9 +134,11 @@ class DocumentLoad {
       verbosity,
       BinaryDataFactory: createBinaryDataFactory(readBinaryAsset),
     });
-    const document = await this.loadingTask.promise.catch((error: unknown) => {
-      throw convertLoadError(error);
-    });
+    const document = await this.loadingTask.promise
+      .catch((error: unknown) => {
+        throw convertLoadError(error);
+      })
+      .finally(() => (this.isLoading = false));
     // A reload would read these bytes again, so they do not count.
     this.openingByteCount = this.retainedByteCount;
     this.retainedByteCount = 0;
