@@ -4,8 +4,9 @@ import sharp from 'sharp';
 import { buildManualPdf } from '../../dev/file-builders/build-manual-pdf';
 import { buildPdf } from '../../dev/file-builders/build-pdf';
 import { encryptPdf } from '../../dev/file-builders/encrypt-pdf';
+import { expectComicView } from '../support/comic-actions';
 import { importFiles } from '../support/import-files';
-import { getItemCell, openItem } from '../support/library-actions';
+import { getItemCell, openItem, openItemDetails, tapButton } from '../support/library-actions';
 import {
   changePdfAppearance,
   getPdfFrame,
@@ -64,6 +65,23 @@ test('a locked PDF imports, asks for its password, remembers it and is then anal
     Object.keys(localStorage).filter((key) => localStorage.getItem(key)?.includes('sésame')),
   );
   expect(keysWithPassword).toEqual([expect.stringMatching(/^keystore\//)]);
+});
+
+test('a password that is not remembered lasts until the reader closes', async ({ page }) => {
+  const pdf = await buildPdf({ pages: [{ jpeg: await createRedJpeg() }] });
+  await importFiles(page, [{ name: 'Scan.pdf', buffer: await encryptPdf(pdf, 'sesame') }]);
+  await openItemDetails(page, 'Scan');
+  await tapButton(page, 'Edit details');
+  await page.getByRole('radio', { name: 'Comic' }).tap();
+  for (const name of ['Save', 'Read']) await tapButton(page, name);
+  await page.getByLabel('Password').fill('sesame');
+  await tapButton(page, 'Unlock');
+  await changePdfAppearance(page, 'Read as comic');
+  await expectComicView(page, 'Page 1');
+
+  await closeReader(page);
+  await page.getByRole('button', { name: /^(Read|Continue)/ }).tap();
+  await expect(page.getByLabel('Password')).toBeVisible();
 });
 
 test('a broken page leaves the others readable, and no script runs', async ({ page }) => {

@@ -15,6 +15,9 @@ export interface PdfAccess {
 
 type GateState = { status: 'loading' | 'locked' } | { status: 'unlocked'; password?: string };
 
+/** The reader holds one `Item` object until it closes, so a password outlasts a change of mode. */
+const enteredPasswords = new WeakMap<Item, string>();
+
 /** Renders its children once the item's password, if it has one, is known. */
 export function PdfPasswordGate({
   item,
@@ -30,6 +33,7 @@ export function PdfPasswordGate({
   const dispatch = useAppDispatch();
   const { isPasswordProtected, isAnalysisPending } = item.contentInfo;
   const key = getItemPasswordKey(item.id);
+  const [enteredPassword] = useState(() => enteredPasswords.get(item));
   const [state, setState] = useState<GateState>({
     status: isPasswordProtected ? 'loading' : 'unlocked',
   });
@@ -37,10 +41,11 @@ export function PdfPasswordGate({
 
   useEffect(() => {
     if (!isPasswordProtected) return;
-    secureStorage.getValue({ key }).then((password) => {
+    secureStorage.getValue({ key }).then((storedPassword) => {
+      const password = enteredPassword ?? storedPassword;
       setState(password === null ? { status: 'locked' } : { status: 'unlocked', password });
     }, requestPassword);
-  }, [isPasswordProtected, key, requestPassword, secureStorage]);
+  }, [enteredPassword, isPasswordProtected, key, requestPassword, secureStorage]);
 
   const password = state.status === 'unlocked' ? state.password : undefined;
   useEffect(() => {
@@ -60,6 +65,7 @@ export function PdfPasswordGate({
       .then(() => null, getEngineErrorCode);
     // The view reports any other failure, or may be able to open what the engine cannot.
     if (errorCode === 'incorrectPassword') return false;
+    enteredPasswords.set(item, entry.password);
     const storing = entry.isRemembered
       ? secureStorage.setValue({ key, value: entry.password })
       : secureStorage.removeValue({ key });
