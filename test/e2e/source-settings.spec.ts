@@ -128,3 +128,34 @@ test('no password or key reaches the database, settings, Redux, logs or the scre
   await openServer(page, 'OPDS');
   await expect(getSourceEntry(page, 'Books')).toBeVisible();
 });
+
+test('a token in a download link is stored encrypted, and works after a restart', async ({
+  server,
+  page,
+}) => {
+  const token = 'link-token-value';
+  const book = createServedBook('Harbour');
+  const feed = `<feed><entry><title>Harbour</title><link rel="http://opds-spec.org/acquisition"
+    type="application/epub+zip" href="/get?id=1&amp;token=${token}"/></entry></feed>`;
+  let downloadStatus = 502;
+  server.interceptRequest = ({ url }, reply) =>
+    url === `/get?id=1&token=${token}`
+      ? reply.code(downloadStatus).send(book.content)
+      : reply.send(feed);
+  await addServer(page, server.opds);
+  await tapButton(page, 'Download Harbour');
+  await expect(getSourceEntry(page, 'Harbour')).toContainText('Check the connection');
+  const dump = await dumpAppState(page);
+  expect(dump).toContain('/get?id=1&token=(encrypted-');
+  expect(dump).not.toContain(token);
+
+  await restartApp(page);
+  downloadStatus = 200;
+  await openSources(page);
+  await tapButton(page, 'Edit Home');
+  await tapButton(page, 'Save');
+  await expect
+    .poll(() => querySql(page, 'SELECT title FROM items'))
+    .toEqual([{ title: 'Harbour' }]);
+  expect(await dumpAppState(page)).not.toContain(token);
+});

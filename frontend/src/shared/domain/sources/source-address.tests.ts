@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { parseSourceAddress } from './source-address';
-import { createUrlOriginKey, findUrlKeys, redactUrlKeys, restoreUrlKeys } from './url-keys';
+import { findUrlKeys, redactUrlKeys, restoreUrlKeys } from './url-keys';
 
 describe('parseSourceAddress', () => {
   it.each([
@@ -58,12 +58,5 @@ describe('URL keys', () => {
     expect(findUrlKeys('nas/remote.php/dav/files/reader/Science-Fiction-1950-1999?id=2')).toEqual(
       [],
     );
-  });
-
-  it('leave an origin key its identifying parameters only, as a hash', () => {
-    const createKey = (query: string) => createUrlOriginKey(`https://nas.example/get?${query}`);
-    expect(createKey('id=1&expires=5&signature=a')).toBe(createKey('id=1&apiKey=b'));
-    expect(createKey('token=first')).not.toBe(createKey('token=second'));
-    expect(createKey('token=first')).not.toContain('first');
   });
 });

@@ -53,6 +53,8 @@ export interface SourceSecrets {
   password: string;
   /** The values of the placeholders in the source's URLs. */
   urlKeys: string[];
+  /** Encrypts the tokens that the server puts in its own links. */
+  tokenKey: string;
 }
 
 export interface SourceCredentials extends SourceSecrets {

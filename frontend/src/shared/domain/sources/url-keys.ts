@@ -1,19 +1,25 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { decodeUrlComponent, getOrigin } from './source-urls';
 
 const PLACEHOLDER_PATTERN = /^\(hidden-key-(\d+)\)$/;
 /** What precedes a key: Kavita's feed, a Nextcloud share, or a parameter with a telling name. */
 const KEY_PREFIX_PATTERN =
-  /(?:\/api\/opds\/|\/public\.php\/dav\/files\/|[?&](?:[\w-]*(?:key|token|secret|pass|password)|pwd?|auth)=)$/i;
+  /(?:\/api\/opds\/|\/public\.php\/dav\/files\/|[?&](?:[\w-]*(?:key|token|secret|pass|password|signature)|pwd?|auth|sig)=)$/i;
 /** A UUID, or a long run that mixes letters and digits. */
 const RANDOM_VALUE_PATTERN = /^(?:[\da-f]{8}-[\da-f-]{27}$|(?=.*\d)(?=.*[a-z]).*[a-z\d]{20})/i;
-/** Parameters that authorise a download without identifying the file. */
-const AUTHORIZATION_PARAMETER_PATTERN =
-  /^(?:api[-_]?key|(?:access|auth)[-_]?token|sig|signature|expires|x-amz-[\w-]+)=|=\(hidden-key-\d+\)$/i;
+
+export function isKeyPrefix(prefix: string): boolean {
+  return KEY_PREFIX_PATTERN.test(prefix);
+}
+
+export function isRandomValue(value: string): boolean {
+  return RANDOM_VALUE_PATTERN.test(value);
+}
 
 /** Maps each path segment and query value. `prefix` is the text before it. */
-function mapUrlValues(url: string, mapValue: (value: string, prefix: string) => string): string {
+export function mapUrlValues(
+  url: string,
+  mapValue: (value: string, prefix: string) => string,
+): string {
   const origin = getOrigin(url);
   const [path = '', query = ''] = url.slice(origin.length).split(/(\?.*)/);
   return (
@@ -30,7 +36,7 @@ function mapUrlValues(url: string, mapValue: (value: string, prefix: string) => 
 export function findUrlKeys(url: string): string[] {
   const urlKeys: string[] = [];
   mapUrlValues(url, (value, prefix) => {
-    const isKey = KEY_PREFIX_PATTERN.test(prefix) || RANDOM_VALUE_PATTERN.test(value);
+    const isKey = isKeyPrefix(prefix) || isRandomValue(value);
     if (isKey && !PLACEHOLDER_PATTERN.test(value)) urlKeys.push(value);
     return value;
   });
@@ -52,16 +58,4 @@ export function restoreUrlKeys(url: string, urlKeys: readonly string[]): string 
     url,
     (value) => urlKeys[Number(PLACEHOLDER_PATTERN.exec(value)?.[1]) - 1] ?? value,
   );
-}
-
-/** Origin keys sync, so the query, which may hold a token of any name, is reduced to a hash. */
-export function createUrlOriginKey(url: string): string {
-  const [path, query = ''] = url.split(/\?(.*)/);
-  const identifyingQuery = query
-    .split('&')
-    .filter((parameter) => !AUTHORIZATION_PARAMETER_PATTERN.test(parameter))
-    .join('&');
-  return identifyingQuery
-    ? `url:${path}?${bytesToHex(sha256(utf8ToBytes(identifyingQuery)))}`
-    : `url:${path}`;
 }

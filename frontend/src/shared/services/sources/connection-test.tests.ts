@@ -10,7 +10,7 @@ const BODIES = {
   calibre: '{"library_map": {"a": "A", "b": "B"}}',
   loginPage: '<!DOCTYPE html><html><input type="password"></html>',
 };
-const CREDENTIALS = { username: 'a@b', password: 'secret', urlKeys: [] };
+const CREDENTIALS = { username: 'a@b', password: 'secret', urlKeys: [], tokenKey: 'key' };
 
 async function runTest(
   type: SourceType,
@@ -42,6 +42,13 @@ describe('testConnection', () => {
       ({ url }) => new Response(url === rootUrl ? BODIES[bodyName] : BODIES.loginPage),
     );
     expect(result).toMatchObject({ rootUrl, failure: null });
+  });
+
+  it('avoids the empty directory that Nextcloud lists for a login that is not the user id', async () => {
+    const result = await runTest('webdav', 'https://nas.example/', ({ url }) =>
+      url.includes('/remote.php/') ? new Response(BODIES.webdav) : createStatusResponse(405),
+    );
+    expect(result.rootUrl).toBe('https://nas.example/remote.php/webdav/');
   });
 
   it('follows the catalogue link of a home page', async () => {

@@ -36,8 +36,9 @@ export async function loadCredentials(
   { credentialRef, username }: Source,
 ): Promise<SourceCredentials> {
   const json = await adapters.secureStorage.getValue({ key: credentialRef });
-  const secrets = json ? (JSON.parse(json) as SourceSecrets) : { password: '', urlKeys: [] };
-  return { ...secrets, username: username ?? '' };
+  const secrets = JSON.parse(json ?? '{}') as Partial<SourceSecrets>;
+  const defaults = { password: '', urlKeys: [], tokenKey: adapters.generateUuid() };
+  return { ...defaults, ...secrets, username: username ?? '' };
 }
 
 /** Tests a saved source and records the result. A failure keeps the known root. */

@@ -44,10 +44,11 @@ async function resolveSettings(
   const isLoginRemoved = username === '' && savedCredentials?.username !== '';
   const savedPassword = isLoginRemoved ? '' : (savedCredentials?.password ?? '');
   const password = draft.password || address.password || savedPassword;
+  const tokenKey = savedCredentials?.tokenKey ?? services.adapters.generateUuid();
   return {
     type,
     baseUrl: redactUrlKeys(url, urlKeys),
-    credentials: { username, password, urlKeys },
+    credentials: { username, password, urlKeys, tokenKey },
   };
 }
 

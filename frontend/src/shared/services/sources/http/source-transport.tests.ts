@@ -7,7 +7,7 @@ const BASIC_CHALLENGE = { 'www-authenticate': 'Basic realm="Books"' };
 
 function createFixture(handleRequest: Parameters<typeof createFakeNetwork>[0], origin = ORIGIN) {
   const { adapters, requests } = createFakeNetwork(handleRequest);
-  const credentials = { username: 'reader', password: 'secret', urlKeys: ['KEY'] };
+  const credentials = { username: 'reader', password: 'secret', urlKeys: ['KEY'], tokenKey: 'key' };
   const transport = createSourceTransport(adapters, { trustedUrl: origin, credentials });
   const { signal } = new AbortController();
   return {
@@ -59,6 +59,15 @@ describe.each(['requestDocument', 'downloadFile'] as const)('%s', (methodName) =
       ]);
     },
   );
+
+  it('sends a signed link unchanged to another origin, without the password', async () => {
+    const location = 'https://cdn.example/book?X-Amz-Signature=a%2Fb&expires=5';
+    const fixture = createFixture(({ url }) =>
+      url.startsWith(ORIGIN) ? createStatusResponse(302, { location }) : new Response('content'),
+    );
+    await fixture[methodName](`${ORIGIN}/book`);
+    expect(fixture.requests.at(-1)).toMatchObject({ url: location, authorization: null });
+  });
 
   it('recomputes Digest after a redirect and a stale nonce, and stays on HTTPS', async () => {
     const responses = [

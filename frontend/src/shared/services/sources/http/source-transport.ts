@@ -1,5 +1,6 @@
 import type { TransferResponse } from '../../../bridge/file-transfer';
 import type { PlatformAdapters } from '../../../bridge/platform-adapters';
+import { createLinkTokenCipher } from '../../../domain/sources/link-tokens';
 import { type SourceCredentials, SourceError } from '../../../domain/sources/source';
 import {
   formatHttpUrl,
@@ -54,11 +55,12 @@ export function createSourceTransport(
   { trustedUrl, credentials }: { trustedUrl: string; credentials: SourceCredentials },
 ): SourceTransport {
   const sendAuthenticated = createAuthenticator(credentials, adapters.generateUuid);
+  const cipher = createLinkTokenCipher(credentials.tokenKey);
 
   function resolveLink(href: string | undefined, baseUrl: string): string | undefined {
     const parsedUrl = href ? parseHttpUrl(href, baseUrl) : undefined;
     if (!parsedUrl) return undefined;
-    const url = redactUrlKeys(formatHttpUrl(parsedUrl), credentials.urlKeys);
+    const url = cipher.encryptTokens(redactUrlKeys(formatHttpUrl(parsedUrl), credentials.urlKeys));
     // A server behind a TLS proxy often links to itself with `http:`.
     return getOrigin(upgradeScheme(url)) === getOrigin(baseUrl) ? upgradeScheme(url) : url;
   }
@@ -69,9 +71,11 @@ export function createSourceTransport(
   ): Promise<Response & { url: string }> {
     let isTrusted = isTrustedUrl(url, trustedUrl);
     for (let redirectCount = 0; redirectCount <= MAX_REDIRECT_COUNT; redirectCount += 1) {
+      // A link's own token is valid for the origin that the link names, such as a CDN.
+      const requestUrl = cipher.decryptTokens(url);
       const response = await (isTrusted
-        ? sendAuthenticated({ url, method }, sendRequest)
-        : sendRequest(url, {}));
+        ? sendAuthenticated({ url: requestUrl, method }, sendRequest)
+        : sendRequest(requestUrl, {}));
       if (response.status < 300) return { ...response, url };
       const nextUrl =
         REDIRECT_STATUSES.includes(response.status) && resolveLink(response.headers.location, url);

@@ -2,7 +2,7 @@ import { getFormatByFileName } from '../../../domain/import/file-format';
 import { createCalibreOriginKey } from '../../../domain/import/origin-keys';
 import { truncateText } from '../../../domain/metadata/clean-text';
 import type { SourceFile } from '../../../domain/sources/source-entry';
-import { createUrlOriginKey } from '../../../domain/sources/url-keys';
+import { createUrlOriginKey } from '../../../domain/sources/link-tokens';
 
 const MAX_BASE_NAME_LENGTH = 150;
 

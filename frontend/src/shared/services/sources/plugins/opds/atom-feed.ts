@@ -15,6 +15,12 @@ import type { OpdsEntry, OpdsFeed, OpdsLink } from './opds-feed';
 const TEXT_CONSTRUCTS = ['*.title', '*.summary', '*.content'];
 /** Calibre and Calibre-Web state these fields only as lines of the description. */
 const CALIBRE_FIELD_PATTERN = /^(RATING|TAGS|SERIES): (.*)\n*/gm;
+/** Kavita puts the reading progress before a title. */
+const PROGRESS_ICON_PATTERN = /^[⭘◔◑◕⬤] /;
+/** Kavita's content is the file's media type. Its summary has the description. */
+const MEDIA_TYPE_PATTERN = /^(?:application|image|text)\/[\w.+-]+$/;
+/** Kavita and Komga put the file's type and size before a description. */
+const FILE_DETAILS_PATTERN = /^(?:File Type: )?[\w.+-]+ - [\d.,]+ [KMGT]?i?B\b\s*(?:Summary: ?)?/;
 
 function readMarkup(parent: XmlNode, name: string): { markup: string; type: string } {
   const type = getText(listChildren(parent, name)[0], '@_type');
@@ -27,7 +33,14 @@ function readMarkup(parent: XmlNode, name: string): { markup: string; type: stri
 
 function readTitle(entry: XmlNode): string {
   const { markup, type } = readMarkup(entry, 'title');
-  return cleanLabel(type.endsWith('html') ? cleanDescription(markup) : markup);
+  const title = cleanLabel(type.endsWith('html') ? cleanDescription(markup) : markup);
+  return title.replace(PROGRESS_ICON_PATTERN, '');
+}
+
+function readDescription(entry: XmlNode): string {
+  const content = readMarkup(entry, 'content').markup.trim().replace(MEDIA_TYPE_PATTERN, '');
+  const description = cleanDescription(content || readMarkup(entry, 'summary').markup);
+  return description.replace(FILE_DETAILS_PATTERN, '');
 }
 
 function readLinks(parent: XmlNode | undefined): OpdsLink[] {
@@ -41,9 +54,7 @@ function readLinks(parent: XmlNode | undefined): OpdsLink[] {
 }
 
 function readEntry(entry: XmlNode): OpdsEntry {
-  const description = cleanDescription(
-    readMarkup(entry, 'content').markup.trim() || readMarkup(entry, 'summary').markup,
-  );
+  const description = readDescription(entry);
   const calibreFields = new Map(
     [...description.matchAll(CALIBRE_FIELD_PATTERN)].map(([, name, value]) => [name, value]),
   );

@@ -10,13 +10,14 @@ import { opdsClient } from './opds-client';
 
 const ORIGIN = 'https://nas.example';
 const ACQUISITION = 'http://opds-spec.org/acquisition';
+const PAGE_STREAM_LINK = '<link rel="http://vaemendis.net/opds-pse/stream" href="{pageNumber}"/>';
 
 async function openCatalog(rootFeed: string, bodiesByPath: Record<string, string> = {}) {
   const { adapters, requests } = createFakeNetwork(({ url }) => {
     const body = { '/opds/': rootFeed, ...bodiesByPath }[url.slice(ORIGIN.length)];
     return body ? new Response(body) : createStatusResponse(404);
   });
-  const credentials = { username: '', password: '', urlKeys: [] };
+  const credentials = { username: '', password: '', urlKeys: [], tokenKey: 'key' };
   const transport = createSourceTransport(adapters, { trustedUrl: ORIGIN, credentials });
   const page = await opdsClient.listPage(transport, { url: `${ORIGIN}/opds/` });
   return {
@@ -88,6 +89,45 @@ describe('OPDS 1.2', () => {
       },
       { title: 'For sale', files: [] },
     ]);
+  });
+
+  it('reads Kavita chapters in order, without progress icons or file details', async () => {
+    const renderChapter = (title: string, chapterId: number, summary: string) =>
+      `<entry><title>${title}</title><summary>File Type: zip - 1.25 MB${summary}</summary>
+        <content type="text">application/zip</content>${PAGE_STREAM_LINK}
+        <link rel="${ACQUISITION}/open-access" type="application/x-zip-compressed"
+          href="series/1/volume/1/chapter/${chapterId}/download/Tides.zip"/></entry>`;
+    const { entries } = await openCatalog(
+      `<feed>${renderChapter('Continue Reading from: ◑ Tides - Issue #2', 2, '')}
+        ${renderChapter('⬤ Tides - Issue #1', 1, '     Summary: Low water.')}
+        ${renderChapter('◑ Tides - Issue #2', 2, '')}</feed>`,
+    );
+    expect(entries).toMatchObject([
+      { fields: { title: 'Tides - Issue #1', description: 'Low water.' } },
+      { fields: { title: 'Tides - Issue #2', description: '' }, files: [{ format: 'cbz' }] },
+    ]);
+  });
+
+  it('reads a Komga RAR file as a comic, without file details', async () => {
+    const { entries } = await openCatalog(
+      `<feed><entry><title>Ebb</title><content>rar - 12.3 MiB\n\nLow water.</content>${PAGE_STREAM_LINK}
+        <link rel="${ACQUISITION}" href="books/0A/file/Ebb.rar" type="application/x-rar-compressed; version=4"/>
+      </entry></feed>`,
+    );
+    expect(entries).toMatchObject([
+      { fields: { description: 'Low water.' }, files: [{ format: 'cbr' }] },
+    ]);
+  });
+
+  it.each([
+    ['download/7/cbz/', 'application/zip', 'cbz'],
+    ['download/7/cbr/', 'application/octet-stream', 'cbr'],
+    ['download/7/zip/', 'application/zip', null],
+  ])('takes the format of %s as %s from the Calibre-Web path', async (href, mediaType, format) => {
+    const { entries } = await openCatalog(
+      `<feed><entry><title>Ebb</title><link rel="${ACQUISITION}" href="${href}" type="${mediaType}"/></entry></feed>`,
+    );
+    expect(entries[0].files[0].format).toBe(format);
   });
 
   it('keeps a title as text', async () => {

@@ -36,9 +36,13 @@ function parseFeedPage({ url, text, resolveLink }: SourceDocument): SourcePage {
   // An entry that leads back up would extend the download of a feed to the whole catalogue.
   const ancestorUrls = [url, ...listUrls(/^(?:start|up)$/)];
   const searchUrls = listUrls(/^search$/);
+  // Kavita repeats the current chapter first, as "Continue Reading from".
+  const lastEntriesById = new Map(entries.map((entry) => [entry.id, entry]));
   return {
     url,
-    entries: entries.filter(({ directoryUrl = '' }) => !ancestorUrls.includes(directoryUrl)),
+    entries: entries
+      .filter((entry) => lastEntriesById.get(entry.id) === entry)
+      .filter(({ directoryUrl = '' }) => !ancestorUrls.includes(directoryUrl)),
     nextUrl: listUrls(/^next$/)[0],
     searchUrl: searchUrls.find((href) => href.includes(QUERY_PLACEHOLDER)) ?? searchUrls[0],
   };

@@ -18,8 +18,18 @@ const THUMBNAIL_PATTERN = /opds-spec\.org\/(?:image\/)?thumbnail$/;
 const FEED_MEDIA_TYPE_PATTERN = /atom\+xml|opds\+json/;
 /** These name a container at most, so the URL's extension decides. */
 const GENERIC_MEDIA_TYPE_PATTERN = /^$|octet-stream|[/.-](?:zip|rar|cb[zr])\b/;
-/** The download paths of Calibre and Calibre-Web, whose entry ids are the books' UUIDs. */
-const CALIBRE_DOWNLOAD_PATTERN = /\/get\/\w+\/\d+|\/opds\/download\/\d+\/\w+/;
+/**
+ * The download paths of Calibre and Calibre-Web, whose entry ids are the books' UUIDs. It captures
+ * the format.
+ */
+const CALIBRE_DOWNLOAD_PATTERN = /\/(?:get(?=\/\w+\/\d)|opds\/download\/\d+)\/(\w+)/;
+const URL_EXTENSION_PATTERN = /\.([a-z][a-z\d]{2,3})(?:\?|$)/i;
+/** Kavita and Komga stream the pages of a comic, which may be a plain ZIP or RAR file. */
+const PAGE_STREAM_PATTERN = /opds-pse\/stream$/;
+const COMIC_EXTENSIONS_BY_ARCHIVE = new Map([
+  ['zip', 'cbz'],
+  ['rar', 'cbr'],
+]);
 const EXTENSIONS_BY_SUBTYPE = new Map([
   ['x-mobipocket-ebook', 'mobi'],
   ['x-mobi8-ebook', 'azw3'],
@@ -32,7 +42,7 @@ function getLinkExtension({ href, mediaType }: OpdsLink): string {
   const format = getFormatByMimeType(mediaType);
   if (format) return format;
   const urlExtension = GENERIC_MEDIA_TYPE_PATTERN.test(mediaType)
-    ? /\.([a-z][a-z\d]{2,3})(?:\?|$)/i.exec(href)?.[1]
+    ? (URL_EXTENSION_PATTERN.exec(href) ?? CALIBRE_DOWNLOAD_PATTERN.exec(href))?.[1]
     : undefined;
   const subtype = /\/([^;\s]+)/.exec(mediaType)?.[1] ?? '';
   const shortSubtype = /^(?:x-|vnd\.)?(\w{2,5})(?:\+|$)/.exec(subtype)?.[1];
@@ -41,13 +51,18 @@ function getLinkExtension({ href, mediaType }: OpdsLink): string {
 
 function listFiles({ id, fields: { title = '' }, links }: OpdsEntry): SourceFile[] {
   const uuid = /^urn:uuid:(.+)/.exec(id)?.[1];
+  const isComic = links.some((link) => hasRelation(link, PAGE_STREAM_PATTERN));
+  const getFileExtension = (link: OpdsLink): string => {
+    const extension = getLinkExtension(link);
+    return isComic ? (COMIC_EXTENSIONS_BY_ARCHIVE.get(extension) ?? extension) : extension;
+  };
   return links
     .filter((link) => hasRelation(link, DOWNLOAD_PATTERN))
     .map((link) =>
       createCatalogFile({
         url: link.href,
         title,
-        extension: getLinkExtension(link),
+        extension: getFileExtension(link),
         variantLabel: link.title,
         sizeBytes: link.sizeBytes ?? null,
         calibreUuid: CALIBRE_DOWNLOAD_PATTERN.test(link.href) ? uuid : undefined,

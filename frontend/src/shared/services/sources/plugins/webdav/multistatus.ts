@@ -3,7 +3,7 @@ import { getExtension, getFormatByFileName } from '../../../../domain/import/fil
 import { SourceError } from '../../../../domain/sources/source';
 import { createDirectoryEntry, type SourceEntry } from '../../../../domain/sources/source-entry';
 import { decodeUrlComponent, getOrigin } from '../../../../domain/sources/source-urls';
-import { createUrlOriginKey } from '../../../../domain/sources/url-keys';
+import { createUrlOriginKey } from '../../../../domain/sources/link-tokens';
 import { createTitleSortKey } from '../../../../domain/text/sort-keys';
 import { classifyUnexpectedBody } from '../../http/request-failures';
 import { getText, listChildren, parseXmlDocument, type XmlNode } from '../parse-document';
@@ -32,7 +32,10 @@ function readResource(response: XmlNode, directoryUrl: string, query: string): R
   const absoluteHref = /^(?:https?:)?\//.test(href)
     ? href
     : directoryUrl + href.replace(/^\.(?:\/|$)/, '');
-  const segments = absoluteHref.slice(getOrigin(absoluteHref).length).replace(/\/+$/, '').split('/');
+  const segments = absoluteHref
+    .slice(getOrigin(absoluteHref).length)
+    .replace(/\/+$/, '')
+    .split('/');
   const segment = segments.at(-1) ?? '';
   // The properties that a server lacks are empty elements in a propstat of their own.
   const properties = listChildren(response, 'propstat').flatMap((node) =>

@@ -19,9 +19,10 @@ export const webDavClient: SourceClient = {
     const directoryUrl = `${prefix}/${new URL(url).search}`;
     const installationUrl = prefix.replace(NEXTCLOUD_PATH_PATTERN, '');
     const nextcloudUrls = [
-      `${installationUrl}/remote.php/dav/files/${encodeURIComponent(username)}/`,
-      // This one also works when the login, such as an email address, is not the user id.
+      // Preferred: for a login that is not the user id, such as an email address, the second URL
+      // can list an empty directory instead of failing.
       `${installationUrl}/remote.php/webdav/`,
+      `${installationUrl}/remote.php/dav/files/${encodeURIComponent(username)}/`,
     ];
     return installationUrl === prefix
       ? [directoryUrl, ...nextcloudUrls, `${prefix}/webdav/`, `${prefix}/dav/`]
