@@ -5,7 +5,6 @@ const indexSchema = z.number().int().nonnegative();
 
 /** The byte offsets of one RAR entry: the start of its header, of its data, and its end. */
 const rarSpanSchema = z.tuple([indexSchema, indexSchema, indexSchema]);
-export type RarSpan = z.infer<typeof rarSpanSchema>;
 
 /** RAR has no central directory. The stored layout spares one read per entry on every open. */
 const rarLayoutSchema = z.object({

@@ -31,14 +31,14 @@ export async function startRuntime({
   const sagaMiddleware = createSagaMiddleware();
   const store = configureStore({
     reducer: rootReducer,
-    // The default holds each query result until the next animation frame.
-    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: services },
         immutableCheck: false,
         serializableCheck: false,
       }).concat(databaseApi.middleware, sagaMiddleware),
+    // The default holds each query result until the next animation frame.
+    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
   store.dispatch(preferencesLoaded(preferences));
   store.dispatch(networkChanged(networkState));
