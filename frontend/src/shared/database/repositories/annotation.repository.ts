@@ -2,7 +2,6 @@ import { type Annotation, annotationSchema } from '@endleaf/contracts/reading';
 import { sql } from 'kysely';
 import { createSearchText } from '../../domain/text/search-text';
 import { getNextTimestamp } from '../../domain/timestamps';
-import { encodeBoolean } from '../column-types';
 import type { WriteContext } from '../database.types';
 import { getAnnotation } from '../queries/annotation.queries';
 import { replaceRows } from './bulk-statements';
