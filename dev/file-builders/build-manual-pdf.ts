@@ -1,4 +1,11 @@
-import { PDFDocument, PDFHexString, PDFName, type PDFPage, PDFString, StandardFonts } from 'pdf-lib';
+import {
+  PDFDocument,
+  PDFHexString,
+  PDFName,
+  type PDFPage,
+  PDFString,
+  StandardFonts,
+} from 'pdf-lib';
 import { generateSentence } from './generate-prose';
 import { createSeededRandom, type SeededRandom } from './seeded-random';
 

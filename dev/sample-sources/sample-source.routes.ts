@@ -5,10 +5,11 @@ import { SAMPLE_SOURCE_LOGIN, SAMPLE_SOURCE_PATH } from './sample-source-setting
 import { registerWebDavRoutes } from './webdav.routes';
 
 /** Serves the sample library as an open OPDS catalogue, and over WebDAV with Basic authentication. */
-export async function registerSampleSourceRoutes(
-  server: FastifyInstance,
-): Promise<void> {
-  await server.register(registerOpdsRoutes, { prefix: `${SAMPLE_SOURCE_PATH}/opds`, loadFiles: loadSampleFiles });
+export async function registerSampleSourceRoutes(server: FastifyInstance): Promise<void> {
+  await server.register(registerOpdsRoutes, {
+    prefix: `${SAMPLE_SOURCE_PATH}/opds`,
+    loadFiles: loadSampleFiles,
+  });
   await server.register(registerWebDavRoutes, {
     prefix: `${SAMPLE_SOURCE_PATH}/webdav`,
     loadFiles: loadSampleFiles,

@@ -1,6 +1,12 @@
 import { buildEpub } from '../../dev/file-builders/build-epub';
 import { importFiles } from '../support/import-files';
-import { getCollectionCell, getItemCell, listItemTitles, seedItems, tapButton } from '../support/library-actions';
+import {
+  getCollectionCell,
+  getItemCell,
+  listItemTitles,
+  seedItems,
+  tapButton,
+} from '../support/library-actions';
 import { expect, openTab, setDeviceControls, test } from '../support/preview-test';
 
 const SEEDS = [
@@ -13,7 +19,9 @@ const SEEDS = [
 test('acceptance 07 series collection', async ({ page }) => {
   const files = ['Saga Vol. 2', 'Saga Vol. 1'].map((title) => ({
     name: `${title}.epub`,
-    buffer: Buffer.from(buildEpub({ title, chapters: [{ title, body: '<p>At first light.</p>' }] })),
+    buffer: Buffer.from(
+      buildEpub({ title, chapters: [{ title, body: '<p>At first light.</p>' }] }),
+    ),
   }));
   await importFiles(page, files);
   await openTab(page, 'Collections');
@@ -23,7 +31,9 @@ test('acceptance 07 series collection', async ({ page }) => {
   await expect.poll(() => listItemTitles(page)).toEqual(['Saga Vol. 1', 'Saga Vol. 2']);
 });
 
-test('a smart collection is validated, previewed, kept current, edited and deleted', async ({ page }) => {
+test('a smart collection is validated, previewed, kept current, edited and deleted', async ({
+  page,
+}) => {
   await seedItems(page, SEEDS);
   await openTab(page, 'Collections');
   await tapButton(page, 'New collection');

@@ -35,6 +35,8 @@ test('the relay forwards only for the preview’s own pages, on a loopback host 
 });
 
 test('the preview serves the sample WebDAV server behind its login', async ({ previewUrl }) => {
-  const response = await fetch(`${previewUrl}${SAMPLE_SOURCE_PATH}/webdav/`, { method: 'PROPFIND' });
+  const response = await fetch(`${previewUrl}${SAMPLE_SOURCE_PATH}/webdav/`, {
+    method: 'PROPFIND',
+  });
   expect(response.status).toBe(401);
 });

@@ -71,9 +71,10 @@ for (const serverName of ['rclone with Basic', 'Apache with Digest']) {
     await expect(getSourceEntries(page)).toHaveCount(2);
     await downloadAllEntries(page, 5);
     expect(await querySql(page, 'SELECT fileName, state FROM importJobs ORDER BY 1')).toEqual(
-      [...FILE_NAMES, 'Plain notes.txt']
-        .sort()
-        .map((fileName) => ({ fileName, state: fileName === FILE_NAMES[0] ? 'duplicate' : 'done' })),
+      [...FILE_NAMES, 'Plain notes.txt'].sort().map((fileName) => ({
+        fileName,
+        state: fileName === FILE_NAMES[0] ? 'duplicate' : 'done',
+      })),
     );
   });
 }

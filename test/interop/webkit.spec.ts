@@ -91,7 +91,12 @@ function openBook(
       insets: { top: 0, right: 0, bottom: 0, left: 0 },
     },
     marks: { highlights: [], bookmarkLocators: [] },
-    labels: { section: 'Text', damagedSection: 'Damaged', imageViewer: 'Image', closeImage: 'Close' },
+    labels: {
+      section: 'Text',
+      damagedSection: 'Damaged',
+      imageViewer: 'Image',
+      closeImage: 'Close',
+    },
   });
 }
 
@@ -131,7 +136,12 @@ test('WebKit draws and searches a PDF', async ({ openEngine, webKit }) => {
     file,
     locator: '1',
     zoom: 1,
-    appearance: { layout: 'singlePage', cropsMargins: false, pageTheme: null, backgroundColor: '#000000' },
+    appearance: {
+      layout: 'singlePage',
+      cropsMargins: false,
+      pageTheme: null,
+      backgroundColor: '#000000',
+    },
     labels: { pageFailed: 'Failed', internalLink: 'Link' },
   });
   await expect
@@ -167,12 +177,18 @@ test('a WebKit worker analyses a PDF and renders a thumbnail', async ({ openEngi
 
 test('a WebKit worker extracts a CBR page and detects its panels', async ({ openEngine }) => {
   const pages = [await buildPlainJpeg('red'), await drawPanelPage(2).jpeg().toBuffer()];
-  const engine = await openEngine(backgroundContract, buildCbr({ pages, comicInfo: { Series: 'Tides' } }));
+  const engine = await openEngine(
+    backgroundContract,
+    buildCbr({ pages, comicInfo: { Series: 'Tides' } }),
+  );
   const { embedded, comicIndex } = await runJob(engine, 'analyzeFile', { format: 'cbr' });
   expect(embedded.series).toBe('Tides');
   expect(comicIndex!.pages).toHaveLength(2);
   const { entryIndex } = comicIndex!.pages[1]!;
-  await runJob(engine, 'extractRarEntries', { layout: comicIndex!.rarLayout!, entryIndices: [entryIndex] });
+  await runJob(engine, 'extractRarEntries', {
+    layout: comicIndex!.rarLayout!,
+    entryIndices: [entryIndex],
+  });
   expect(engine.events.jobOutput).toMatchObject([{ base64: pages[1]!.toString('base64') }]);
 
   const pageEngine = await openEngine(backgroundContract, pages[1]!);

@@ -13,7 +13,9 @@ export interface ServerInput {
 /** Opens the Sources screen from any screen. */
 export async function openSources(page: Page) {
   await page.evaluate(() => window.endleaf.importing.openSheet());
-  await getImportSheet(page).getByRole('button', { name: /^Sources/ }).tap();
+  await getImportSheet(page)
+    .getByRole('button', { name: /^Sources/ })
+    .tap();
   await getImportSheet(page).waitFor({ state: 'detached' });
 }
 

@@ -42,13 +42,11 @@ export async function analyzeText(file: RangeReader): Promise<FileFacts> {
   if (text.split(/\0+/).length > 2 + text.length / 1000) {
     throw new EngineError('notText', `Text contains NUL characters: encoding=${decoder.encoding}`);
   }
-  const lines = text
-    .split(/\r\n?|\n/, FIRST_LINE_COUNT)
-    .map((line, index) => ({
-      text: line.slice(0, MAX_LINE_LENGTH).trim(),
-      fontSize: 12,
-      top: index / FIRST_LINE_COUNT,
-    }));
+  const lines = text.split(/\r\n?|\n/, FIRST_LINE_COUNT).map((line, index) => ({
+    text: line.slice(0, MAX_LINE_LENGTH).trim(),
+    fontSize: 12,
+    top: index / FIRST_LINE_COUNT,
+  }));
   return {
     contentInfo: { parser: 'txt', pageCount: null, encoding: decoder.encoding },
     embedded: {},

@@ -39,8 +39,7 @@ function recognizeTaps(element: HTMLElement, listeners: GestureListeners): void 
   element.addEventListener('pointerdown', ({ clientX, clientY }) => {
     pressPoint = { x: clientX, y: clientY };
     hadSelection = getSelectedRange() !== null;
-    isSecondTap =
-      pendingTap !== null && isNearPoint(pressPoint, pendingTap.point);
+    isSecondTap = pendingTap !== null && isNearPoint(pressPoint, pendingTap.point);
     if (isSecondTap) clearTimeout(pendingTap?.timer);
     pendingTap = null;
   });

@@ -42,12 +42,16 @@ function listImageRects(coordinates: ArrayLike<number> | null): Rect[] {
 }
 
 async function probePage(page: PDFPageProxy, size: Size): Promise<PageGeometry> {
-  const viewport = page.getViewport({ scale: Math.sqrt(PROBE_PIXELS / (size.width * size.height)) });
+  const viewport = page.getViewport({
+    scale: Math.sqrt(PROBE_PIXELS / (size.width * size.height)),
+  });
   const canvas = createCanvas(viewport);
   try {
     await page.render({ canvas, viewport, recordImages: true }).promise;
     const pixels = getCanvasContext(canvas).getImageData(0, 0, canvas.width, canvas.height);
-    const photographs = listImageRects(page.imageCoordinates).filter((rect) => isPhotograph(pixels, rect));
+    const photographs = listImageRects(page.imageCoordinates).filter((rect) =>
+      isPhotograph(pixels, rect),
+    );
     return { size, crop: findCropRect(pixels), photographs };
   } finally {
     releaseCanvas(canvas);
@@ -76,5 +80,7 @@ export function estimateGeometry(
   pageIndex: number,
   appearance: PdfAppearance,
 ): Promise<PageGeometry> {
-  return source.readPage(pageIndex, (page) => measurePage(page, appearance)).catch(() => A4_GEOMETRY);
+  return source
+    .readPage(pageIndex, (page) => measurePage(page, appearance))
+    .catch(() => A4_GEOMETRY);
 }

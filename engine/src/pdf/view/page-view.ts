@@ -123,7 +123,9 @@ export class PageView {
     // Laying out a text layer takes several frames, so it waits for the scroll to end.
     if (this.hasContent || area.isScrolling) return drawTask;
     const priority = isVisible ? TASK_PRIORITIES.visibleText : TASK_PRIORITIES.nearbyText;
-    return drawTask && drawTask.priority < priority ? drawTask : { priority, run: this.loadContent };
+    return drawTask && drawTask.priority < priority
+      ? drawTask
+      : { priority, run: this.loadContent };
   }
 
   private readonly loadGeometry: PageTask['run'] = async (page, signal) => {

@@ -1,4 +1,8 @@
-import { MAX_PDF_ZOOM, formatPdfPosition, parsePdfLocator } from '@endleaf/contracts/engine/pdf-locator';
+import {
+  MAX_PDF_ZOOM,
+  formatPdfPosition,
+  parsePdfLocator,
+} from '@endleaf/contracts/engine/pdf-locator';
 import type { PdfViewportChange } from '@endleaf/contracts/engine/pdf';
 import {
   type ComponentType,
@@ -96,7 +100,11 @@ function LoadedPdf({
   }
 
   return (
-    <View style={StyleSheet.absoluteFill} onTouchStart={handleTouchStart} onTouchEnd={handleTouchEnd}>
+    <View
+      style={StyleSheet.absoluteFill}
+      onTouchStart={handleTouchStart}
+      onTouchEnd={handleTouchEnd}
+    >
       <Pdf
         ref={pdfRef}
         source={{ uri: `file://${encodeURI(resolveStoragePath(props.file.path))}` }}

@@ -21,7 +21,8 @@ export function useEntrySelection(): EntrySelection {
     toggleEntry: (entry) =>
       setSelectedEntries((previousEntries) => {
         const nextEntries = new Map(previousEntries);
-        if (!nextEntries.delete(entry.id) && isDownloadable(entry)) nextEntries.set(entry.id, entry);
+        if (!nextEntries.delete(entry.id) && isDownloadable(entry))
+          nextEntries.set(entry.id, entry);
         return nextEntries;
       }),
     endSelection,

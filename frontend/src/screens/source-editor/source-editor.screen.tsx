@@ -14,7 +14,9 @@ import { TestResult } from './components/test-result.component';
 import { useSourceEditor } from './source-editor.hooks';
 import { useSourceEditorStyles } from './source-editor.styles';
 
-export function SourceEditorScreen({ route }: StaticScreenProps<{ source?: Source }>): ReactElement {
+export function SourceEditorScreen({
+  route,
+}: StaticScreenProps<{ source?: Source }>): ReactElement {
   const { source = null } = route.params;
   const { t } = useTranslation(['sources', 'common']);
   const navigation = useNavigation();

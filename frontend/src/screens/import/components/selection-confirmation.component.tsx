@@ -99,7 +99,9 @@ export function SelectionConfirmation({
       )}
       <Button
         label={
-          fileCount > 0 || !summary.isWatchable ? t('selection.confirm', { count: fileCount }) : t('selection.confirmWatch')
+          fileCount > 0 || !summary.isWatchable
+            ? t('selection.confirm', { count: fileCount })
+            : t('selection.confirmWatch')
         }
         disabled={fileCount === 0 && !isWatched}
         onPress={() => onConfirm({ hasDirectoryTags, isWatched })}

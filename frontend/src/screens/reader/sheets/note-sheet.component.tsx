@@ -27,7 +27,12 @@ interface NoteSheetProps {
 }
 
 /** Edits a note. It saves while the user types and on every way out, so no text can be lost. */
-export function NoteSheet({ initialContent, isStored, onDelete, onHidden }: NoteSheetProps): ReactElement {
+export function NoteSheet({
+  initialContent,
+  isStored,
+  onDelete,
+  onHidden,
+}: NoteSheetProps): ReactElement {
   const { t } = useTranslation(['reader', 'common']);
   const styles = useSheetStyles();
   const writeDatabase = useDatabaseWrite();

@@ -53,7 +53,8 @@ export function EntryRow({
   const state = states.find(isDownloadActive) ?? states.find(({ itemId }) => itemId) ?? states[0];
   const isSelected = selection.selectedEntries?.has(entry.id);
   const isSelecting = isSelected !== undefined;
-  const offeredFile = isSelecting || isDownloadActive(state) || state?.itemId ? undefined : files[0];
+  const offeredFile =
+    isSelecting || isDownloadActive(state) || state?.itemId ? undefined : files[0];
   const detailLines = [listBylines(t, entry).join(' · '), formatContents(t, entry)];
 
   function renderAccessory(): ReactElement | null {

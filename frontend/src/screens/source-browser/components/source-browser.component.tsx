@@ -47,7 +47,10 @@ export function SourceBrowser({ source, parameters }: SourceBrowserProps): React
 
   function openEntry(entry: SourceEntry): void {
     if (entry.directoryUrl === undefined) return setDetailedEntry(entry);
-    const breadcrumbs = [...parameters.breadcrumbs, { title: entry.title, url: entry.directoryUrl }];
+    const breadcrumbs = [
+      ...parameters.breadcrumbs,
+      { title: entry.title, url: entry.directoryUrl },
+    ];
     // A second tap during the transition must not push a second screen.
     if (navigation.isFocused())
       navigation.dispatch(

@@ -81,7 +81,8 @@ export const importing = {
     },
     unavailable: {
       title: 'That location isn’t available',
-      message: 'If it’s on a cloud drive or a server, check your connection. You can also choose single files.',
+      message:
+        'If it’s on a cloud drive or a server, check your connection. You can also choose single files.',
     },
     storageFull: {
       title: 'This device is full',

@@ -207,7 +207,10 @@ export function* runImportQueue(services: AppServices): SagaIterator {
     wakeChannel: channel(buffers.sliding(1)),
     progressChannel: channel(),
     throttledDatabase,
-    writer: createJobWriter(throttledDatabase, () => queue.activeJobs.size > MAX_ACTIVE_JOB_COUNT / 2),
+    writer: createJobWriter(
+      throttledDatabase,
+      () => queue.activeJobs.size > MAX_ACTIVE_JOB_COUNT / 2,
+    ),
     hasSpace: createSpaceCheck(services.adapters.fileStorage),
   };
   const unsubscribe = services.database.subscribe((topics) => {

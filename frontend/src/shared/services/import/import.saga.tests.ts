@@ -47,7 +47,11 @@ async function createFixture(documents: Record<string, string>) {
 
 test('a running import throttles its own library changes, but not those of the user', async () => {
   jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
-  const app = await createFixture({ 'Slow.epub': 'slow', 'Salt.epub': 'salt', 'Tide.epub': 'tide' });
+  const app = await createFixture({
+    'Slow.epub': 'slow',
+    'Salt.epub': 'salt',
+    'Tide.epub': 'tide',
+  });
   const { runJob } = app.engine;
   let resumeAnalysis!: () => void;
   jest.spyOn(app.engine, 'runJob').mockImplementationOnce(async (job) => {
@@ -57,7 +61,8 @@ test('a running import throttles its own library changes, but not those of the u
   let refreshCount = 0;
   app.database.subscribe((topics) => void (refreshCount += Number(topics.includes('items'))));
 
-  for (const fileName of ['Slow.epub', 'Salt.epub', 'Tide.epub']) await app.enqueueFiles([fileName]);
+  for (const fileName of ['Slow.epub', 'Salt.epub', 'Tide.epub'])
+    await app.enqueueFiles([fileName]);
   expect(await app.listTitles()).toEqual(['Salt', 'Tide']);
   expect(refreshCount).toBe(1);
   await app.database.write(async (context) => context.reportChange('items'));

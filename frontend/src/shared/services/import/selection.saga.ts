@@ -70,7 +70,11 @@ function* scanSelection(
   }
 }
 
-function summarizeSelection({ isWatchable = true }: EntrySelection, scannedEntries: ScannedEntry[], freeBytes: number): SelectionSummary {
+function summarizeSelection(
+  { isWatchable = true }: EntrySelection,
+  scannedEntries: ScannedEntry[],
+  freeBytes: number,
+): SelectionSummary {
   const files = scannedEntries.flatMap((scannedEntry) => scannedEntry.files);
   const jobs = files.filter(isSupportedFile).map(({ job }) => job);
   const sizeBytes = jobs.reduce(
@@ -116,7 +120,10 @@ function* prepareSelection(
 ): SagaGenerator<Parameters<typeof enqueueSelection>[1]> {
   const scannedEntries = yield* call(scanSelection, services, selection);
   const freeBytes = yield* call(() => services.adapters.fileStorage.getFreeBytes());
-  const options = yield* call(confirmSelection, summarizeSelection(selection, scannedEntries, freeBytes));
+  const options = yield* call(
+    confirmSelection,
+    summarizeSelection(selection, scannedEntries, freeBytes),
+  );
   return { ...options, scannedEntries, originBase: selection.originBase };
 }
 

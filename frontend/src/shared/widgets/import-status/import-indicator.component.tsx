@@ -9,10 +9,7 @@ import { ProgressBar } from '../../components/progress-bar/progress-bar.componen
 import { Touchable } from '../../components/touchable/touchable.component';
 import { useAppDispatch, useAppSelector } from '../../context/store.hooks';
 import { importSheetOpened } from '../../services/import/import.actions';
-import {
-  resultDismissed,
-  selectHasUnseenResult,
-} from '../../services/import/import.slice';
+import { resultDismissed, selectHasUnseenResult } from '../../services/import/import.slice';
 import { useAppTheme } from '../../theme/theme';
 import { useImportStatus } from './import-status.hooks';
 import { useImportIndicatorStyles } from './import-indicator.styles';

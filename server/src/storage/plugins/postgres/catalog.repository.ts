@@ -10,12 +10,10 @@ export function createCatalogRepository(db: Database): CatalogRepository {
         .insertInto('catalogEntries')
         .values(rows)
         .onConflict((conflict) =>
-          conflict
-            .column('key')
-            .doUpdateSet((eb) => ({
-              searchKeys: eb.ref('excluded.searchKeys'),
-              json: eb.ref('excluded.json'),
-            })),
+          conflict.column('key').doUpdateSet((eb) => ({
+            searchKeys: eb.ref('excluded.searchKeys'),
+            json: eb.ref('excluded.json'),
+          })),
         )
         .execute();
     },

@@ -79,7 +79,10 @@ export function usePdfReader(
     password,
     appearance,
     highlights,
-    getInitialState: () => ({ locator: props.getCurrentLocator() ?? '1', ...zoomPreferences.values }),
+    getInitialState: () => ({
+      locator: props.getCurrentLocator() ?? '1',
+      ...zoomPreferences.values,
+    }),
     onViewportChange: reportViewport,
     onZoomChange: (zoom) => zoomPreferences.changeValues({ zoom }),
     onTap: props.onToggleBars,

@@ -121,10 +121,7 @@ async function scanDirectory(
  * Returns the job for a file, or the jobs for a directory tree. It rejects when `entry` itself
  * cannot be listed. A subdirectory that cannot be listed becomes one failed job.
  */
-export async function scanEntry(
-  entry: OriginEntry,
-  options: ScanOptions,
-): Promise<ScannedFile[]> {
+export async function scanEntry(entry: OriginEntry, options: ScanOptions): Promise<ScannedFile[]> {
   if (!entry.isDirectory) return [createScannedFile(options, entry)];
   return scanDirectory(
     { ...options, semaphore: new Semaphore(MAX_CONCURRENT_LISTING_COUNT), visitedUris: new Set() },

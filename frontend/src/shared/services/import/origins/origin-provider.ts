@@ -7,7 +7,10 @@ export interface OriginEntry extends DocumentEntry {
   jobFields?: Partial<ImportRequest>;
 }
 
-export type DirectoryLister = (origin: ImportOrigin, signal?: AbortSignal) => Promise<OriginEntry[]>;
+export type DirectoryLister = (
+  origin: ImportOrigin,
+  signal?: AbortSignal,
+) => Promise<OriginEntry[]>;
 
 export interface FetchRequest extends Omit<DocumentCopyRequest, 'uri'> {
   origin: ImportOrigin;
@@ -20,5 +23,9 @@ export interface FetchRequest extends Omit<DocumentCopyRequest, 'uri'> {
 export interface OriginProvider {
   fetchFile(services: AppServices, request: FetchRequest): Promise<void>;
   /** Each entry's `uri` replaces that of `origin` to address the entry. */
-  listDirectory(services: AppServices, origin: ImportOrigin, signal?: AbortSignal): Promise<OriginEntry[]>;
+  listDirectory(
+    services: AppServices,
+    origin: ImportOrigin,
+    signal?: AbortSignal,
+  ): Promise<OriginEntry[]>;
 }

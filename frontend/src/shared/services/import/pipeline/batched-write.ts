@@ -18,12 +18,14 @@ export function createBatchedWrite<Input, Output>(
     const closeBatch = (): void => {
       if (openBatch?.inputs === inputs) openBatch = null;
     };
-    const outputs = intervalEnd.then(() => database.write((context) => {
-      closeBatch();
-      const intervalMs = getMinIntervalMs();
-      if (intervalMs > 0) intervalEnd = new Promise((resolve) => setTimeout(resolve, intervalMs));
-      return writeBatch(context, inputs);
-    }));
+    const outputs = intervalEnd.then(() =>
+      database.write((context) => {
+        closeBatch();
+        const intervalMs = getMinIntervalMs();
+        if (intervalMs > 0) intervalEnd = new Promise((resolve) => setTimeout(resolve, intervalMs));
+        return writeBatch(context, inputs);
+      }),
+    );
     return { inputs, outputs: outputs.finally(closeBatch) };
   }
 

@@ -89,7 +89,10 @@ async function completeJobs(context: WriteContext, completions: JobCompletion[])
 }
 
 /** While `isEngineSaturated`, a later commit delays no other job, so more jobs share each one. */
-export function createJobWriter(database: LibraryDatabase, isEngineSaturated: () => boolean): JobWriter {
+export function createJobWriter(
+  database: LibraryDatabase,
+  isEngineSaturated: () => boolean,
+): JobWriter {
   const getMinIntervalMs = (): number => (isEngineSaturated() ? COMMIT_INTERVAL_MS : 0);
   return {
     updateJob: createBatchedWrite(database, updateImportJobs, getMinIntervalMs),

@@ -16,7 +16,9 @@ function createListSchema<Value>(schema: z.ZodType<Value>): z.ZodType<Value[]> {
   return z
     .unknown()
     .optional()
-    .transform((value) => [value ?? []].flat().flatMap((item) => schema.safeParse(item).data ?? []));
+    .transform((value) =>
+      [value ?? []].flat().flatMap((item) => schema.safeParse(item).data ?? []),
+    );
 }
 
 const optionalText = z.string().optional().catch(undefined);
