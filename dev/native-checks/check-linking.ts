@@ -19,6 +19,9 @@ function runScript(packageName: string, scriptPath: string, scriptArguments: str
 /** Fails on duplicate native dependencies, and on a local module that autolinking does not find. */
 export function checkAutolinking(): string {
   runScript('expo', 'bin/autolinking', ['verify']);
+  const modules = readdirSync(MODULE_DIRECTORY, { withFileTypes: true }).filter((entry) =>
+    entry.isDirectory(),
+  );
   for (const platform of ['android', 'apple']) {
     const resolution = runScript('expo', 'bin/autolinking', [
       'resolve',
@@ -26,7 +29,7 @@ export function checkAutolinking(): string {
       platform,
       '--json',
     ]);
-    for (const name of readdirSync(MODULE_DIRECTORY)) {
+    for (const { name } of modules) {
       const { platforms } = JSON.parse(
         readFileSync(path.join(MODULE_DIRECTORY, name, 'expo-module.config.json'), 'utf8'),
       ) as { platforms: string[] };

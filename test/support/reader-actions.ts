@@ -19,8 +19,12 @@ export function getReaderProgress(page: Page) {
 export async function showReaderBars(page: Page) {
   await waitForReader(page);
   const footer = page.getByTestId('reader-footer');
-  if (!(await footer.isVisible())) await page.getByRole('button', { name: 'Show controls' }).tap();
-  await footer.waitFor();
+  // Chromium consumes a tap that ends the fling of a preceding swipe.
+  await expect(async () => {
+    if (!(await footer.isVisible()))
+      await page.getByRole('button', { name: 'Show controls' }).tap({ timeout: 10_000 });
+    await footer.waitFor({ timeout: 2000 });
+  }).toPass({ timeout: 60_000 });
 }
 
 export async function hideReaderBars(page: Page) {

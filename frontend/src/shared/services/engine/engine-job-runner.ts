@@ -12,7 +12,7 @@ export const DOCUMENT_RESPONSE_TIMEOUT_MS = 10_000;
 const LANE_LIMITS = {
   interactive: { workerCount: 1, maxJobCount: 2 },
   prefetch: { workerCount: 1, maxJobCount: 1 },
-  background: { workerCount: 3, maxJobCount: 6 },
+  background: { workerCount: 3, maxJobCount: 6, jobsPerWorker: 300 },
   isolated: { workerCount: 1, maxJobCount: 1 },
 };
 type LaneName = keyof typeof LANE_LIMITS;
@@ -82,7 +82,7 @@ export class EngineJobRunner {
       new WorkerLane({
         name,
         ...LANE_LIMITS[name],
-        onWorkerIdle: (workerId) => this.terminateWorker(workerId),
+        terminateWorker: (workerId) => this.terminateWorker(workerId),
       });
     this.lanes.set(name, lane);
     return lane;
