@@ -9,7 +9,14 @@ connectDocument<PdfContract>((host) => {
     async openDocument(parameters) {
       // The worker starts first, so that both halves of pdf.js are evaluated in parallel.
       const workerUrl = await host.loadWorkerUrl('pdf');
-      const startedWorkers = [new Worker(workerUrl)];
+      const firstWorker = new Worker(workerUrl);
+      // A worker loads its script through the main thread, which the import below would block.
+      await new Promise((resolve) =>
+        ['message', 'error'].forEach((type) =>
+          firstWorker.addEventListener(type, resolve, { once: true }),
+        ),
+      );
+      const startedWorkers = [firstWorker];
       const createWorker = (): Worker => startedWorkers.pop() ?? new Worker(workerUrl);
       const { openPdfReader } = await import('../pdf/view/open-pdf-reader');
       resolveReader(await openPdfReader(host, createWorker, parameters));
