@@ -1,4 +1,5 @@
 import type { BookFont } from '@endleaf/contracts/engine/book';
+import { getEnclosingElement, type SectionText } from '../model/section-text';
 
 export const FONT_FAMILIES: Record<BookFont, string> = {
   publisher: 'Literata, Georgia, serif',
@@ -27,6 +28,18 @@ const SUBSETS: Record<string, { unicodeRange: string; pattern?: RegExp }> = {
   greek: { unicodeRange: 'U+370-3FF', pattern: /[\u0370-\u03FF]{2}/ },
 };
 const VARIANTS = ['400-normal', '400-italic', '700-normal', '700-italic'];
+
+/** Each installed face is decompressed at once, so a section gets only the variants of its text. */
+function listUsedVariants({ segments }: SectionText): Set<string> {
+  const variants = new Set(['400-normal']);
+  for (const element of new Set(segments.map(({ node }) => getEnclosingElement(node)))) {
+    const { fontWeight, fontStyle } = getComputedStyle(element);
+    variants.add(
+      `${Number(fontWeight) > 500 ? 700 : 400}-${fontStyle === 'normal' ? 'normal' : 'italic'}`,
+    );
+  }
+  return variants;
+}
 
 /** Installs the bundled fonts from bytes, which are usable at once and so cause no second layout. */
 export class ReaderFonts {
@@ -60,10 +73,13 @@ export class ReaderFonts {
     );
   }
 
-  async installFont(target: Document, font: BookFont, text: string): Promise<void> {
+  async installFont(target: Document, font: BookFont, text: SectionText): Promise<void> {
     const installedFiles = this.installedFiles.get(target) ?? new Set();
     this.installedFiles.set(target, installedFiles);
-    for (const { family, bytes, descriptors } of await this.loadFaces(font, text)) {
+    const faces = await this.loadFaces(font, text.value);
+    const usedVariants = listUsedVariants(text);
+    for (const { family, bytes, descriptors } of faces) {
+      if (!usedVariants.has(`${descriptors.weight}-${descriptors.style}`)) continue;
       if (installedFiles.has(bytes) || !target.defaultView) continue;
       installedFiles.add(bytes);
       target.fonts.add(new target.defaultView.FontFace(family, bytes, descriptors));

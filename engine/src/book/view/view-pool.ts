@@ -132,14 +132,14 @@ export class ViewPool {
 
   private async installFont(view: SectionView, { appearance }: PageLayout): Promise<void> {
     if (view instanceof ReflowableView)
-      await this.options.fonts.installFont(view.document, appearance.font, view.content.text.value);
+      await this.options.fonts.installFont(view.document, appearance.font, view.content.text);
   }
 
   private async createView(
     index: number,
     getPriorityOffset: (content: SectionContent) => number,
   ): Promise<SectionView> {
-    const { book, stage, labels, onViewLoad } = this.options;
+    const { book, stage, fonts, labels, onViewLoad } = this.options;
     const content = await book.loadSection(index);
     const isFixedLayout = Boolean(book.sections[index]?.isFixedLayout) && !content.isDamaged;
     const scheduleResize = (): void => this.scheduleResize(content);
@@ -153,14 +153,13 @@ export class ViewPool {
 
     const view = new (isFixedLayout ? FixedView : ReflowableView)(content, stage, labels.section);
 
-    await Promise.all([styles, this.installFont(view, this.layout)]);
+    await Promise.all([styles, fonts.loadFaces(this.layout.appearance.font, content.text.value)]);
     // A frame painted during the wait would lay the whole section out with the wrong styles.
     content.root.hidden = true;
     view.mountContent();
     await Promise.race([media, timeout]);
-    // The chosen font may have changed during the wait.
-    await this.installFont(view, this.layout);
     content.root.hidden = false;
+    await this.installFont(view, this.layout);
     view.applyLayout(this.layout);
     // The first layout starts the load of the publisher's fonts that the text uses.
     const loadingFaces = [...view.document.fonts].filter((face) => face.status === 'loading');
