@@ -13,7 +13,7 @@ function openBufferedSink(path: string): FileSink {
   let bufferedBytes = 0;
   let offset = 0;
   async function flushChunks(): Promise<void> {
-    await storageWorker.writeBlob({ path, blob: new Blob(chunks.splice(0)), offset });
+    await storageWorker.writeChunks({ path, chunks: chunks.splice(0), offset });
     offset += bufferedBytes;
     bufferedBytes = 0;
   }

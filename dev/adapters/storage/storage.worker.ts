@@ -1,4 +1,5 @@
 import type { FileStorage, StoredEntry } from '@endleaf/frontend/src/shared/bridge/file-storage';
+import { concatBytes } from '@noble/hashes/utils.js';
 import { createSHA256 } from 'hash-wasm';
 import { LRUCache } from 'lru-cache';
 import { exposeWorkerFunctions } from '../worker-rpc';
@@ -13,6 +14,8 @@ import {
 export interface StorageFunctions extends Omit<FileStorage, 'getUri'> {
   /** Replaces the file, or with `offset` keeps the bytes before that offset. */
   writeBlob(options: { path: string; blob: Blob; offset?: number }): Promise<void>;
+  /** Like `writeBlob`, without the two copies through the browser process that a new blob costs. */
+  writeChunks(options: { path: string; chunks: Uint8Array[]; offset: number }): Promise<void>;
 }
 
 const CHUNK_BYTES = 4 * 1024 * 1024;
@@ -107,6 +110,12 @@ async function writeBytes(path: string, bytes: Uint8Array<ArrayBuffer>): Promise
 }
 
 const functions: StorageFunctions = {
+  writeChunks({ path, chunks, offset }) {
+    const bytes = concatBytes(...chunks) as Uint8Array<ArrayBuffer>;
+    return offset === 0
+      ? writeBytes(path, bytes)
+      : writeFromOffset({ path, offset }, (handle) => handle.write(bytes, { at: offset }));
+  },
   async writeBlob({ path, blob, offset = 0 }) {
     if (offset === 0 && blob.size <= CHUNK_BYTES)
       return writeBytes(path, new Uint8Array(await blob.arrayBuffer()));
