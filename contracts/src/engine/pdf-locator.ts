@@ -22,6 +22,8 @@ export interface PdfLocator extends PdfPosition {
 
 /** Relative to the size at which a page fits the screen. */
 export const MAX_PDF_ZOOM = 8;
+/** A drag of this many points past the end of the document opens the end sheet. */
+export const END_PULL_DISTANCE = 80;
 
 const REGION_SCALE = 10_000;
 

@@ -1,4 +1,4 @@
-import { MAX_PDF_ZOOM } from '@endleaf/contracts/engine/pdf-locator';
+import { END_PULL_DISTANCE, MAX_PDF_ZOOM } from '@endleaf/contracts/engine/pdf-locator';
 import { clampValue, measureDistance, type Point, projectRect } from '../geometry';
 import { findPageColumn } from '../text/text-column';
 import type { DocumentViewport } from './document-viewport';
@@ -15,7 +15,6 @@ const DOUBLE_TAP_ZOOM = 2.5;
 const COLUMN_ZOOM_RANGE = { min: 1.15, max: 5 };
 const COLUMN_PADDING = 10;
 const SWIPE = { minDistance: 24, minSpeed: 0.3, commitFraction: 0.25 };
-const END_PULL_DISTANCE = 80;
 
 export interface GestureActions {
   activateTarget(target: TapTarget | null): void;

@@ -1,6 +1,5 @@
-import { Platform } from 'react-native';
 import Pdf from 'react-native-pdf';
 import { resolveStoragePath } from '../files';
 import { createPdfView } from './pdf.adapter';
 
-export const NativePdfView = createPdfView({ Pdf, platform: Platform.OS, resolveStoragePath });
+export const NativePdfView = createPdfView({ Pdf, resolveStoragePath });
