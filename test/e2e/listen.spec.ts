@@ -109,6 +109,10 @@ test('a missing voice is explained, and speed, voice and interruptions apply', a
   await waitForSheetToClose(page);
   expect((await listUtterances(page)).at(-1)).toMatchObject({ rate: 2, voiceId: 'silent-fr-FR' });
 
-  await page.evaluate(() => window.endleaf.speechProbe.interruptSession());
+  await page.evaluate(() => window.endleaf.speechProbe.session.onPauseRequested());
   await expect(page.getByRole('button', { name: 'Play' })).toBeVisible();
+  await page.evaluate(() => window.endleaf.speechProbe.session.onPlayRequested());
+  await tapButton(page, 'Pause');
+  await tapButton(page, 'Back');
+  await expect.poll(() => page.evaluate(() => window.endleaf.speechProbe.session)).toBeNull();
 });

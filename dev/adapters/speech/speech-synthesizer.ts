@@ -1,4 +1,5 @@
 import type {
+  PlaybackSessionOptions,
   SpeechSynthesizer,
   Utterance,
 } from '@endleaf/frontend/src/shared/bridge/speech-synthesizer';
@@ -11,7 +12,7 @@ const VOICE_LIST_TIMEOUT_MS = 300;
 export const speechProbe = {
   utterances: [] as Pick<Utterance, 'text' | 'voiceId' | 'rate'>[],
   /** Null outside a playback session. */
-  interruptSession: null as (() => void) | null,
+  session: null as PlaybackSessionOptions | null,
 };
 
 async function loadBrowserVoices(): Promise<SpeechSynthesisVoice[]> {
@@ -59,9 +60,9 @@ export function createBrowserSpeechSynthesizer(): SpeechSynthesizer {
         ? speakSilently(utterance)
         : speakAloud(utterance);
     },
-    startPlaybackSession({ onInterrupted }) {
-      speechProbe.interruptSession = onInterrupted;
-      return () => void (speechProbe.interruptSession = null);
+    openPlaybackSession(options) {
+      speechProbe.session = options;
+      return { setPlaying: () => undefined, close: () => void (speechProbe.session = null) };
     },
   };
 }

@@ -103,3 +103,20 @@ test('a device without a speech engine has no voices', async () => {
   });
   expect(await synthesizer.listVoices()).toEqual([]);
 });
+
+test('a session forwards only changes of state, and pauses when the system refuses it', async () => {
+  const updateSession = jest.fn(async () => undefined);
+  const onPauseRequested = jest.fn();
+  const session = createTtsSpeechSynthesizer({
+    playbackSession: { updateSession, addListener() {} },
+  }).openPlaybackSession({ title: 'Book', onPauseRequested });
+  [false, true, true, false].forEach(session.setPlaying);
+  expect(updateSession.mock.calls).toEqual([
+    ['Book', true],
+    ['Book', false],
+  ]);
+  updateSession.mockRejectedValue(new Error('Audio session refused'));
+  session.setPlaying(true);
+  await new Promise(setImmediate);
+  expect(onPauseRequested).toHaveBeenCalledTimes(1);
+});

@@ -4,9 +4,9 @@ import type { SpeechSynthesizer } from '../../shared/bridge/speech-synthesizer';
 
 /** The interface of modules/playback-session. */
 export interface PlaybackSessionModule {
-  startSession(title: string): Promise<void>;
+  updateSession(title: string, isPlaying: boolean): Promise<void>;
   stopSession(): Promise<void>;
-  addListener(eventName: 'onInterrupted', listener: () => void): { remove(): void };
+  addListener(eventName: 'onPlayRequested' | 'onPauseRequested', listener: () => void): { remove(): void };
 }
 
 /** Android reports a word's index as `start`, and iOS as `location`. */
@@ -89,13 +89,23 @@ export function createTtsSpeechSynthesizer({
       }).finally(() => subscriptions.forEach((subscription) => subscription.remove()));
     },
 
-    startPlaybackSession({ title, onInterrupted }) {
-      const subscription = playbackSession.addListener('onInterrupted', onInterrupted);
-      // The system refuses the audio session during a call.
-      playbackSession.startSession(title).catch(onInterrupted);
-      return () => {
-        subscription.remove();
-        void playbackSession.stopSession();
+    openPlaybackSession({ title, onPlayRequested, onPauseRequested }) {
+      const subscriptions = [
+        playbackSession.addListener('onPlayRequested', onPlayRequested),
+        playbackSession.addListener('onPauseRequested', onPauseRequested),
+      ];
+      let wasPlaying = false;
+      return {
+        setPlaying(isPlaying) {
+          if (isPlaying === wasPlaying) return;
+          wasPlaying = isPlaying;
+          // The system refuses the audio session during a call.
+          playbackSession.updateSession(title, isPlaying).catch(onPauseRequested);
+        },
+        close() {
+          subscriptions.forEach((subscription) => subscription.remove());
+          void playbackSession.stopSession();
+        },
       };
     },
   };

@@ -34,7 +34,7 @@ export function useAudiobook(
   useEffect(() => {
     if (typeof state === 'string') return undefined;
     if (hasMatchingVoice(state)) state.player.startPlayback();
-    return () => state.player.pausePlayback();
+    return () => state.player.stopPlayback();
   }, [state]);
 
   return { state, speechDocument };

@@ -15,15 +15,26 @@ export interface Utterance {
   onWordStart: (charIndex: number) => void;
 }
 
+export interface PlaybackSessionOptions {
+  title: string;
+  /** Reports the play button of the lock screen or of headphones. */
+  onPlayRequested: () => void;
+  /** Reports their pause button, a call or unplugged headphones. */
+  onPauseRequested: () => void;
+}
+
+/** The system's media controls for one item. */
+export interface PlaybackSession {
+  setPlaying(isPlaying: boolean): void;
+  close(): void;
+}
+
 /** On-device text-to-speech. */
 export interface SpeechSynthesizer {
   /** Returns the installed voices that work offline, best first. */
   listVoices(): Promise<Voice[]>;
   /** Resolves when the utterance has ended or its signal has aborted. */
   speakUtterance(utterance: Utterance): Promise<void>;
-  /**
-   * Keeps speech running behind a locked screen until the returned function is called.
-   * `onInterrupted` reports a call, unplugged headphones or the system's pause button.
-   */
-  startPlaybackSession(options: { title: string; onInterrupted: () => void }): () => void;
+  /** Speech continues behind a locked screen while the session is playing. It begins paused. */
+  openPlaybackSession(options: PlaybackSessionOptions): PlaybackSession;
 }

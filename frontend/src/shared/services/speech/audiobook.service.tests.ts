@@ -20,7 +20,7 @@ async function createListener({ language }) {
   const adapters = createFakeAdapters({
     speechSynthesizer: {
       listVoices: async () => ['en-US', 'de-DE'].map((id) => ({ id, name: id, language: id })),
-      startPlaybackSession: () => () => undefined,
+      openPlaybackSession: () => ({ setPlaying() {}, close() {} }),
       speakUtterance: () => new Promise((resolve) => pendingUtterances.push(resolve)),
     },
   });

@@ -13,11 +13,11 @@ async function createPlayer(position = { sectionIndex: 0, charOffset: 0 }) {
   );
   const source = new SentenceSource({ sectionCount: 3, listSentences });
   const utterances = [];
-  const endSession = jest.fn();
+  const session = { setPlaying: jest.fn(), close: jest.fn() };
   const synthesizer = {
     speakUtterance: (utterance) =>
       new Promise((resolve, reject) => utterances.push({ ...utterance, resolve, reject })),
-    startPlaybackSession: () => endSession,
+    openPlaybackSession: (options) => Object.assign(session, options),
   };
   const player = new SpeechPlayer(
     { cursor: await source.findCursor(position), rate: 1, voiceId: 'voice' },
@@ -26,11 +26,11 @@ async function createPlayer(position = { sectionIndex: 0, charOffset: 0 }) {
   player.startPlayback();
   await new Promise(setImmediate);
   const listFirstWords = () => utterances.map(({ text }) => text.split(/[ .]/)[0]);
-  return { player, utterances, listFirstWords, listSentences, endSession };
+  return { player, utterances, listFirstWords, listSentences, session };
 }
 
 test('speech continues across an empty section to the end, from prefetched text', async () => {
-  const { player, utterances, listFirstWords, listSentences, endSession } = await createPlayer({
+  const { player, utterances, listFirstWords, listSentences, session } = await createPlayer({
     sectionIndex: 0,
     charOffset: 3 * 151,
   });
@@ -41,7 +41,7 @@ test('speech continues across an empty section to the end, from prefetched text'
   }
   expect(listFirstWords()).toEqual(['S03', 'S20', 'S21', 'S22', 'S23']);
   expect(player.getState().status).toBe('ended');
-  expect(endSession).toHaveBeenCalledTimes(1);
+  expect(session.close).toHaveBeenCalledTimes(1);
 });
 
 test('speech starts and resumes at the current word', async () => {
@@ -66,9 +66,23 @@ test('rapid skips add up and stop at the ends of the book', async () => {
 });
 
 test('a synthesis error ends the playback session', async () => {
-  const { player, utterances, endSession } = await createPlayer();
+  const { player, utterances, session } = await createPlayer();
   utterances[0].reject(new Error('Synthesis failed'));
   await new Promise(setImmediate);
   expect(player.getState().status).toBe('failed');
-  expect(endSession).toHaveBeenCalled();
+  expect(session.close).toHaveBeenCalled();
+});
+
+test('the system controls pause and resume one session, until playback is stopped', async () => {
+  const { player, utterances, session } = await createPlayer();
+  session.onPauseRequested();
+  expect(player.getState().status).toBe('paused');
+  session.onPlayRequested();
+  session.onPlayRequested();
+  expect(utterances).toHaveLength(2);
+  player.pausePlayback();
+  expect(session.setPlaying.mock.calls.flat()).toEqual([true, false, true, false]);
+  expect(session.close).not.toHaveBeenCalled();
+  player.stopPlayback();
+  expect(session.close).toHaveBeenCalledTimes(1);
 });

@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import type { SpeechSynthesizer } from '../../bridge/speech-synthesizer';
+import type { PlaybackSession, SpeechSynthesizer } from '../../bridge/speech-synthesizer';
 import type { SentenceSource, SpeechCursor } from './sentence-source';
 
 export interface PlayerState {
@@ -24,7 +24,7 @@ export class SpeechPlayer {
   private readonly listeners = new Set<() => void>();
   private readonly seekMutex = new Mutex();
   private playback: AbortController | null = null;
-  private endSession: (() => void) | null = null;
+  private session: PlaybackSession | null = null;
 
   constructor(initialState: Omit<PlayerState, 'status'>, options: PlayerOptions) {
     this.state = { ...initialState, status: 'paused' };
@@ -39,11 +39,18 @@ export class SpeechPlayer {
   };
 
   startPlayback(): void {
-    this.applyCommand({ status: 'playing' });
+    if (this.state.status !== 'playing') this.applyCommand({ status: 'playing' });
   }
 
+  /** Keeps the system's media controls, so that the lock screen can resume. */
   pausePlayback(): void {
     if (this.state.status === 'playing') this.applyCommand({ status: 'paused' });
+  }
+
+  /** Pauses, and removes the system's media controls. */
+  stopPlayback(): void {
+    this.closeSession();
+    this.pausePlayback();
   }
 
   changeSettings(settings: Partial<Pick<PlayerState, 'rate' | 'voiceId'>>): void {
@@ -71,21 +78,25 @@ export class SpeechPlayer {
     this.listeners.forEach((listener) => listener());
   }
 
+  private closeSession(): void {
+    this.session?.close();
+    this.session = null;
+  }
+
   /** Stops the current utterance, and speaks on from the cursor if the new status is `playing`. */
   private applyCommand(changes: Partial<PlayerState>): void {
     const { title, synthesizer, onCheckpoint } = this.options;
     this.playback?.abort();
     this.setState(changes);
     onCheckpoint(this.state);
-    if (this.state.status !== 'playing') {
-      this.endSession?.();
-      this.endSession = null;
-      return;
-    }
-    this.endSession ??= synthesizer.startPlaybackSession({
+    if (this.state.status === 'paused') return this.session?.setPlaying(false);
+    if (this.state.status !== 'playing') return this.closeSession();
+    this.session ??= synthesizer.openPlaybackSession({
       title,
-      onInterrupted: () => this.pausePlayback(),
+      onPlayRequested: () => this.startPlayback(),
+      onPauseRequested: () => this.pausePlayback(),
     });
+    this.session.setPlaying(true);
     this.playback = new AbortController();
     const { signal } = this.playback;
     this.speakSentences(signal).catch(
