@@ -7,7 +7,6 @@ import {
   type ReaderStart,
 } from '../../shared/database/queries/reader-start.queries';
 import { ItemFileGate } from '../../shared/widgets/item-file-gate/item-file-gate.component';
-import { useRemotePositionKey } from '../../shared/widgets/item-file-gate/remote-position.hooks';
 import { ReaderErrorView } from './components/reader-error-view.component';
 import { ReaderShell } from './components/reader-shell.component';
 import { useProgressChangeCheck } from './hooks/progress-change.hooks';
@@ -51,12 +50,10 @@ function ItemReader({ itemId, locator }: { itemId: string; locator?: string }): 
   const navigation = useNavigation();
   const onClose = useCallback(() => navigation.goBack(), [navigation]);
   const hasProgressChanged = useProgressChangeCheck();
-  const positionKey = useRemotePositionKey(itemId);
-  const [initialPositionKey] = useState(positionKey);
   const renderShell = (start: ReaderStart): ReactElement => (
     <ReaderShell
       {...start}
-      passageLocator={positionKey === initialPositionKey ? locator : undefined}
+      passageLocator={locator}
       onClose={onClose}
     />
   );
@@ -67,7 +64,6 @@ function ItemReader({ itemId, locator }: { itemId: string; locator?: string }): 
       renderStart={(start) => (
         <ItemFileGate item={start.item} onClose={onClose}>
           <StartRefresher
-            key={positionKey}
             itemId={itemId}
             start={start}
             hasProgressChanged={hasProgressChanged}

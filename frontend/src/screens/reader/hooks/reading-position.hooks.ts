@@ -1,7 +1,7 @@
 import type { LocationChange, ReaderLocation } from '@endleaf/contracts/engine/reader';
 import type { ReadingPosition } from '@endleaf/contracts/reading';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useDatabaseWrite } from '../../../shared/context/database-write.hooks';
 import { useDeferredSave } from '../../../shared/context/deferred-save.hooks';
 import { useServices } from '../../../shared/context/services.context';
@@ -12,6 +12,7 @@ import {
 } from '../../../shared/database/repositories/progress.repository';
 import type { JumpTarget } from '../modes/reading-mode';
 import type { ReturnPoint } from '../reader.preferences';
+import { useRemotePositionOffer } from './remote-position.hooks';
 import { useReturnPoint } from './return-point.hooks';
 
 const SCROLL_IDLE_DELAY_MS = 2000;
@@ -78,6 +79,15 @@ export function useReadingPosition({
     );
   }, SCROLL_IDLE_DELAY_MS);
 
+  const requestLocator = useCallback(
+    (locator: string) => {
+      tracked.requestedLocator = locator;
+      goTo({ locator });
+    },
+    [goTo, tracked],
+  );
+  useRemotePositionOffer({ itemId, storedPosition, onAccept: requestLocator });
+
   // Listening moves the stored position while this screen is covered.
   useEffect(() => {
     let coveredAt: ReturnType<typeof getReadingPosition> | null = null;
@@ -91,10 +101,8 @@ export function useReadingPosition({
         current?.locator &&
         current.locator !== previous?.locator &&
         current.locator !== tracked.savedLocator
-      ) {
-        tracked.requestedLocator = current.locator;
-        goTo({ locator: current.locator });
-      }
+      )
+        requestLocator(current.locator);
     }
     const removeListeners = [
       navigation.addListener(
@@ -104,7 +112,7 @@ export function useReadingPosition({
       navigation.addListener('focus', () => void followStoredPosition()),
     ];
     return () => removeListeners.forEach((removeListener) => removeListener());
-  }, [database, goTo, itemId, navigation, tracked]);
+  }, [database, itemId, navigation, requestLocator, tracked]);
 
   function markFinished(): void {
     void flushSave();
@@ -146,9 +154,8 @@ export function useReadingPosition({
     goToReturnPoint() {
       if (!returnPoint) return;
       tracked.isReturning = true;
-      tracked.requestedLocator = returnPoint.locator;
       clearReturnPoint();
-      goTo({ locator: returnPoint.locator });
+      requestLocator(returnPoint.locator);
     },
     dismissReturnPoint: clearReturnPoint,
     markFinished,

@@ -1,3 +1,4 @@
+import type { ReadingPosition } from '@endleaf/contracts/reading';
 import { createAction, createSlice, type PayloadAction, type WithSlice } from '@reduxjs/toolkit';
 import type { SyncLink } from '../../database/schema/sync.schema';
 import { rootReducer } from '../../store/root-reducer';
@@ -28,7 +29,7 @@ const slice = createSlice({
     requestCount: 0,
     /** The value of `requestCount` when the most recently settled pull began. */
     settledRequestCount: 0,
-    acceptedPositionCount: 0,
+    acceptedPosition: null as ReadingPosition | null,
   },
   reducers: {
     /** Syncs now, even during a backoff. */
@@ -38,8 +39,8 @@ const slice = createSlice({
     pullSettled(state, { payload }: PayloadAction<{ requestCount: number }>) {
       state.settledRequestCount = payload.requestCount;
     },
-    remotePositionAccepted(state) {
-      state.acceptedPositionCount += 1;
+    remotePositionAccepted(state, { payload }: PayloadAction<ReadingPosition>) {
+      state.acceptedPosition = payload;
     },
     syncActivityChanged(state, { payload }: PayloadAction<Partial<SyncActivity>>) {
       Object.assign(state.activity, payload);
@@ -50,7 +51,7 @@ const slice = createSlice({
   },
   selectors: {
     selectSyncActivity: (state) => state.activity,
-    selectAcceptedPositionCount: (state) => state.acceptedPositionCount,
+    selectAcceptedPosition: (state) => state.acceptedPosition,
     selectSyncLink: (state) => state.link,
     selectSyncRequestCount: (state) => state.requestCount,
     selectIsPullPending: (state) => state.settledRequestCount < state.requestCount,
@@ -69,7 +70,7 @@ export const {
   syncLinkLoaded,
 } = slice.actions;
 export const {
-  selectAcceptedPositionCount,
+  selectAcceptedPosition,
   selectSyncActivity,
   selectSyncLink,
   selectSyncRequestCount,
