@@ -27,7 +27,11 @@ function exposeRuntime(runtime: AppRuntime | null): void {
 export async function mountApp(): Promise<void> {
   await acquireTabLock();
   const adapters = createPreviewAdapters();
-  const configuration = { backendUrl: `${location.origin}/backend` };
+  const configuration = {
+    backendUrl: `${location.origin}/backend`,
+    termsUrl: 'https://example.com/terms',
+    privacyPolicyUrl: 'https://example.com/privacy',
+  };
   registerRootComponent(() => (
     <App adapters={adapters} configuration={configuration} onStartupEnd={exposeRuntime} />
   ));

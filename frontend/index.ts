@@ -7,7 +7,11 @@ import { createNativeAdapters } from './src/native/create-native-adapters';
 void preventAutoHideAsync();
 
 const adapters = createNativeAdapters({ sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN });
-const configuration = { backendUrl: process.env.EXPO_PUBLIC_BACKEND_URL || null };
+const configuration = {
+  backendUrl: process.env.EXPO_PUBLIC_BACKEND_URL || null,
+  termsUrl: process.env.EXPO_PUBLIC_TERMS_URL || null,
+  privacyPolicyUrl: process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL || null,
+};
 
 registerRootComponent(() =>
   createElement(App, { adapters, configuration, onStartupEnd: hideSplashScreen }),

@@ -5,6 +5,7 @@ import { createFakeBillingClient } from './billing/billing-client';
 import { createBrowserDisplayController } from './display-controller';
 import { createBrowserDocumentPicker } from './documents/document-picker';
 import { IframeEngineView } from './engine-view/iframe-engine-view.component';
+import { createFakeWebViewProvider } from './engine-view/web-view-provider';
 import { createBrowserFileTransfer } from './http/file-transfer';
 import { createBrowserHttpAdapter } from './http/http-adapter';
 import { createLocalKeyValueStorage } from './key-value-storage';
@@ -38,6 +39,7 @@ export function createPreviewAdapters(): PlatformAdapters {
     settingsStorage: createLocalKeyValueStorage(localStorage, 'settings/'),
     shareSheet: createBrowserShareSheet(fileStorage),
     speechSynthesizer: createBrowserSpeechSynthesizer(),
+    webViewProvider: createFakeWebViewProvider(),
     zipArchive: createBrowserZipArchive(),
     EngineView: IframeEngineView,
     NativePdfView: PreviewPdfView,

@@ -1,6 +1,7 @@
 // Bundles src/entries/ and the binary assets into dist/, as strings that the app bundle embeds.
 import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { MIN_CHROMIUM_VERSION, MIN_SAFARI_VERSION } from '@endleaf/contracts/engine/web-view-versions';
 import { buildSync } from 'esbuild';
 import type { AssetManifest } from './asset-manifest';
 import { bookAssets } from './assets/book.assets';
@@ -19,7 +20,7 @@ function bundleEntries(): Record<string, string> {
     minify: true,
     write: false,
     format: 'iife',
-    target: ['safari18', 'chrome125'],
+    target: [`safari${MIN_SAFARI_VERSION}`, `chrome${MIN_CHROMIUM_VERSION}`],
     loader: { '.css': 'text' },
     // Emscripten and pdf.js builds reference these modules on code paths that only Node takes.
     external: ['fs', 'path', 'module', 'url', 'node:*'],

@@ -1,7 +1,7 @@
 import { buildEpub } from '../../dev/file-builders/build-epub';
 import { importAndOpenBook, selectText } from '../support/book-actions';
 import { chooseFiles, closeImportSheet } from '../support/import-files';
-import { expect, openTab, restartApp, test } from '../support/preview-test';
+import { expect, openTab, restartApp, setDeviceControls, test } from '../support/preview-test';
 import { addNoteToSelection, closeReader } from '../support/reader-actions';
 
 function readStorageState(page) {
@@ -88,4 +88,14 @@ test('the licences include the UnRAR notice', async ({ page }) => {
   await page.getByRole('button', { name: 'Open-source licences' }).tap();
   await page.getByRole('button', { name: /^UnRAR/ }).tap();
   await expect(page.getByText(/UnRAR source code may be used/)).toBeAttached();
+});
+
+test('an outdated WebView is reported at launch, and the app stays usable', async ({ page }) => {
+  await setDeviceControls(page, { isWebViewOutdated: true });
+  await page.reload();
+  const dialog = page.getByRole('dialog', { name: 'Update Android System WebView' });
+  await expect(dialog).toContainText('version 125 or later. This device has version 124');
+  await dialog.getByRole('button', { name: 'Not now' }).tap();
+  await openTab(page, 'Settings');
+  await expect(page.getByRole('button', { name: 'Privacy policy' })).toBeVisible();
 });

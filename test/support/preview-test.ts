@@ -60,7 +60,7 @@ export function querySql<Row = Record<string, unknown>>(
 
 export function setDeviceControls(
   page: Page,
-  changes: { isOffline?: boolean; isMetered?: boolean; clockOffsetDays?: number },
+  changes: Parameters<Window['endleaf']['deviceControls']['setValues']>[0],
 ) {
   return page.evaluate((values) => window.endleaf.deviceControls.setValues(values), changes);
 }

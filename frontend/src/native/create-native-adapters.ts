@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import * as Sentry from '@sentry/react-native';
+import { requireOptionalNativeModule } from 'expo';
 import * as Clipboard from 'expo-clipboard';
 import { randomUUID as generateUuid } from 'expo-crypto';
 import { File } from 'expo-file-system';
@@ -24,6 +25,7 @@ import {
 import { createNativeShareSheet } from './device/share-sheet.adapter';
 import { createNativeDocumentPicker } from './documents';
 import { WebViewEngineView } from './engine-view/web-view-engine-view.component';
+import { createNativeWebViewProvider, type WebViewInfoModule } from './engine-view/web-view-provider.adapter';
 import { fileStorage } from './files';
 import { createNativeFileTransfer } from './http/file-transfer.adapter';
 import { createFetchHttpAdapter, type FetchFunction } from './http/http.adapter';
@@ -69,6 +71,7 @@ export function createNativeAdapters({
       fileStorage,
     }),
     speechSynthesizer: createNativeSpeechSynthesizer(),
+    webViewProvider: createNativeWebViewProvider(requireOptionalNativeModule<WebViewInfoModule>('WebViewInfo')),
     zipArchive: createNativeZipArchive(),
     EngineView: WebViewEngineView,
     NativePdfView,

@@ -6,6 +6,7 @@ import { generalPreferences } from '../shared/services/preferences/general.prefe
 import { APP_THEMES, AppThemeContext } from '../shared/theme/theme';
 import { BackgroundEngine } from '../shared/widgets/engine-host/background-engine.component';
 import { NoticeBar } from '../shared/widgets/notice-bar/notice-bar.component';
+import { WebViewPrompt } from './web-view-prompt.component';
 
 export function AppContent(): ReactElement {
   const themeChoice = usePreferences(generalPreferences).values.theme;
@@ -17,6 +18,7 @@ export function AppContent(): ReactElement {
       <BackgroundEngine />
       <AppNavigator />
       <NoticeBar />
+      <WebViewPrompt />
     </AppThemeContext>
   );
 }

@@ -9,6 +9,7 @@ import { Button } from '../../shared/components/button/button.component';
 import { ScreenLayout } from '../../shared/components/screen-layout/screen-layout.component';
 import { LoadingView, StatusView } from '../../shared/components/status-view/status-view.component';
 import { StorageMeter } from '../../shared/components/storage-meter/storage-meter.component';
+import { useLegalLinks } from '../../shared/context/legal-links.hooks';
 import { useAppSelector } from '../../shared/context/store.hooks';
 import { selectAccount, selectIsSubscribed } from '../../shared/services/account/account.slice';
 import { useListPlansQuery } from '../../shared/services/billing/billing.api';
@@ -25,6 +26,7 @@ function PlanList(): ReactElement {
   const { data: plans = [], isFetching, refetch } = useListPlansQuery();
   const { activeActionId, getMessage, choosePlan, restorePlan, manageSubscription } =
     usePlanActions();
+  const legalLinks = useLegalLinks();
   const restoreMessage = getMessage(RESTORE_ACTION_ID);
 
   if (plans.length === 0 && isFetching) return <LoadingView />;
@@ -83,6 +85,11 @@ function PlanList(): ReactElement {
       <AppText variant="caption" color="textSecondary">
         {t('plans.terms')}
       </AppText>
+      <View style={styles.legalLinks}>
+        {legalLinks.map((link) => (
+          <Button key={link.label} variant="text" {...link} />
+        ))}
+      </View>
     </View>
   );
 }

@@ -21,5 +21,6 @@ export const usePlansStyles = defineThemedStyles(({ colors, radii, spacing }) =>
     marginBottom: spacing.xs,
   },
   currentLabel: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  legalLinks: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   centeredText: { textAlign: 'center' },
 }));

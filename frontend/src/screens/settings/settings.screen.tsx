@@ -7,6 +7,7 @@ import { ListRow } from '../../shared/components/list-row/list-row.component';
 import { SectionLabel } from '../../shared/components/list-row/section-label.component';
 import { SwitchRow } from '../../shared/components/list-row/switch-row.component';
 import { ScreenLayout } from '../../shared/components/screen-layout/screen-layout.component';
+import { useLegalLinks } from '../../shared/context/legal-links.hooks';
 import { usePreferences } from '../../shared/context/preferences.hooks';
 import { formatBytes } from '../../shared/domain/text/format-bytes';
 import {
@@ -26,6 +27,7 @@ export function SettingsScreen(): ReactElement {
     skip: !useIsFocused(),
     refetchOnMountOrArgChange: true,
   });
+  const legalLinks = useLegalLinks();
   const { isExporting, shareExport } = useAnnotationExport();
   return (
     <ScreenLayout title={t('common:tabs.settings')} isScrollable>
@@ -75,6 +77,9 @@ export function SettingsScreen(): ReactElement {
       <EraseDataRow />
 
       <SectionLabel text={t('sections.about')} />
+      {legalLinks.map((link) => (
+        <ListRow key={link.label} {...link} />
+      ))}
       <ListRow label={t('licences')} onPress={() => navigation.navigate('Licences')} />
       <ListRow label={t('version')} value={packageManifest.version} />
     </ScreenLayout>

@@ -15,6 +15,7 @@ import type { NetworkMonitor } from './network-monitor';
 import type { PdfViewProps } from './pdf-view';
 import type { ShareSheet } from './share-sheet';
 import type { SpeechSynthesizer } from './speech-synthesizer';
+import type { WebViewProvider } from './web-view-provider';
 import type { ZipArchive } from './zip-archive';
 
 /** Every device capability that the app uses. An entry point passes one implementation of each. */
@@ -37,6 +38,7 @@ export interface PlatformAdapters {
   settingsStorage: KeyValueStorage;
   shareSheet: ShareSheet;
   speechSynthesizer: SpeechSynthesizer;
+  webViewProvider: WebViewProvider;
   zipArchive: ZipArchive;
   EngineView: ComponentType<EngineViewProps>;
   NativePdfView: ComponentType<PdfViewProps>;
@@ -46,4 +48,7 @@ export interface PlatformAdapters {
 export interface AppConfiguration {
   /** Base URL of the Endleaf server, or null for a build without accounts, sync and lookup. */
   backendUrl: string | null;
+  /** The stores require links to both pages in an app that sells subscriptions. */
+  termsUrl: string | null;
+  privacyPolicyUrl: string | null;
 }

@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PromptDialog } from '../../../shared/components/modal/prompt-dialog.component';
-import { useServices } from '../../../shared/context/services.context';
+import { useOpenUrl } from '../../../shared/context/open-url.hooks';
 import { useAppDispatch } from '../../../shared/context/store.hooks';
 import { noticeShown } from '../../../shared/services/notices/notices.slice';
 
@@ -16,10 +16,10 @@ export function ExternalLinkDialog({
   onDismiss: () => void;
 }): ReactElement {
   const { t } = useTranslation(['reader', 'common']);
-  const { shareSheet } = useServices().adapters;
+  const openUrl = useOpenUrl();
   const dispatch = useAppDispatch();
   const isSupported = SUPPORTED_URL.test(url);
-  const failureMessage = t('link.unsupported');
+  const failureMessage = t('common:linkFailed');
 
   useEffect(() => {
     if (isSupported) return;
@@ -29,7 +29,7 @@ export function ExternalLinkDialog({
 
   function openLink(): void {
     onDismiss();
-    shareSheet.openUrl({ url }).catch(() => dispatch(noticeShown({ message: failureMessage })));
+    openUrl(url);
   }
 
   return (

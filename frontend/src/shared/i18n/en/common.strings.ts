@@ -21,6 +21,15 @@ export const common = {
   discardMessage: 'What you typed hasn’t been saved.',
   discard: 'Discard',
   keepEditing: 'Keep editing',
+  linkFailed: 'This kind of link can’t be opened.',
+  legal: { termsUrl: 'Terms of use', privacyPolicyUrl: 'Privacy policy' },
+  outdatedWebView: {
+    title: 'Update Android System WebView',
+    message:
+      'Endleaf uses it to import and open your files, and needs version {{required}} or later. This device has version {{installed}}, so files may fail until you update it.',
+    confirm: 'Update',
+    cancel: 'Not now',
+  },
   backgroundEngine: 'File analysis',
   tabs: { library: 'Library', collections: 'Collections', radar: 'Radar', settings: 'Settings' },
 } as const;

@@ -63,7 +63,7 @@ export const reader = {
     fullScreen: 'Full screen',
     fullScreenDescription: 'Hide the clock and system bars while reading',
   },
-  link: { title: 'Open this link?', unsupported: 'This kind of link can’t be opened.' },
+  link: { title: 'Open this link?' },
   end: {
     title: 'The end',
     message: 'You’ve finished “{{title}}”.',
