@@ -1,7 +1,10 @@
 // Bundles src/entries/ and the binary assets into dist/, as strings that the app bundle embeds.
 import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { MIN_CHROMIUM_VERSION, MIN_SAFARI_VERSION } from '@endleaf/contracts/engine/web-view-versions';
+import {
+  MIN_CHROMIUM_VERSION,
+  MIN_SAFARI_VERSION,
+} from '@endleaf/contracts/engine/web-view-versions';
 import { buildSync } from 'esbuild';
 import type { AssetManifest } from './asset-manifest';
 import { bookAssets } from './assets/book.assets';

@@ -81,8 +81,11 @@ test('acceptance 12 the sync toggle opens the plans when signed out, and nothing
   const openedUrls: string[] = [];
   await page.exposeFunction('recordUrl', (url: string) => openedUrls.push(url));
   await page.evaluate('void (window.open = window.recordUrl)');
-  for (const name of ['Terms of use', 'Privacy policy']) await page.getByRole('button', { name }).tap();
-  await expect.poll(() => openedUrls).toEqual(['https://example.com/terms', 'https://example.com/privacy']);
+  for (const name of ['Terms of use', 'Privacy policy'])
+    await page.getByRole('button', { name }).tap();
+  await expect
+    .poll(() => openedUrls)
+    .toEqual(['https://example.com/terms', 'https://example.com/privacy']);
 
   await page.getByRole('button', { name: 'Choose Pro', exact: true }).tap();
   await completeSignIn(page);

@@ -25,7 +25,10 @@ import {
 import { createNativeShareSheet } from './device/share-sheet.adapter';
 import { createNativeDocumentPicker } from './documents';
 import { WebViewEngineView } from './engine-view/web-view-engine-view.component';
-import { createNativeWebViewProvider, type WebViewInfoModule } from './engine-view/web-view-provider.adapter';
+import {
+  createNativeWebViewProvider,
+  type WebViewInfoModule,
+} from './engine-view/web-view-provider.adapter';
 import { fileStorage } from './files';
 import { createNativeFileTransfer } from './http/file-transfer.adapter';
 import { createFetchHttpAdapter, type FetchFunction } from './http/http.adapter';
@@ -71,7 +74,9 @@ export function createNativeAdapters({
       fileStorage,
     }),
     speechSynthesizer: createNativeSpeechSynthesizer(),
-    webViewProvider: createNativeWebViewProvider(requireOptionalNativeModule<WebViewInfoModule>('WebViewInfo')),
+    webViewProvider: createNativeWebViewProvider(
+      requireOptionalNativeModule<WebViewInfoModule>('WebViewInfo'),
+    ),
     zipArchive: createNativeZipArchive(),
     EngineView: WebViewEngineView,
     NativePdfView,

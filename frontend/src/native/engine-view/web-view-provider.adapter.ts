@@ -8,7 +8,9 @@ export interface WebViewInfoModule {
 const DEFAULT_PACKAGE_NAME = 'com.google.android.webview';
 
 /** `webViewInfo` is null on iOS. */
-export function createNativeWebViewProvider(webViewInfo: WebViewInfoModule | null): WebViewProvider {
+export function createNativeWebViewProvider(
+  webViewInfo: WebViewInfoModule | null,
+): WebViewProvider {
   return {
     async getInstalledPackage() {
       if (!webViewInfo) return null;

@@ -6,7 +6,10 @@ import type { SpeechSynthesizer } from '../../shared/bridge/speech-synthesizer';
 export interface PlaybackSessionModule {
   updateSession(title: string, isPlaying: boolean): Promise<void>;
   stopSession(): Promise<void>;
-  addListener(eventName: 'onPlayRequested' | 'onPauseRequested', listener: () => void): { remove(): void };
+  addListener(
+    eventName: 'onPlayRequested' | 'onPauseRequested',
+    listener: () => void,
+  ): { remove(): void };
 }
 
 /** Android reports a word's index as `start`, and iOS as `location`. */

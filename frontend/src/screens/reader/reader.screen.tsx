@@ -51,11 +51,7 @@ function ItemReader({ itemId, locator }: { itemId: string; locator?: string }): 
   const onClose = useCallback(() => navigation.goBack(), [navigation]);
   const hasProgressChanged = useProgressChangeCheck();
   const renderShell = (start: ReaderStart): ReactElement => (
-    <ReaderShell
-      {...start}
-      passageLocator={locator}
-      onClose={onClose}
-    />
+    <ReaderShell {...start} passageLocator={locator} onClose={onClose} />
   );
   return (
     <StartLoader

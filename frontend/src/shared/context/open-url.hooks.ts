@@ -9,5 +9,7 @@ export function useOpenUrl(): (url: string) => void {
   const { shareSheet } = useServices().adapters;
   const dispatch = useAppDispatch();
   return (url) =>
-    void shareSheet.openUrl({ url }).catch(() => dispatch(noticeShown({ message: t('linkFailed') })));
+    void shareSheet
+      .openUrl({ url })
+      .catch(() => dispatch(noticeShown({ message: t('linkFailed') })));
 }

@@ -29,6 +29,8 @@ export type QueryBuilder = Kysely<Tables>;
 export const CHANGE_TOPICS = [
   'items',
   'progress',
+  // Opening an item or changing its read status, which moves it in lists. A page turn does not.
+  'listOrder',
   'annotations',
   'bookmarks',
   'collections',

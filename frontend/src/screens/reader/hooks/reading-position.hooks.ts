@@ -147,7 +147,8 @@ export function useReadingPosition({
       tracked.anchorLocator = change.location.locator;
       tracked.requestedLocator = null;
       scheduleSave(change);
-      if (change.cause !== 'scroll') void flushSave();
+      // The first position starts the item, which must not rearrange the library as the reader closes.
+      if (change.cause !== 'scroll' || tracked.savedLocator === null) void flushSave();
       // Reading a linked endnote on the last page does not finish the item.
       if (change.location.isAtEnd && isReadingStep(change) && !isFollowingLink()) markFinished();
     },

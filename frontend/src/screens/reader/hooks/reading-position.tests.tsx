@@ -1,3 +1,7 @@
+/**
+ * SQLite has no entry point for the `react-native` export condition.
+ * @jest-environment node
+ */
 import { NavigationContext } from '@react-navigation/native';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';

@@ -55,7 +55,9 @@ export function useRemotePositionOffer({ itemId, ...options }: RemotePositionOpt
       database.subscribe((topics) => {
         // Only a local change is queued for sync.
         if (topics.includes('progress') && !topics.includes('sync'))
-          offerStoredPosition().catch((error: unknown) => adapters.crashReporter.reportError(error));
+          offerStoredPosition().catch((error: unknown) =>
+            adapters.crashReporter.reportError(error),
+          );
       }),
       store.subscribe(() => {
         if (offer?.position !== selectAcceptedPosition(store.getState())) return;

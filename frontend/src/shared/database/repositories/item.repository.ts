@@ -208,6 +208,7 @@ export function markItemOpened(
   context: WriteContext,
   { itemId }: { itemId: string },
 ): Promise<void> {
+  context.reportChange('listOrder');
   return updateItemRecord(context, { itemId, getChanges: () => ({ lastOpenedAt: context.now }) });
 }
 

@@ -8,6 +8,7 @@ import { EntryCover } from './entry-cover.component';
 import { EntryProgress } from './entry-progress.component';
 import { describeEntry, describeSubtitle } from './entry-text';
 import { ROW_COVER_WIDTH, useItemCellStyles } from './item-cell.styles';
+import { useTouchedValue } from './touched-value.hooks';
 
 interface ItemCellProps extends LibraryEntry {
   layout: ItemLayout;
@@ -28,6 +29,7 @@ export const ItemCell = memo(function ItemCell({
 }: ItemCellProps): ReactElement {
   const styles = useItemCellStyles();
   const { title, percent, readStatus } = entry;
+  const { touchHandlers, getTouchedValue } = useTouchedValue(entry);
   const isGrid = layout === 'grid';
   const progress = (
     <EntryProgress percent={percent} readStatus={readStatus} format={entry.format} />
@@ -38,8 +40,9 @@ export const ItemCell = memo(function ItemCell({
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-checked={isSelected}
       aria-label={describeEntry(entry)}
-      onPress={() => onPress(entry)}
-      onLongPress={onLongPress && (() => onLongPress(entry))}
+      {...touchHandlers}
+      onPress={() => onPress(getTouchedValue())}
+      onLongPress={onLongPress && (() => onLongPress(getTouchedValue()))}
       style={[isGrid ? styles.gridCell : styles.rowCell, { width }]}
     >
       <EntryCover entry={entry} width={isGrid ? width : ROW_COVER_WIDTH} isSelected={isSelected} />
