@@ -2,7 +2,7 @@ import type { ContentsEntry } from '@endleaf/contracts/engine/reader';
 import type { TextPosition } from '@endleaf/contracts/engine/speech';
 import type { Voice } from '../../bridge/speech-synthesizer';
 import type { WriteContext } from '../../database/database.types';
-import { getReadingPosition } from '../../database/queries/progress.queries';
+import { getReaderStart } from '../../database/queries/reader-start.queries';
 import {
   getAudioSession,
   saveAudioSession,
@@ -13,7 +13,6 @@ import {
   setReadStatus,
 } from '../../database/repositories/progress.repository';
 import type { Item } from '../../domain/item';
-import { getResumePosition } from '../../domain/resume-position';
 import { inferScriptLanguage } from '../../domain/speech/speech-text';
 import { normalizeLanguageTag, rankVoices } from '../../domain/speech/voice-choice';
 import type { AppServices } from '../app-services';
@@ -48,11 +47,11 @@ export async function openAudiobook(
   { item, speechDocument, writeDatabase, ...options }: AudiobookOptions,
 ): Promise<Audiobook | 'noVoice' | 'noText'> {
   const itemId = item.id;
-  const [book, installedVoices, session, position] = await Promise.all([
+  const [book, installedVoices, session, readerStart] = await Promise.all([
     speechDocument.runWithBook((openedBook) => openedBook.book),
     adapters.speechSynthesizer.listVoices(),
     getAudioSession(database.db, { itemId }),
-    getReadingPosition(database.db, { itemId }),
+    getReaderStart(database.db, { itemId }),
   ]);
   const findPosition = (target: SeekTarget): Promise<TextPosition> =>
     speechDocument.runWithBook(({ connection }) => connection.callMethod('findPosition', target));
@@ -64,7 +63,7 @@ export async function openAudiobook(
       ),
   });
 
-  let locator = options.locator ?? getResumePosition(item, position)?.locator ?? '';
+  let locator = options.locator ?? readerStart?.storedPosition?.locator ?? '';
   const cursor = await source.findCursor(
     session?.locator === locator
       ? { sectionIndex: session.chapterIndex, charOffset: session.charOffset }
