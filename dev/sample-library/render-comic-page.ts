@@ -1,3 +1,4 @@
+import { clampValue } from '@endleaf/contracts/geometry';
 import { createSeededRandom } from '../file-builders/seeded-random';
 import { drawScene, type Scene } from './draw-scene';
 import { drawTextLines, renderJpeg, wrapText } from './render-svg';
@@ -32,7 +33,7 @@ function drawBalloon(text: string, panelWidth: number, speakerX: number): string
   const lines = wrapText(text.toUpperCase(), panelWidth < 450 ? 16 : 22);
   const width = Math.max(...lines.map((line) => line.length), 6) * 16 + 48;
   const height = lines.length * 29 + 36;
-  const x = Math.min(Math.max(speakerX, width / 2 + 16), panelWidth - width / 2 - 16);
+  const x = clampValue(speakerX, width / 2 + 16, panelWidth - width / 2 - 16);
   const tailX = (x + speakerX) / 2;
   return `<rect x="${x - width / 2}" y="22" width="${width}" height="${height}" rx="32" fill="white" ${OUTLINE}/><path d="M${tailX - 16} ${height + 19}L${speakerX} ${height + 62}L${tailX + 16} ${height + 19}" fill="white" ${OUTLINE}/>${drawTextLines(lines, { x, y: 63, fontSize: 25, attributes: 'font-family="Roboto, Helvetica, Arial, sans-serif" font-weight="bold"' })}`;
 }

@@ -1,6 +1,6 @@
+import type { Point } from '@endleaf/contracts/geometry';
 import { expect, type Page } from '@playwright/test';
 import sharp from 'sharp';
-import type { Point } from './gestures';
 import { importFiles } from './import-files';
 import { getItemCells } from './library-actions';
 import { closeSheet, hideReaderBars, openReaderSheet } from './reader-actions';

@@ -1,9 +1,5 @@
+import type { Point } from '@endleaf/contracts/geometry';
 import type { Locator, Page } from '@playwright/test';
-
-export interface Point {
-  x: number;
-  y: number;
-}
 
 /** Moves one touch point per path from its start to its end. */
 async function performTouch(

@@ -1,5 +1,5 @@
+import type { Point } from '@endleaf/contracts/geometry';
 import type { Locator, Page } from '@playwright/test';
-import type { Point } from './gestures';
 import { importFiles } from './import-files';
 import { getItemCells } from './library-actions';
 import { closeSheet, openReaderSheet, showReaderBars, waitForReader } from './reader-actions';

@@ -1,3 +1,4 @@
+import { clampValue } from '../geometry';
 import type { ViewRect } from './reader';
 
 /** Rectangles in fractions of the uncropped page as it is displayed, from its top left corner. */
@@ -70,5 +71,5 @@ export function formatPdfRegions(regions: readonly PageRegion[]): string {
 
 /** Returns the number of pages before `position`. Its integer part is the page index. */
 export function getPageProgress({ pageIndex, y }: PdfPosition): number {
-  return pageIndex + Math.min(Math.max(y, 0), 0.9999);
+  return pageIndex + clampValue(y, 0, 0.9999);
 }

@@ -1,4 +1,5 @@
 import { EngineError } from '@endleaf/contracts/engine/engine-error';
+import { clampValue } from '@endleaf/contracts/geometry';
 import { LIMITS } from '@endleaf/contracts/limits';
 import {
   configure,
@@ -34,7 +35,7 @@ class BufferedRangeReader extends Reader<RangeReader> {
     const end = Math.min(offset + length, this.size);
     if (offset < buffer.offset || end > buffer.offset + buffer.bytes.length) {
       // Near the end of the file, the buffer extends backwards over the central directory.
-      const start = Math.max(0, Math.min(offset, this.size - READ_AHEAD_BYTES));
+      const start = clampValue(offset, 0, this.size - READ_AHEAD_BYTES);
       buffer = {
         offset: start,
         bytes: await this.file.readBytes(start, Math.max(end - start, READ_AHEAD_BYTES)),

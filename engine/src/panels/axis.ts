@@ -1,5 +1,5 @@
+import type { Size } from '@endleaf/contracts/geometry';
 import type { Box } from './box';
-import type { Size } from './page-image';
 
 /** Addresses pixels as (along, across), so that one routine serves rows and columns. */
 export interface Axis {

@@ -1,3 +1,4 @@
+import type { Size } from '@endleaf/contracts/geometry';
 import {
   type Box,
   expandBox,
@@ -8,13 +9,7 @@ import {
   scaleBox,
   uniteBoxes,
 } from './box';
-import {
-  computePixelDifference,
-  getPageBox,
-  getPageUnit,
-  type PageImage,
-  type Size,
-} from './page-image';
+import { computePixelDifference, getPageBox, getPageUnit, type PageImage } from './page-image';
 import { findComponents, listRuns } from './pixel-set';
 
 const FILL_TOLERANCE = 32;

@@ -1,8 +1,9 @@
 import type { Panel } from '@endleaf/contracts/engine/panel-jobs';
+import type { Size } from '@endleaf/contracts/geometry';
 import { assemblePanels } from './assemble-panels';
 import { type Box, getHeight, getWidth } from './box';
 import { findInsets } from './insets';
-import { type PageImage, type Size } from './page-image';
+import type { PageImage } from './page-image';
 import { findLayout, type PageLayout } from './page-layout';
 import { listPaperColors } from './paper-color';
 import { sortInReadingOrder, sortWithInsets } from './reading-order';

@@ -1,9 +1,5 @@
+import type { Size } from '@endleaf/contracts/geometry';
 import { type Box, expandBox } from './box';
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 /** Opaque RGBA pixels, as in `ImageData`. */
 export interface PageImage extends Size {

@@ -1,4 +1,5 @@
-import { getPageUnit, type PageImage, type Size } from './page-image';
+import type { Size } from '@endleaf/contracts/geometry';
+import { getPageUnit, type PageImage } from './page-image';
 import { computeRangeDistance, type PaperColor } from './paper-color';
 
 const PAPER_TOLERANCE = 20;

@@ -1,5 +1,5 @@
+import type { Size } from '@endleaf/contracts/geometry';
 import { type Box, getHeight, getWidth } from './box';
-import type { Size } from './page-image';
 
 type GetInterval = (box: Box) => [start: number, end: number];
 

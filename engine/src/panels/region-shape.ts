@@ -1,8 +1,9 @@
+import type { Size } from '@endleaf/contracts/geometry';
 import { getBoxRanges } from './axis';
 import { type Box, getArea, getHeight, getWidth } from './box';
 import type { FrameEdge } from './frame-edges';
 import { getAcross, shiftLine } from './line';
-import { getPageUnit, type Size } from './page-image';
+import { getPageUnit } from './page-image';
 import { computeHullArea, findChord, type Region } from './region';
 
 const MIN_PANEL_SIDE = 0.08;

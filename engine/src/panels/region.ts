@@ -1,10 +1,6 @@
+import type { Point } from '@endleaf/contracts/geometry';
 import { getAcross, type Line } from './line';
 import { createPixelSet, type PixelSet, type Run } from './pixel-set';
-
-interface Point {
-  x: number;
-  y: number;
-}
 
 /** A part of the page's content, with its convex hull. */
 export interface Region extends PixelSet {

@@ -1,5 +1,6 @@
+import type { Size } from '@endleaf/contracts/geometry';
 import { type Box, getHeight, getWidth } from './box';
-import { getInteriorBox, getPageBox, getPageUnit, type PageImage, type Size } from './page-image';
+import { getInteriorBox, getPageBox, getPageUnit, type PageImage } from './page-image';
 import { computeRangeDistance, isDarkColor, type PaperColor } from './paper-color';
 import { createPaperMask } from './paper-mask';
 import { fillRuns, findComponents, listRuns, type PixelSet, type Run } from './pixel-set';

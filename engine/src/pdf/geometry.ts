@@ -1,21 +1,6 @@
-export interface Point {
-  x: number;
-  y: number;
-}
-
-export interface Size {
-  width: number;
-  height: number;
-}
-
-export interface Rect extends Point, Size {}
+import { clampValue, denormalizeRect, type Point, type Rect } from '@endleaf/contracts/geometry';
 
 export const UNIT_RECT: Rect = { x: 0, y: 0, width: 1, height: 1 };
-
-/** `min` wins when it exceeds `max`. */
-export function clampValue(value: number, min: number, max: number): number {
-  return Math.max(min, Math.min(max, value));
-}
 
 export function uniteRects(first: Rect, second: Rect): Rect {
   const x = Math.min(first.x, second.x);
@@ -60,19 +45,9 @@ export function normalizeRect(rect: Rect, frame: Rect): Rect {
   };
 }
 
-/** The inverse of `normalizeRect`. */
-export function projectRect(fractions: Rect, frame: Rect): Rect {
-  return {
-    x: frame.x + fractions.x * frame.width,
-    y: frame.y + fractions.y * frame.height,
-    width: fractions.width * frame.width,
-    height: fractions.height * frame.height,
-  };
-}
-
 /** Returns the rectangle of the whole page when its part `crop` is displayed at `croppedRect`. */
 export function getUncroppedRect(croppedRect: Rect, crop: Rect): Rect {
-  return projectRect(normalizeRect(UNIT_RECT, crop), croppedRect);
+  return denormalizeRect(normalizeRect(UNIT_RECT, crop), croppedRect);
 }
 
 /** Returns 0 for a point inside `rect`. */

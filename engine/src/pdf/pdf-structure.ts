@@ -1,8 +1,8 @@
 import type { PdfStructure } from '@endleaf/contracts/engine/pdf';
 import { formatPdfPosition, type PdfPosition } from '@endleaf/contracts/engine/pdf-locator';
 import type { ContentsEntry } from '@endleaf/contracts/engine/reader';
+import { clampValue } from '@endleaf/contracts/geometry';
 import type { PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import { clampValue } from './geometry';
 
 /** A navigation button, such as `NextPage`, on the page at `pageIndex` (ISO 32000, 12.6.4.11). */
 interface NamedAction {

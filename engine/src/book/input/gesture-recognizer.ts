@@ -1,4 +1,5 @@
-import type { Point, SectionView } from '../view/section-view';
+import type { Point } from '@endleaf/contracts/geometry';
+import type { SectionView } from '../view/section-view';
 
 const TAP_SLOP = 10;
 const MAX_TAP_DURATION_MS = 450;

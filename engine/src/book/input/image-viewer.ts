@@ -1,5 +1,5 @@
 import type { BookLabels } from '@endleaf/contracts/engine/book';
-import type { Point } from '../view/section-view';
+import type { Point } from '@endleaf/contracts/geometry';
 import { PanZoom } from './pan-zoom';
 
 const DOUBLE_TAP_INTERVAL_MS = 280;

@@ -1,9 +1,10 @@
+import type { Point } from '@endleaf/contracts/geometry';
 import { LINK_ATTRIBUTE } from '../epub/sanitize-section';
 import { PaginatedRenderer } from '../renderers/paginated-renderer';
 import type { Step } from '../renderers/renderer.types';
 import { ScrolledRenderer } from '../renderers/scrolled-renderer';
 import type { BookNavigator } from '../session/book-navigator';
-import type { Point, SectionView } from '../view/section-view';
+import type { SectionView } from '../view/section-view';
 import { type Drag, GestureRecognizer } from './gesture-recognizer';
 import type { ImageViewer } from './image-viewer';
 import { PanZoom } from './pan-zoom';

@@ -1,4 +1,4 @@
-import type { Point } from '../view/section-view';
+import { clampValue, type Point } from '@endleaf/contracts/geometry';
 
 const MAX_SCALE = 6;
 
@@ -18,7 +18,7 @@ export class PanZoom {
 
   /** Keeps the content under `center`, a point in window coordinates, where it is. */
   zoomBy(scaleFactor: number, center: Point): void {
-    const scale = Math.min(MAX_SCALE, Math.max(1, this.scale * scaleFactor));
+    const scale = clampValue(this.scale * scaleFactor, 1, MAX_SCALE);
     const growth = scale / this.scale - 1;
     this.scale = scale;
     this.panBy({
@@ -29,7 +29,7 @@ export class PanZoom {
 
   panBy(movement: Point): void {
     const clampAxis = (value: number, size: number): number =>
-      Math.min(0, Math.max(size * (1 - this.scale), value));
+      clampValue(value, size * (1 - this.scale), 0);
     const x = clampAxis(this.translation.x + movement.x, this.element.offsetWidth);
     const y = clampAxis(this.translation.y + movement.y, this.element.offsetHeight);
     this.translation = { x, y };

@@ -1,3 +1,4 @@
+import { clampValue } from '@endleaf/contracts/geometry';
 import { findFirstElementIndex } from './binary-search';
 
 /** UTF-16 offsets. `end` is exclusive. */
@@ -124,7 +125,7 @@ export class SectionText {
     const range = first.node.ownerDocument.createRange();
     range.setStart(
       first.node,
-      isElement(first.node) ? 0 : Math.max(0, Math.min(start, first.end) - first.start),
+      isElement(first.node) ? 0 : clampValue(start, first.start, first.end) - first.start,
     );
     range.collapse(true);
     const last =

@@ -1,11 +1,12 @@
 import type { BookMarks } from '@endleaf/contracts/engine/book';
 import type { ViewRect } from '@endleaf/contracts/engine/reader';
+import type { Point } from '@endleaf/contracts/geometry';
 import type { Book } from '../model/book.types';
 import { MAX_MATCH_COUNT } from '../model/search-book';
 import type { TextSpan } from '../model/section-text';
 import type { TextMatcher } from '../model/text-search';
 import type { VisibleSpan } from '../renderers/renderer.types';
-import type { Point, SectionView } from '../view/section-view';
+import type { SectionView } from '../view/section-view';
 import { getVisibleBounds, listTextRects } from './span-rects';
 
 const SEARCH_STYLE = 'background-color: #FF9F43; color: #000';

@@ -1,12 +1,8 @@
 import type { ViewRect } from '@endleaf/contracts/engine/reader';
+import type { Point } from '@endleaf/contracts/geometry';
 import type { SectionContent } from '../model/book.types';
 import type { TextSpan } from '../model/section-text';
 import type { PageLayout } from './page-layout';
-
-export interface Point {
-  x: number;
-  y: number;
-}
 
 /**
  * One section in its own frame. Distances run along the reading direction from the start of the

@@ -11,18 +11,18 @@ export type FlowProjection = (rect: DOMRect) => number;
 /** Relates text offsets to distances from the start of a laid-out section. */
 export class TextGeometry {
   private readonly content: SectionContent;
-  private readonly projectRect: FlowProjection;
+  private readonly denormalizeRect: FlowProjection;
   private readonly range: Range;
 
-  constructor(content: SectionContent, projectRect: FlowProjection) {
+  constructor(content: SectionContent, denormalizeRect: FlowProjection) {
     this.content = content;
-    this.projectRect = projectRect;
+    this.denormalizeRect = denormalizeRect;
     this.range = content.root.ownerDocument.createRange();
   }
 
   measureRect({ x, y, width, height }: DOMRect): number {
     const origin = this.content.root.getBoundingClientRect();
-    return this.projectRect(new DOMRect(x - origin.x, y - origin.y, width, height));
+    return this.denormalizeRect(new DOMRect(x - origin.x, y - origin.y, width, height));
   }
 
   /** Returns the first rendered character or object at or after `minOffset`, or null if none follows. */

@@ -1,4 +1,5 @@
-import { clampValue, inflateRect, projectRect, type Rect, UNIT_RECT } from '../geometry';
+import { clampValue, denormalizeRect, type Rect } from '@endleaf/contracts/geometry';
+import { inflateRect, UNIT_RECT } from '../geometry';
 import { computeLuminance } from './page-theme';
 
 /** RGBA pixels in rows. */
@@ -56,7 +57,12 @@ export function findCropRect(pixels: Pixels): Rect {
 
 /** Tells a photograph from a scanned text or a diagram, which are mostly paper. */
 export function isPhotograph(pixels: Pixels, imageRect: Rect): boolean {
-  const area = projectRect(imageRect, { x: 0, y: 0, width: pixels.width, height: pixels.height });
+  const area = denormalizeRect(imageRect, {
+    x: 0,
+    y: 0,
+    width: pixels.width,
+    height: pixels.height,
+  });
   let paperCount = 0;
   let pixelCount = 0;
   for (let y = Math.ceil(area.y); y < Math.floor(area.y + area.height); y += 1) {

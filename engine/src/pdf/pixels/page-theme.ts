@@ -1,5 +1,5 @@
 import type { PdfPageTheme } from '@endleaf/contracts/engine/pdf';
-import { clampValue } from '../geometry';
+import { clampValue } from '@endleaf/contracts/geometry';
 
 export function computeLuminance(red: number, green: number, blue: number): number {
   return (red * 5 + green * 9 + blue * 2) >> 4;

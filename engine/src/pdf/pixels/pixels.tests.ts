@@ -1,5 +1,6 @@
+import type { Rect } from '@endleaf/contracts/geometry';
 import fc from 'fast-check';
-import { intersectRects, normalizeRect, type Rect, UNIT_RECT } from '../geometry';
+import { intersectRects, normalizeRect, UNIT_RECT } from '../geometry';
 import { findCropRect, isPhotograph } from './page-content';
 import { applyPageTheme } from './page-theme';
 import { MAX_CANVAS_PIXELS, MAX_CANVAS_SIDE, planBaseTile, planDetailTiles } from './tile-plan';

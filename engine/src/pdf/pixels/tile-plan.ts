@@ -1,4 +1,5 @@
-import { intersectRects, normalizeRect, type Rect, type Size } from '../geometry';
+import type { Rect, Size } from '@endleaf/contracts/geometry';
+import { intersectRects, normalizeRect } from '../geometry';
 
 /** The part `area` of a cropped page that is `pageSize` pixels large. */
 export interface Tile {

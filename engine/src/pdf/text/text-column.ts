@@ -1,11 +1,5 @@
-import {
-  measureDistance,
-  mergeLineRects,
-  normalizeRect,
-  type Point,
-  type Rect,
-  uniteRects,
-} from '../geometry';
+import type { Point, Rect } from '@endleaf/contracts/geometry';
+import { measureDistance, mergeLineRects, normalizeRect, uniteRects } from '../geometry';
 import { getRunRect, isSideways, type PageText, type TextRun } from './text-runs';
 
 /** In font sizes. A wider gap is a gutter. */

@@ -1,5 +1,6 @@
+import type { Rect, Size } from '@endleaf/contracts/geometry';
 import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import { getBoundingRect, type Rect, type Size } from '../geometry';
+import { getBoundingRect } from '../geometry';
 
 type TextContent = Awaited<ReturnType<PDFPageProxy['getTextContent']>>;
 type Matrix = [number, number, number, number, number, number];

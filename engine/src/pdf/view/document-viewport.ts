@@ -6,14 +6,8 @@ import {
   type PdfLocator,
   type PdfPosition,
 } from '@endleaf/contracts/engine/pdf-locator';
-import {
-  clampValue,
-  getUncroppedRect,
-  normalizeRect,
-  type Point,
-  projectRect,
-  type Rect,
-} from '../geometry';
+import { clampValue, denormalizeRect, type Point, type Rect } from '@endleaf/contracts/geometry';
+import { getUncroppedRect, normalizeRect } from '../geometry';
 import { getHeightRatio, type PageGeometry } from './page-geometry';
 import { createContinuousLayout, createSinglePageLayout, type PageLayout } from './page-layout';
 import type { ContentTransform, ScrollArea } from './scroll-area';
@@ -99,7 +93,7 @@ export class DocumentViewport {
     this.isTargetMeasured = false;
     this.layout = this.createLayout();
     const { x, y } = this.locateTarget(this.state.target);
-    const column = target.column && projectRect(target.column, this.getSheetRect(pageIndex));
+    const column = target.column && denormalizeRect(target.column, this.getSheetRect(pageIndex));
     const columnMargin = (this.area.viewport.width - (column?.width ?? 0)) / 2;
     this.area.scrollTo(this.layout.contentSize, {
       x: column && columnMargin >= 0 ? column.x - columnMargin : x,
@@ -124,7 +118,10 @@ export class DocumentViewport {
     const previousZoom = this.state.zoom;
     this.state.zoom = clampValue(requestedZoom, 1, MAX_PDF_ZOOM);
     this.layout = this.createLayout();
-    const { x, y } = projectRect({ ...anchor, width: 0, height: 0 }, this.getSheetRect(pageIndex));
+    const { x, y } = denormalizeRect(
+      { ...anchor, width: 0, height: 0 },
+      this.getSheetRect(pageIndex),
+    );
     this.area.scrollTo(this.layout.contentSize, { x: x - screenPoint.x, y: y - screenPoint.y });
     const scale = (start.scale * previousZoom) / this.state.zoom;
     this.area.animateFrom({ ...start, scale, contentPoint: { x, y } });
@@ -181,7 +178,7 @@ export class DocumentViewport {
     const sheet = this.getSheetRect(pageIndex);
     const regionRect = regions?.[0]?.rects[0];
     if (regionRect) {
-      const rect = projectRect(regionRect, sheet);
+      const rect = denormalizeRect(regionRect, sheet);
       const isInView = rect.x >= viewport.x && rect.x + rect.width <= viewport.x + viewport.width;
       return {
         x: isInView ? viewport.x : rect.x - Math.max(0, viewport.width - rect.width) / 2,

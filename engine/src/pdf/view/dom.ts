@@ -1,4 +1,4 @@
-import type { Rect, Size } from '../geometry';
+import type { Rect, Size } from '@endleaf/contracts/geometry';
 
 export function createBox(className: string, ...children: Node[]): HTMLDivElement {
   const element = document.createElement('div');

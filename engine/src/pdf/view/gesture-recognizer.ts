@@ -1,4 +1,4 @@
-import type { Point } from '../geometry';
+import type { Point } from '@endleaf/contracts/geometry';
 import { getSelectedRange } from './dom';
 
 const DOUBLE_TAP_INTERVAL_MS = 260;

@@ -1,13 +1,7 @@
 import type { PdfPageTheme } from '@endleaf/contracts/engine/pdf';
+import { denormalizeRect, type Rect, type Size } from '@endleaf/contracts/geometry';
 import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import {
-  getUncroppedRect,
-  inflateRect,
-  intersectRects,
-  projectRect,
-  type Rect,
-  type Size,
-} from '../geometry';
+import { getUncroppedRect, inflateRect, intersectRects } from '../geometry';
 import { applyPageTheme } from '../pixels/page-theme';
 import { getTileFractions, planBaseTile, planDetailTiles, type Tile } from '../pixels/tile-plan';
 import { createBox, createCanvas, getCanvasContext, positionElement, releaseCanvas } from './dom';
@@ -61,7 +55,7 @@ async function renderTile(
     throw error;
   }
   const photographs = geometry.photographs.flatMap(
-    (rect) => intersectRects(projectRect(rect, sheet), { ...area, x: 0, y: 0 }) ?? [],
+    (rect) => intersectRects(denormalizeRect(rect, sheet), { ...area, x: 0, y: 0 }) ?? [],
   );
   if (theme) recolorCanvas(canvas, theme, photographs);
   return canvas;

@@ -1,6 +1,7 @@
 import type { PdfAppearance } from '@endleaf/contracts/engine/pdf';
+import type { Rect, Size } from '@endleaf/contracts/geometry';
 import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import { getBoundingRect, intersectRects, type Rect, type Size, UNIT_RECT } from '../geometry';
+import { getBoundingRect, intersectRects, UNIT_RECT } from '../geometry';
 import type { PdfSource } from '../pdf-source';
 import { findCropRect, isPhotograph } from '../pixels/page-content';
 import { createCanvas, getCanvasContext, releaseCanvas } from './dom';

@@ -1,4 +1,4 @@
-import type { Rect, Size } from '../geometry';
+import type { Rect, Size } from '@endleaf/contracts/geometry';
 
 export const PAGE_GAP = 8;
 

@@ -1,13 +1,7 @@
 import type { PdfHighlight } from '@endleaf/contracts/engine/pdf';
+import { denormalizeRect, type Rect, type Size } from '@endleaf/contracts/geometry';
 import { AnnotationType, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import {
-  getBoundingRect,
-  getUncroppedRect,
-  normalizeRect,
-  projectRect,
-  type Rect,
-  type Size,
-} from '../geometry';
+import { getBoundingRect, getUncroppedRect, normalizeRect } from '../geometry';
 import { type Destination, isPageAction } from '../pdf-structure';
 import { findPageMatches } from '../text/text-search';
 import { createBox, positionElement } from './dom';
@@ -125,7 +119,7 @@ export class PageOverlay {
     const highlights = this.highlights.map(({ id, rects }) => ({ annotationId: id, rects }));
     return [...this.links, ...highlights.reverse()].map((target) => ({
       ...target,
-      rects: target.rects.map((rect) => projectRect(rect, frame)),
+      rects: target.rects.map((rect) => denormalizeRect(rect, frame)),
     }));
   }
 

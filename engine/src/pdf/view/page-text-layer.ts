@@ -1,5 +1,6 @@
+import type { Rect } from '@endleaf/contracts/geometry';
 import { type PDFPageProxy, TextLayer } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import { mergeLineRects, type Rect } from '../geometry';
+import { mergeLineRects } from '../geometry';
 import { convertPageText, isSideways, type PageText, type TextRun } from '../text/text-runs';
 import { joinRuns, type RunSlice, unwrapLines } from '../text/text-search';
 import { createBox } from './dom';

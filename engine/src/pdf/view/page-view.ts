@@ -1,6 +1,7 @@
 import type { PdfAppearance, PdfLabels } from '@endleaf/contracts/engine/pdf';
+import type { Rect } from '@endleaf/contracts/geometry';
 import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import { intersectRects, normalizeRect, type Rect } from '../geometry';
+import { intersectRects, normalizeRect } from '../geometry';
 import type { PdfSource } from '../pdf-source';
 import { createBox, positionElement } from './dom';
 import { PageCanvases } from './page-canvases';

@@ -6,8 +6,9 @@ import type {
   PdfViewportChange,
 } from '@endleaf/contracts/engine/pdf';
 import { formatPdfPosition, parsePdfLocator } from '@endleaf/contracts/engine/pdf-locator';
+import type { Point } from '@endleaf/contracts/geometry';
 import type { DocumentHost } from '../../host/connect-document';
-import { type Point, uniteRects } from '../geometry';
+import { uniteRects } from '../geometry';
 import { readPdfStructure, resolveDestination } from '../pdf-structure';
 import { DocumentSearch } from '../text/document-search';
 import { findPageColumn } from '../text/text-column';

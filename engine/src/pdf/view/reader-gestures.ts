@@ -1,5 +1,6 @@
 import { END_PULL_DISTANCE, MAX_PDF_ZOOM } from '@endleaf/contracts/engine/pdf-locator';
-import { clampValue, measureDistance, type Point, projectRect } from '../geometry';
+import { clampValue, denormalizeRect, type Point } from '@endleaf/contracts/geometry';
+import { measureDistance } from '../geometry';
 import { findPageColumn } from '../text/text-column';
 import type { DocumentViewport } from './document-viewport';
 import type { DragHandler, GestureListeners } from './gesture-recognizer';
@@ -48,7 +49,7 @@ export function createGestureListeners(
     const text = pool.findPage(pageIndex)?.overlay.textLayer?.text;
     const fractions = text && findPageColumn(text, { x, y });
     if (!fractions) return null;
-    const column = projectRect(fractions, viewport.getSheetRect(pageIndex));
+    const column = denormalizeRect(fractions, viewport.getSheetRect(pageIndex));
     const zoom = (area.viewport.width - 2 * COLUMN_PADDING) / column.width;
     if (zoom < COLUMN_ZOOM_RANGE.min || zoom > COLUMN_ZOOM_RANGE.max) return null;
     return { zoom, x: COLUMN_PADDING + (point.x - column.x) * zoom };

@@ -1,4 +1,4 @@
-import { clampValue, type Point, type Rect, type Size } from '../geometry';
+import { clampValue, type Point, type Rect, type Size } from '@endleaf/contracts/geometry';
 import { createBox } from './dom';
 
 /** Browsers cap an element's height, so only a window of the content scrolls natively. */

@@ -1,4 +1,5 @@
 import type { ViewRect } from '@endleaf/contracts/engine/reader';
+import { clampValue } from '@endleaf/contracts/geometry';
 
 const GAP_ABOVE = 14;
 /** Leaves room for the system's selection handles, which hang below the text. */
@@ -16,8 +17,6 @@ export function computeMenuPosition({
   width: number;
   height: number;
 }): { left: number; top: number } {
-  const clampValue = (value: number, min: number, max: number): number =>
-    Math.max(min, Math.min(max, value));
   const maxTop = bounds.y + bounds.height - height;
   const candidateTops = [anchor.y - GAP_ABOVE - height, anchor.y + anchor.height + GAP_BELOW];
   const top = candidateTops.find((candidate) => candidate >= bounds.y && candidate <= maxTop);

@@ -1,3 +1,4 @@
+import { clampValue } from '@endleaf/contracts/geometry';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -46,10 +47,7 @@ export function ReorderRow({
   const gesture = Gesture.Pan()
     .minDistance(DRAG_ACTIVATION_DISTANCE)
     .onUpdate(({ translationY }) => {
-      const targetIndex = Math.max(
-        0,
-        Math.min(lastIndex, index + Math.round(translationY / rowHeight)),
-      );
+      const targetIndex = clampValue(index + Math.round(translationY / rowHeight), 0, lastIndex);
       drag.set({ sourceIndex: index, targetIndex, offset: translationY });
     })
     .onEnd((_event, isCompleted) => {

@@ -1,3 +1,4 @@
+import { clampValue } from '@endleaf/contracts/geometry';
 import { COVER_PALETTES, type CoverPalette } from '../../theme/cover-palettes';
 
 export const COVER_VIEW_BOX = '0 0 120 180';
@@ -52,6 +53,6 @@ export function createCoverDesign(title: string): CoverDesign {
     // The two lengths are coprime, so every combination occurs.
     palette: COVER_PALETTES[hash % COVER_PALETTES.length] ?? COVER_PALETTES[0],
     patternPath: PATTERN_PATHS[hash % PATTERN_PATHS.length] ?? '',
-    titleScale: Math.min(0.14, Math.max(0.075, fittingScale)),
+    titleScale: clampValue(fittingScale, 0.075, 0.14),
   };
 }

@@ -1,3 +1,4 @@
+import { clampValue } from '@endleaf/contracts/geometry';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FONT_SCALE_LIMIT, SIZES } from '../../theme/tokens';
@@ -14,6 +15,6 @@ export function useListMetrics(maxListWidth = Infinity): ListMetrics {
   const { width, fontScale } = useWindowDimensions();
   return {
     contentWidth: Math.min(width - left - right, maxListWidth) - 2 * SIZES.screenInset,
-    fontScale: Math.max(1, Math.min(fontScale, FONT_SCALE_LIMIT)),
+    fontScale: clampValue(fontScale, 1, FONT_SCALE_LIMIT),
   };
 }

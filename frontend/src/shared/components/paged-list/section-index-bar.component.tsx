@@ -1,3 +1,4 @@
+import { clampValue } from '@endleaf/contracts/geometry';
 import { memo, type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -36,10 +37,7 @@ export const SectionIndexBar = memo(function SectionIndexBar({
   }
 
   function handleTouch({ y }: { y: number }): void {
-    const index = Math.max(
-      0,
-      Math.min(sections.length - 1, Math.floor((y / height) * sections.length)),
-    );
+    const index = clampValue(Math.floor((y / height) * sections.length), 0, sections.length - 1);
     setIsTouched(true);
     if (index !== touchedIndex.current) selectSection(index);
     touchedIndex.current = index;

@@ -1,4 +1,5 @@
 import type { CollectionMembership, CollectionRecord } from '@endleaf/contracts/collection';
+import { clampValue } from '@endleaf/contracts/geometry';
 import { sql } from 'kysely';
 import { getNextTimestamp } from '../../domain/timestamps';
 import { encodeBoolean } from '../column-types';
@@ -115,7 +116,7 @@ export async function moveCollectionItem(
     .orderBy('sortOrder')
     .orderBy('itemId')
     .execute();
-  const index = Math.max(0, Math.min(targetIndex, others.length));
+  const index = clampValue(targetIndex, 0, others.length);
   const lowerOrder = others[index - 1]?.sortOrder ?? (others[0]?.sortOrder ?? 0) - 2;
   const upperOrder = others[index]?.sortOrder ?? lowerOrder + 2;
   const moved = { itemId, sortOrder: (lowerOrder + upperOrder) / 2 };

@@ -1,3 +1,4 @@
+import { clampValue } from '@endleaf/contracts/geometry';
 import type { ReadingPosition, ReadStatus, ReadStatusRecord } from '@endleaf/contracts/reading';
 import { getNextTimestamp } from '../../domain/timestamps';
 import type { WriteContext } from '../database.types';
@@ -56,7 +57,7 @@ export async function saveReadingPosition(
   const { itemId } = position;
   await writePosition(context, {
     ...position,
-    percent: Math.min(100, Math.max(0, position.percent)),
+    percent: clampValue(position.percent, 0, 100),
   });
   const statusRecord = await getReadStatusRecord(context.db, { itemId });
   if ((statusRecord?.status ?? 'unread') === 'unread')

@@ -1,5 +1,5 @@
+import { clampValue } from '@endleaf/contracts/geometry';
 import type { JumpTarget } from '../reading-mode';
-import { clampValue } from './stage/camera';
 
 export interface ComicPosition {
   pageIndex: number;

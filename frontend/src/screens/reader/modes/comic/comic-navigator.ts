@@ -1,4 +1,5 @@
 import type { LocationChange } from '@endleaf/contracts/engine/reader';
+import type { Point } from '@endleaf/contracts/geometry';
 import { guidedAdapter } from './adapters/guided.adapter';
 import { pageAdapter } from './adapters/page.adapter';
 import { stripAdapter } from './adapters/strip.adapter';
@@ -11,14 +12,7 @@ import type {
   ViewState,
 } from './adapters/view-adapter';
 import type { ComicPosition } from './comic-locator';
-import {
-  areCamerasEqual,
-  type Camera,
-  clampCamera,
-  isZoomedIn,
-  type Point,
-  zoomCamera,
-} from './stage/camera';
+import { areCamerasEqual, type Camera, clampCamera, isZoomedIn, zoomCamera } from './stage/camera';
 import type { GestureRules, StepCameras } from './stage/stage';
 
 const VIEW_ADAPTERS: Record<LayoutContext['viewMode'], ViewAdapter> = {

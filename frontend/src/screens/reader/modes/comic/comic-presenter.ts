@@ -1,3 +1,4 @@
+import type { Rect, Size } from '@endleaf/contracts/geometry';
 import { scheduleOnUI } from 'react-native-worklets';
 import type { AppServices } from '../../../../shared/services/app-services';
 import type { ComicSession } from '../../../../shared/services/comic/comic-session';
@@ -9,7 +10,7 @@ import { createLocation, describeView } from './comic-location';
 import { parseLocator } from './comic-locator';
 import { ComicNavigator, type ViewChange } from './comic-navigator';
 import { type PagePlaceholder, SceneBuilder } from './images/scene-builder';
-import { areCamerasEqual, type Camera, type Rect, type Size } from './stage/camera';
+import { areCamerasEqual, type Camera } from './stage/camera';
 import { type CameraCommand, type Stage, type StageTile, updateStage } from './stage/stage';
 
 const DETECTION_RANGE = { aheadCount: 3, behindCount: 1 };

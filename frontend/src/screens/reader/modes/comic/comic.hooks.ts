@@ -1,3 +1,4 @@
+import type { Size } from '@endleaf/contracts/geometry';
 import { useCallback, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ComposedGesture } from 'react-native-gesture-handler';
@@ -16,7 +17,7 @@ import {
 import type { ReadingModeProps } from '../reading-mode';
 import { resolveJumpTarget } from './comic-locator';
 import { ComicPresenter, type ViewStatus } from './comic-presenter';
-import type { Camera, Size } from './stage/camera';
+import type { Camera } from './stage/camera';
 import { createStage, type Stage } from './stage/stage';
 import { createStageGesture } from './stage/stage-gestures';
 import { useCameraReports } from './stage/stage.hooks';

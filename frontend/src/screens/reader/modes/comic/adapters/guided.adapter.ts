@@ -1,4 +1,5 @@
-import { clampCamera, getSubrect, type Point, type Rect } from '../stage/camera';
+import { clampValue, denormalizeRect, type Point, type Rect } from '@endleaf/contracts/geometry';
+import { clampCamera } from '../stage/camera';
 import { isTallPage, MAX_PAGE_HEIGHT_RATIO } from './page-geometry';
 import { pageAdapter } from './page.adapter';
 import type { LayoutContext, ViewAdapter, ViewState } from './view-adapter';
@@ -14,7 +15,7 @@ function getPageContext(context: LayoutContext): LayoutContext {
 
 /** A position from another mode or device may name no panel, or one that the page does not have. */
 function resolvePanelIndex({ panelIndex }: ViewState, regions: Rect[]): number {
-  return Math.max(0, Math.min(panelIndex ?? 0, regions.length - 1));
+  return clampValue(panelIndex ?? 0, 0, regions.length - 1);
 }
 
 function containsPoint({ x, y, width, height }: Rect, point: Point): boolean {
@@ -30,7 +31,7 @@ export const guidedAdapter: ViewAdapter = {
     const region = regions[resolvePanelIndex(state, regions)];
     if (!region || !context.getPageSize(state.pageIndex)) return layout;
     const { viewport, bounds: pageRect } = layout.limits;
-    const bounds = getSubrect(pageRect, region);
+    const bounds = denormalizeRect(region, pageRect);
     if (state.isOverview) {
       const y = (viewport.height - bounds.height) / 2 - bounds.y;
       return {
@@ -95,7 +96,7 @@ export const guidedAdapter: ViewAdapter = {
     if (!state.isOverview) return { ...state, isOverview: true };
     const pageRect = pageAdapter.computeLayout(state, getPageContext(context)).limits.bounds;
     const tappedIndex = regions.findIndex((region) =>
-      containsPoint(getSubrect(pageRect, region), point),
+      containsPoint(denormalizeRect(region, pageRect), point),
     );
     return {
       ...state,

@@ -1,10 +1,5 @@
-import {
-  type Camera,
-  type CameraLimits,
-  clampCamera,
-  projectRect,
-  type Rect,
-} from '../stage/camera';
+import type { Rect } from '@endleaf/contracts/geometry';
+import { type Camera, type CameraLimits, clampCamera, projectRect } from '../stage/camera';
 import type { LayoutContext } from './view-adapter';
 
 /** Height over width of a page that has not loaded yet. */

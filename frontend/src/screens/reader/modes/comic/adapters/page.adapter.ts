@@ -1,4 +1,4 @@
-import type { Rect } from '../stage/camera';
+import type { Rect } from '@endleaf/contracts/geometry';
 import {
   findSpread,
   getHeightRatio,

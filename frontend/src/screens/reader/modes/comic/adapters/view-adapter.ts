@@ -1,6 +1,7 @@
+import type { Point, Rect, Size } from '@endleaf/contracts/geometry';
 import type { ComicSettings } from '../../../../../shared/services/comic/comic.preferences';
 import type { ComicPosition } from '../comic-locator';
-import type { Camera, CameraLimits, Point, Rect, Size } from '../stage/camera';
+import type { Camera, CameraLimits } from '../stage/camera';
 
 export type TurnDirection = 'forward' | 'backward';
 

@@ -3,13 +3,13 @@ import {
   type EngineErrorCode,
   getEngineErrorCode,
 } from '@endleaf/contracts/engine/engine-error';
+import type { Rect, Size } from '@endleaf/contracts/geometry';
 import { type SkData, Skia } from '@shopify/react-native-skia';
 import { imageSize } from 'image-size';
 import type { AppServices } from '../../../../../shared/services/app-services';
 import type { ComicSession } from '../../../../../shared/services/comic/comic-session';
 import type { PageRequest } from '../../../../../shared/services/comic/page-cache';
 import type { StoredFile } from '../../../../../shared/services/engine/engine-connection';
-import type { Rect, Size } from '../stage/camera';
 
 /** Hermes implements it, but React Native's types omit it. */
 declare function atob(base64: string): string;

@@ -1,14 +1,9 @@
+import { denormalizeRect, type Rect } from '@endleaf/contracts/geometry';
 import type { AppServices } from '../../../../../shared/services/app-services';
 import type { ComicSession } from '../../../../../shared/services/comic/comic-session';
 import { listNearbyPages, PageWindow } from '../../../../../shared/services/comic/page-window';
 import type { Layout } from '../adapters/view-adapter';
-import {
-  type Camera,
-  getSubrect,
-  intersectsViewport,
-  projectRect,
-  type Rect,
-} from '../stage/camera';
+import { type Camera, intersectsViewport, projectRect } from '../stage/camera';
 import { CAMERA_ANIMATION_MS, type StageTile } from '../stage/stage';
 import {
   disposePageImage,
@@ -85,7 +80,7 @@ export class SceneBuilder {
       let failure = pageImage?.failure;
       let isLoading = !pageImage && getDecodeDelay(page.rect) === 0;
       for (const tile of pageImage?.tiles ?? []) {
-        const rect = getSubrect(page.rect, tile.area);
+        const rect = denormalizeRect(tile.area, page.rect);
         if (!isNearViewport(rect)) continue;
         const image = this.decoder.getImage(tile);
         const delayMs = getDecodeDelay(rect);

@@ -1,17 +1,7 @@
+import { clampValue, type Point, type Rect, type Size } from '@endleaf/contracts/geometry';
+
 // These functions run on both threads. A worklet captures what it calls when it is defined, so each
 // one must follow the functions that it uses.
-
-export interface Point {
-  x: number;
-  y: number;
-}
-
-export interface Size {
-  width: number;
-  height: number;
-}
-
-export interface Rect extends Point, Size {}
 
 /** Maps layout coordinates to the viewport: `viewportX = layoutX * scale + x`. */
 export interface Camera extends Point {
@@ -27,11 +17,6 @@ export interface CameraLimits {
 
 const MAX_ZOOM = 5;
 const ZOOM_TOLERANCE = 1.02;
-
-export function clampValue(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(Math.max(value, min), max);
-}
 
 /** Content that is shorter than the viewport is centred, so its range is one value. */
 function computeAxisRange(start: number, length: number, viewportLength: number): [number, number] {
@@ -109,14 +94,4 @@ export function areCamerasEqual(first: Camera, second: Camera): boolean {
     Math.hypot(first.x - second.x, first.y - second.y) < 0.5 &&
     Math.abs(first.scale - second.scale) < 0.001
   );
-}
-
-/** Returns the part of `rect` that `fractions` describes, in the coordinates of `rect`. */
-export function getSubrect(rect: Rect, fractions: Rect): Rect {
-  return {
-    x: rect.x + fractions.x * rect.width,
-    y: rect.y + fractions.y * rect.height,
-    width: fractions.width * rect.width,
-    height: fractions.height * rect.height,
-  };
 }

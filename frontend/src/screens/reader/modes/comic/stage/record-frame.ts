@@ -1,3 +1,4 @@
+import type { Rect, Size } from '@endleaf/contracts/geometry';
 import {
   ClipOp,
   FilterMode,
@@ -7,7 +8,7 @@ import {
   type SkPaint,
   type SkPicture,
 } from '@shopify/react-native-skia';
-import { intersectsViewport, projectRect, type Rect, type Size } from './camera';
+import { intersectsViewport, projectRect } from './camera';
 import { getCamera, type Stage, type StageTile } from './stage';
 
 const DIMMING_OPACITY = 0.82;

@@ -1,3 +1,4 @@
+import { clampValue, type Point } from '@endleaf/contracts/geometry';
 import {
   type ComposedGesture,
   Gesture,
@@ -7,14 +8,7 @@ import {
 import { makeMutable, ReduceMotion, type SharedValue, withDecay } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { TurnDirection } from '../adapters/view-adapter';
-import {
-  clampCamera,
-  clampValue,
-  computePanRanges,
-  isZoomedIn,
-  type Point,
-  zoomCamera,
-} from './camera';
+import { clampCamera, computePanRanges, isZoomedIn, zoomCamera } from './camera';
 import { animateCamera, type GestureRules, getCamera, setCamera, type Stage } from './stage';
 
 const TAP_ZONE_FRACTION = 0.25;

@@ -1,7 +1,8 @@
+import type { Rect } from '@endleaf/contracts/geometry';
 import type { SkImage } from '@shopify/react-native-skia';
 import { makeMutable, type SharedValue, withTiming } from 'react-native-reanimated';
 import type { TurnDirection } from '../adapters/view-adapter';
-import type { Camera, CameraLimits, Rect } from './camera';
+import type { Camera, CameraLimits } from './camera';
 
 export const CAMERA_ANIMATION_MS = 280;
 const FRAME_DURATION_MS = 1000 / 60;
