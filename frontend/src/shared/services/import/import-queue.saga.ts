@@ -167,7 +167,10 @@ function* scheduleJobs(queue: ImportQueue): SagaIterator {
       yield* take(queue.wakeChannel);
     }
   } finally {
-    releaseWakeLock?.();
+    if (releaseWakeLock) {
+      releaseWakeLock();
+      yield* put(queueStopped());
+    }
   }
 }
 

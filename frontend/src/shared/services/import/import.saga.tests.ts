@@ -17,7 +17,7 @@ import { deleteItem } from '../../database/repositories/item.repository';
 import type { ImportRequest } from '../../domain/import/import-job';
 import { appBackgrounded, appForegrounded } from '../../store/app.actions';
 import { rescanRequested } from './import.actions';
-import { queuePaused, selectPauseReason } from './import.slice';
+import { queuePaused, selectIsQueueRunning, selectPauseReason } from './import.slice';
 
 async function createFixture(documents: Record<string, string>) {
   const device = createImportDevice(documents);
@@ -147,6 +147,28 @@ test('a duplicate supplies the file of an item that has not been downloaded', as
   expect(await app.fileStorage.listDirectory({ path: 'files' })).toMatchObject([
     { name: expect.stringMatching(/\.cbz$/) },
   ]);
+});
+
+test('a known origin key is fetched when its item has not been downloaded', async () => {
+  const app = await createFixture({ 'Salt.epub': 'salt' });
+  const fields = { originKeys: ['calibre:abc:epub'] };
+  await app.enqueueFiles(['Salt.epub'], fields);
+  await app.fileStorage.removePath({ path: 'files' });
+  await app.enqueueFiles(['Salt.epub'], fields);
+  expect(await app.listJobs()).toEqual([{ state: 'duplicate', error: null }]);
+  expect(await app.fileStorage.listDirectory({ path: 'files' })).toHaveLength(1);
+});
+
+test('a queue that fails to record a job result no longer counts as running', async () => {
+  const app = await createFixture({ 'Salt.epub': 'salt' });
+  const error = new Error('database or disk is full');
+  jest.spyOn(app.engine, 'runJob').mockImplementationOnce(async () => {
+    jest.spyOn(app.databaseDriver, 'executeStatement').mockRejectedValue(error);
+    throw error;
+  });
+  await app.enqueueFiles(['Salt.epub']);
+  expect(app.crashReporter.reportedErrors).toEqual([error]);
+  expect(selectIsQueueRunning(app.store.getState())).toBe(false);
 });
 
 test('over-limit files fail by their reported size, or during the copy when it is unknown', async () => {

@@ -1,5 +1,5 @@
 import type { ItemFormat } from '@endleaf/contracts/item';
-import type { MatchingItem } from '../../../database/queries/import.queries';
+import { findMatchingItems, type MatchingItem } from '../../../database/queries/import.queries';
 import { getFormatByFileName, getSizeLimit } from '../../../domain/import/file-format';
 import { ImportError } from '../../../domain/import/import-job';
 import { getItemFilePath } from '../../../domain/storage-paths';
@@ -33,20 +33,31 @@ async function copyFile(job: JobContext, format: ItemFormat): Promise<number> {
   return sizeBytes;
 }
 
-/** Keeps the copy for an item that came from another device and has not been downloaded. */
+/** True for an item that came from another device and has not been downloaded. */
+async function isItemFileMissing({ services }: JobContext, item: MatchingItem): Promise<boolean> {
+  const path = getItemFilePath(item);
+  return !item.deleted && (await services.adapters.fileStorage.getFileSize({ path })) === null;
+}
+
+/** Keeps the copy when it is the missing file of `item`. */
 async function discardDuplicateCopy(
-  { services, paths }: JobContext,
+  job: JobContext,
   file: CopiedFile,
   item: MatchingItem,
 ): Promise<void> {
-  const { fileStorage } = services.adapters;
-  const targetPath = getItemFilePath(item);
-  const isFileNeeded =
-    !item.deleted &&
-    item.fileHash === file.fileHash &&
-    (await fileStorage.getFileSize({ path: targetPath })) === null;
-  if (isFileNeeded) await fileStorage.moveFile({ sourcePath: paths.file, targetPath });
-  else await fileStorage.removePath({ path: paths.file });
+  const { fileStorage } = job.services.adapters;
+  const sourcePath = job.paths.file;
+  if (item.fileHash === file.fileHash && (await isItemFileMissing(job, item)))
+    await fileStorage.moveFile({ sourcePath, targetPath: getItemFilePath(item) });
+  else await fileStorage.removePath({ path: sourcePath });
+}
+
+/** Whether an origin key identifies an item that needs no file. */
+async function canSkipCopy(job: JobContext, originKeys: string[]): Promise<boolean> {
+  if (originKeys.length === 0) return false;
+  const identity = { fileHash: null, originKeys };
+  const [item] = await findMatchingItems(job.services.database.db, [identity]);
+  return item !== undefined && !(await isItemFileMissing(job, item));
 }
 
 /** Of two jobs that share a hash or an origin key, the second sees the first one's item. */
@@ -65,7 +76,10 @@ async function runStages(job: JobContext): Promise<void> {
   const metadata = await readSourceMetadata(job, format);
   const { originKeys } = metadata;
   const check = { jobId: job.id, originKeys, isRescan: job.request.isRescan ?? false };
-  if (originKeys.length > 0 && (await job.writer.resolveExistingItem({ ...check, fileHash: null })))
+  if (
+    (await canSkipCopy(job, originKeys)) &&
+    (await job.writer.resolveExistingItem({ ...check, fileHash: null }))
+  )
     return;
 
   const sizeBytes = await copyFile(job, format);
