@@ -6,7 +6,7 @@ import { selectAccount, sessionRejected, subscriptionLapsed } from '../account/a
 import { BackendError, type BackendErrorCode } from '../account/backend-error';
 import { downloadItemFile } from './files/downloads';
 import type { TransferContext } from './sync-context';
-import { selectSyncUserId } from './sync.selectors';
+import { selectCanPull } from './sync.selectors';
 import { selectIsPullPending, syncRequested } from './sync.slice';
 
 /** A slow server delays opening a book by at most this long. */
@@ -22,7 +22,7 @@ const BLOCKERS_BY_ERROR_CODE: Partial<Record<BackendErrorCode, DownloadBlocker>>
 };
 
 function pullLatestRecords(store: Store<RootState>): Promise<void> {
-  if (selectSyncUserId(store.getState()) === null) return Promise.resolve();
+  if (!selectCanPull(store.getState())) return Promise.resolve();
   store.dispatch(syncRequested());
   return new Promise((resolve) => {
     const timer = setTimeout(stopWaiting, PULL_TIMEOUT_MS);

@@ -18,6 +18,7 @@ import { accountUpdated, selectAccount } from '../account/account.slice';
 import { restartOnChange } from '../account/restart-on-change';
 import { retryWithBackoff } from '../account/retry-with-backoff';
 import type { AppServices } from '../app-services';
+import { queueStopped } from '../import/import.slice';
 import { noticeShown } from '../notices/notices.slice';
 import { downloadPendingCovers } from './files/downloads';
 import { uploadPendingBlobs } from './files/uploads';
@@ -123,10 +124,12 @@ function* runUploadLoop(session: SyncSession, canUploadFiles: boolean): SagaGene
       session.actions.put(syncActivityChanged({ remainingUploadCount })),
   };
   // An import can supply a file that was absent or damaged.
-  yield* takeEvery(matchDatabaseChange('importJobs'), () => {
+  yield* takeEvery([matchDatabaseChange('importJobs'), queueStopped.match], () => {
     options.rejectedHashes.clear();
     options.sizesByHash.clear();
   });
+  // Such an import changes no record, so no exchange requests its upload.
+  yield* takeEvery(queueStopped, () => session.uploadRequests.put(true));
   function* runAttempt(): SagaGenerator<void> {
     const previous = yield* select(selectSyncActivity);
     const uploadBlocker = yield* callOperation(session, (context) =>

@@ -9,6 +9,7 @@ import {
 } from '../../database/repositories/annotation.repository';
 import { saveReadingPosition } from '../../database/repositories/progress.repository';
 import { markForSync } from '../../database/repositories/sync-outbox.repository';
+import { queueStopped } from '../import/import.slice';
 import { syncPreferences } from './sync.preferences';
 import { syncRequested } from './sync.slice';
 
@@ -41,6 +42,33 @@ it('shows covers at once on another device, and opens a file at the newest posit
     (await other.getItem(itemId)).percent,
     String(other.adapters.fileStorage.files.get(fileUri)),
   ]).toEqual([40, 'Book']);
+});
+
+it('opens an item without waiting for a pull while an account switch is unconfirmed', async () => {
+  const { device, itemId } = await startSyncedDevice();
+  await device.signIn(await backend.createSubscriber());
+  await waitUntil(() => device.getActivity().phase === 'awaitingConfirmation');
+  const onPrepared = jest.fn();
+  void device.prepareItem(itemId).then(onPrepared);
+  await jest.advanceTimersByTimeAsync(1);
+  expect(onPrepared).toHaveBeenCalledWith(null);
+});
+
+it('uploads a file that an import supplies for an item from another device', async () => {
+  const { device, email } = await startSyncedDevice();
+  device.adapters.networkMonitor.setState({ isMetered: true });
+  const itemId = await device.importBook('Large');
+  await device.syncRecords();
+  await waitUntil(() => device.getActivity().uploadBlocker === 'meteredNetwork');
+  const other = await startDevice();
+  await other.signIn(email);
+  await waitUntil(async () => (await other.getItem(itemId))?.coverUri);
+  await jest.advanceTimersByTimeAsync(1000);
+
+  other.adapters.fileStorage.files.set((await other.getItem(itemId)).fileUri, Buffer.from('Large'));
+  other.store.dispatch(queueStopped());
+  await other.waitForSyncState(itemId, 'synced');
+  expect(other.sendRequest).toHaveBeenCalledWith(expect.objectContaining({ method: 'PUT' }));
 });
 
 it('keeps no download whose hash differs', async () => {

@@ -2,6 +2,7 @@ import { selectNetworkState } from '../../store/network.slice';
 import type { RootState } from '../../store/root-reducer';
 import { selectAccount, selectIsSubscribed } from '../account/account.slice';
 import { syncPreferences } from './sync.preferences';
+import { selectSyncActivity } from './sync.slice';
 
 export function selectIsSyncEnabled(state: RootState): boolean {
   return selectIsSubscribed(state) && syncPreferences.selectValues(state).isEnabled;
@@ -11,6 +12,12 @@ export function selectIsSyncEnabled(state: RootState): boolean {
 export function selectSyncUserId(state: RootState): string | null {
   if (!selectIsSyncEnabled(state) || !selectNetworkState(state).isOnline) return null;
   return selectAccount(state)?.userId ?? null;
+}
+
+export function selectCanPull(state: RootState): boolean {
+  return (
+    selectSyncUserId(state) !== null && selectSyncActivity(state).phase !== 'awaitingConfirmation'
+  );
 }
 
 export function selectCanUploadFiles(state: RootState): boolean {
