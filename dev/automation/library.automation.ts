@@ -4,7 +4,6 @@ import type { WriteContext } from '@endleaf/frontend/src/shared/database/databas
 import type { ItemState } from '@endleaf/frontend/src/shared/database/queries/item.queries';
 import { listRadarItems } from '@endleaf/frontend/src/shared/database/queries/radar.queries';
 import { storeAnnotations } from '@endleaf/frontend/src/shared/database/repositories/annotation.repository';
-import { replaceRows } from '@endleaf/frontend/src/shared/database/repositories/bulk-statements';
 import { storeItemStates } from '@endleaf/frontend/src/shared/database/repositories/item-projection';
 import { applyMetadataPatches } from '@endleaf/frontend/src/shared/domain/metadata/metadata-patch';
 import { writeAnnotationExport } from '@endleaf/frontend/src/shared/services/notes/annotation-export.service';
@@ -12,6 +11,7 @@ import { organizeAllItems } from '@endleaf/frontend/src/shared/services/organize
 import { editItemValues } from '@endleaf/frontend/src/shared/database/repositories/item-edit.repository';
 import type { AppRuntime } from '@endleaf/frontend/src/shared/store/start-runtime';
 import { millisecondsInDay } from 'date-fns/constants';
+import { replaceRows } from '../../frontend/src/shared/database/bulk-statements';
 
 const BATCH_SIZE = 1000;
 const FORMATS_BY_KIND: Record<ItemKind, ItemFormat> = {

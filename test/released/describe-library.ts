@@ -2,15 +2,15 @@ import {
   listItemAnnotations,
   listItemBookmarks,
 } from '../../frontend/src/shared/database/queries/annotation.queries';
+import { getAudioSession } from '../../frontend/src/shared/database/queries/audio-session.queries';
 import { listItemCollections } from '../../frontend/src/shared/database/queries/collection.queries';
+import { loadFacetOverrides } from '../../frontend/src/shared/database/queries/facet-override.queries';
 import { listWatchedDirectories } from '../../frontend/src/shared/database/queries/import.queries';
 import { getItem } from '../../frontend/src/shared/database/queries/item.queries';
 import { hasOrganizerWork } from '../../frontend/src/shared/database/queries/organizer.queries';
 import { getReadingPosition } from '../../frontend/src/shared/database/queries/progress.queries';
 import { listRadarItems } from '../../frontend/src/shared/database/queries/radar.queries';
 import { listSources } from '../../frontend/src/shared/database/queries/source.queries';
-import { getAudioSession } from '../../frontend/src/shared/database/repositories/audio-session.repository';
-import { loadFacetOverrides } from '../../frontend/src/shared/database/repositories/facet-override.repository';
 import { RADAR_IDLE_DURATION_MS } from '../../frontend/src/shared/domain/radar';
 import { getItemPasswordKey } from '../../frontend/src/shared/domain/secret-keys';
 import { comicPreferences } from '../../frontend/src/shared/services/comic/comic.preferences';

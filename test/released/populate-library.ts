@@ -13,7 +13,6 @@ import {
 import { renameFacet } from '../../frontend/src/shared/database/repositories/facet-override.repository';
 import {
   deleteItem,
-  insertItem,
   markItemOpened,
   patchItemMetadata,
   setMetadataLock,
@@ -29,6 +28,7 @@ import { getItemPasswordKey } from '../../frontend/src/shared/domain/secret-keys
 import { getItemFilePath } from '../../frontend/src/shared/domain/storage-paths';
 import { storeCover } from '../../frontend/src/shared/services/items/cover.service';
 import { computeHash } from '../support/sync-records';
+import { insertItem } from '../support/test-database';
 import { PREFERENCE_GROUPS } from './describe-library';
 import type { Device } from './release-fixture';
 

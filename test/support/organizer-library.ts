@@ -5,10 +5,9 @@ import type { MetadataValues } from '@endleaf/contracts/metadata';
 import type { LibraryDatabase } from '../../frontend/src/shared/database/database.types';
 import { getItem } from '../../frontend/src/shared/database/queries/item.queries';
 import { editItemValues } from '../../frontend/src/shared/database/repositories/item-edit.repository';
-import { insertItem } from '../../frontend/src/shared/database/repositories/item.repository';
 import { createFilePatches } from '../../frontend/src/shared/domain/metadata/file-patches';
 import { organizeAllItems } from '../../frontend/src/shared/services/organizer/organize-items';
-import { createFakeClock, createTestDatabase } from './test-database';
+import { createFakeClock, createTestDatabase, insertItem } from './test-database';
 
 /** A library that runs the organiser after every write, as the app's saga does. */
 export async function createOrganizedLibrary() {

@@ -3,9 +3,16 @@ import initializeSqlite from '@sqlite.org/sqlite-wasm';
 import type { ItemFormat } from '@endleaf/contracts/item';
 import type { MetadataValues, Provenance } from '@endleaf/contracts/metadata';
 import { createWasmDatabaseDriver } from '../../dev/adapters/storage/wasm-database-driver';
-import type { LibraryDatabase } from '../../frontend/src/shared/database/database.types';
+import type {
+  LibraryDatabase,
+  WriteContext,
+} from '../../frontend/src/shared/database/database.types';
 import { openDatabase } from '../../frontend/src/shared/database/open-database';
-import { insertItem } from '../../frontend/src/shared/database/repositories/item.repository';
+import {
+  insertItems,
+  type InsertResult,
+  type NewItem,
+} from '../../frontend/src/shared/database/repositories/item.repository';
 
 let sqlite: ReturnType<typeof initializeSqlite> | undefined;
 
@@ -54,4 +61,8 @@ export async function insertTestItem(
     }),
   );
   return itemId;
+}
+
+export async function insertItem(context: WriteContext, newItem: NewItem): Promise<InsertResult> {
+  return (await insertItems(context, [newItem]))[0] as InsertResult;
 }

@@ -2,14 +2,13 @@ import { randomUUID } from 'node:crypto';
 import createFastify from 'fastify';
 import { createFakeDependencies } from '../../dev/backend/fake-dependencies';
 import { createFakeReceipt } from '../../dev/backend/fake-receipt';
-import { insertItem } from '../../frontend/src/shared/database/repositories/item.repository';
 import { getItemFilePath } from '../../frontend/src/shared/domain/storage-paths';
 import { storeCover } from '../../frontend/src/shared/services/items/cover.service';
 import { registerApiRoutes } from '../../server/src/api.routes';
 import { redeemReceipt } from '../../server/src/billing/subscription.service';
 import { createEmail, findSignInCode } from '../support/api-client';
 import { computeHash } from '../support/sync-records';
-import { createFakeClock } from '../support/test-database';
+import { createFakeClock, insertItem } from '../support/test-database';
 
 export const configuration = { backendUrl: 'http://localhost' };
 

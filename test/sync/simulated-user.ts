@@ -1,4 +1,5 @@
 import { ANNOTATION_COLOURS } from '@endleaf/contracts/reading';
+import { loadFacetOverrides } from '../../frontend/src/shared/database/queries/facet-override.queries';
 import { getItem } from '../../frontend/src/shared/database/queries/item.queries';
 import {
   deleteAnnotations,
@@ -14,7 +15,6 @@ import {
   saveCollection,
 } from '../../frontend/src/shared/database/repositories/collection.repository';
 import {
-  loadFacetOverrides,
   renameFacet,
   setFacetHidden,
 } from '../../frontend/src/shared/database/repositories/facet-override.repository';

@@ -1,6 +1,6 @@
 import { ITEM_KINDS, type MetadataValues } from '@endleaf/contracts/metadata';
 import { z } from 'zod';
-import { removeDuplicates } from '../../shared/domain/metadata/clean-text';
+import { removeDuplicates } from '../../shared/domain/list-operations';
 import { foldText } from '../../shared/domain/text/fold-text';
 import { i18n } from '../../shared/i18n/i18n';
 

@@ -2,7 +2,7 @@ import { type Annotation, annotationSchema, type Bookmark } from '@endleaf/contr
 import { decodeDeletedFlag } from '../column-types';
 import type { QueryBuilder } from '../database.types';
 
-export const ANNOTATION_COLUMNS = annotationSchema
+const ANNOTATION_COLUMNS = annotationSchema
   .keyof()
   .options.map((name) => `annotations.${name}` as const);
 

@@ -16,7 +16,7 @@ import type { ListPage } from '../../domain/library/list-page';
 import { findMissingVolumes, type VolumeRange } from '../../domain/library/missing-volumes';
 import { createTitleSortKey } from '../../domain/text/sort-keys';
 import type { QueryBuilder } from '../database.types';
-import { loadFacetOverrides } from '../repositories/facet-override.repository';
+import { loadFacetOverrides } from './facet-override.queries';
 import {
   countFacetCollections,
   getFacetPage,

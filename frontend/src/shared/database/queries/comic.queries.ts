@@ -1,5 +1,6 @@
 import type { ComicIndex } from '@endleaf/contracts/engine/comic-jobs';
 import { type Panel, PANEL_DETECTOR_VERSION } from '@endleaf/contracts/engine/panel-jobs';
+import type { Size } from '@endleaf/contracts/geometry';
 import { encodeBoolean } from '../column-types';
 import type { QueryBuilder } from '../database.types';
 
@@ -36,16 +37,11 @@ export async function findPagePanels(
   return row ? (JSON.parse(row.regions) as Panel[]) : null;
 }
 
-export interface PageSize {
-  width: number;
-  height: number;
-}
-
 /** Returns the known sizes by page index. */
 export async function listPageSizes(
   db: QueryBuilder,
   { itemId }: { itemId: string },
-): Promise<Map<number, PageSize>> {
+): Promise<Map<number, Size>> {
   const rows = await db
     .selectFrom('comicPageSizes')
     .select(['pageIndex', 'width', 'height'])

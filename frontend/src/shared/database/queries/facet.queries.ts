@@ -9,11 +9,12 @@ import type { IndexSection, ListPage, PageRange } from '../../domain/library/lis
 import { splitSeriesKey } from '../../domain/metadata/facet-keys';
 import { resolveRename } from '../../domain/metadata/facet-renames';
 import { foldText } from '../../domain/text/fold-text';
+import { createValueList } from '../bulk-statements';
 import type { SqlBoolean } from '../column-types';
 import type { QueryBuilder } from '../database.types';
-import { createValueList } from '../repositories/bulk-statements';
-import { loadFacetOverrides } from '../repositories/facet-override.repository';
-import { countRows, listIndexSections } from './index-sections';
+import { countRows } from './count-rows';
+import { loadFacetOverrides } from './facet-override.queries';
+import { listIndexSections } from './index-sections';
 import { compileFacetSearch, compileLabelSearch } from './item-conditions';
 
 export interface FacetQuery {

@@ -5,6 +5,7 @@ import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Item, ItemSummary } from '../../domain/item';
 import { getMetadataSource, resolveMetadataValues } from '../../domain/metadata/metadata-patch';
 import { getItemFilePath } from '../../domain/storage-paths';
+import { createValueList } from '../bulk-statements';
 import type { QueryBuilder, Tables } from '../database.types';
 
 /** Everything from which an item's other columns are derived. */
@@ -70,12 +71,7 @@ export async function getItemState(
   db: QueryBuilder,
   { itemId }: { itemId: string },
 ): Promise<ItemState | null> {
-  const row = await db
-    .selectFrom('items')
-    .select(['record', 'inferredValues', 'deleted'])
-    .where('id', '=', itemId)
-    .executeTakeFirst();
-  return row ? parseItemState(row) : null;
+  return (await listItemStates(db, { itemIds: [itemId] }))[0] ?? null;
 }
 
 export async function getItem(
@@ -125,4 +121,18 @@ export async function getNextInSeries(
     .limit(1)
     .executeTakeFirst();
   return row ? parseItemSummary(row) : null;
+}
+
+/** Returns tombstones too. */
+export async function listItemStates(
+  db: QueryBuilder,
+  { itemIds }: { itemIds: readonly string[] },
+): Promise<ItemState[]> {
+  if (itemIds.length === 0) return [];
+  const rows = await db
+    .selectFrom('items')
+    .select(['record', 'inferredValues', 'deleted'])
+    .where('id', 'in', createValueList(itemIds))
+    .execute();
+  return rows.map(parseItemState);
 }

@@ -12,9 +12,10 @@ import {
   createMatchExpression,
   type MatchExcerpt,
 } from '../../domain/text/search-text';
+import { createValueList } from '../bulk-statements';
 import type { QueryBuilder } from '../database.types';
-import { createValueList } from '../repositories/bulk-statements';
-import { countRows, listIndexSections } from './index-sections';
+import { countRows } from './count-rows';
+import { listIndexSections } from './index-sections';
 import { type AtTime, compileItemFilter, compileNoteSearch } from './item-conditions';
 import { compileEntrySource, compileItemOrder } from './item-order';
 import {

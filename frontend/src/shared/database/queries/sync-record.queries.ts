@@ -2,9 +2,10 @@ import type { Rule } from '@endleaf/contracts/collection';
 import type { SyncEntity } from '@endleaf/contracts/sync-entity';
 import type { SyncRecord, SyncValues } from '@endleaf/contracts/sync/sync-record';
 import { type Selectable, sql } from 'kysely';
+import { groupValues } from '../../domain/list-operations';
+import { createValueList } from '../bulk-statements';
 import { decodeDeletedFlag } from '../column-types';
 import type { QueryBuilder, Tables } from '../database.types';
-import { createValueList } from '../repositories/bulk-statements';
 import { parseItemState } from './item.queries';
 
 export interface RecordReference {
@@ -80,19 +81,14 @@ export const RECORD_TABLES: { [Entity in SyncEntity]: RecordTable<SyncValues[Ent
   }),
 };
 
-function groupKeysByEntity(references: readonly RecordReference[]): Map<SyncEntity, string[]> {
-  const keysByEntity = new Map<SyncEntity, string[]>(references.map(({ entity }) => [entity, []]));
-  for (const { entity, key } of references) keysByEntity.get(entity)?.push(key);
-  return keysByEntity;
-}
-
 /** Returns the local version of each record that exists, tombstones included, in any order. */
 export async function getSyncRecords(
   db: QueryBuilder,
   references: readonly RecordReference[],
 ): Promise<SyncRecord[]> {
   const records: SyncRecord[] = [];
-  for (const [entity, keys] of groupKeysByEntity(references)) {
+  for (const [entity, group] of groupValues(references, (reference) => reference.entity)) {
+    const keys = group.map(({ key }) => key);
     const { name, keyExpression, columns = '*', decodeRow } = RECORD_TABLES[entity];
     const { rows } = await sql<never>`SELECT ${sql.raw(columns)} FROM ${sql.table(name)}
       WHERE ${sql.raw(keyExpression)} IN ${createValueList(keys)}`.execute(db);
@@ -107,7 +103,8 @@ export async function filterQueuedReferences(
   references: readonly RecordReference[],
 ): Promise<RecordReference[]> {
   const queued: RecordReference[] = [];
-  for (const [entity, keys] of groupKeysByEntity(references)) {
+  for (const [entity, group] of groupValues(references, (reference) => reference.entity)) {
+    const keys = group.map(({ key }) => key);
     const query = db
       .selectFrom('syncOutbox')
       .select(['entity', 'key'])

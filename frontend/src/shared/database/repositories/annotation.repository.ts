@@ -2,9 +2,9 @@ import { type Annotation, annotationSchema } from '@endleaf/contracts/reading';
 import { sql } from 'kysely';
 import { createSearchText } from '../../domain/text/search-text';
 import { getNextTimestamp } from '../../domain/timestamps';
+import { replaceRows } from '../bulk-statements';
 import type { WriteContext } from '../database.types';
 import { getAnnotation } from '../queries/annotation.queries';
-import { replaceRows } from './bulk-statements';
 import { markForSync } from './sync-outbox.repository';
 import { createTombstoneColumns, type RecordSelector } from './tombstones';
 

@@ -1,12 +1,5 @@
-import type { QueryBuilder, WriteContext } from '../database.types';
+import type { WriteContext } from '../database.types';
 import type { AudioSession } from '../schema/speech.schema';
-
-export function getAudioSession(
-  db: QueryBuilder,
-  { itemId }: { itemId: string },
-): Promise<AudioSession | undefined> {
-  return db.selectFrom('audioSessions').selectAll().where('itemId', '=', itemId).executeTakeFirst();
-}
 
 export async function saveAudioSession(
   context: WriteContext,

@@ -2,6 +2,7 @@ import type { CollectionMembership, CollectionRecord } from '@endleaf/contracts/
 import { clampValue } from '@endleaf/contracts/geometry';
 import { sql } from 'kysely';
 import { getNextTimestamp } from '../../domain/timestamps';
+import { createValueList } from '../bulk-statements';
 import { encodeBoolean } from '../column-types';
 import type { WriteContext } from '../database.types';
 import { markForSync } from './sync-outbox.repository';
@@ -93,7 +94,7 @@ export async function removeCollectionItems(
   const { rows } = await sql<{ itemId: string }>`
     UPDATE collectionMemberships SET deleted = 1, updatedAt = max(${context.now}, updatedAt + 1)
     WHERE collectionId = ${collectionId} AND deleted = 0
-      AND itemId IN (SELECT value FROM json_each(${JSON.stringify(itemIds)}))
+      AND itemId IN ${createValueList(itemIds)}
     RETURNING itemId`.execute(context.db);
   await reportMembershipChanges(context, collectionId, rows);
 }

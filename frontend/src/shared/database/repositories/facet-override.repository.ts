@@ -4,17 +4,12 @@ import { getOverrideId, resolveRename } from '../../domain/metadata/facet-rename
 import { getNextTimestamp } from '../../domain/timestamps';
 import { encodeBoolean } from '../column-types';
 import type { QueryBuilder, WriteContext } from '../database.types';
+import { loadFacetOverrides } from '../queries/facet-override.queries';
 import { queueForOrganizing } from './organizer-queue.repository';
 import { markForSync } from './sync-outbox.repository';
 
 /** `key` is `items.seriesKey` for a series, and `itemFacets.key` otherwise. */
 type FacetReference = Pick<FacetOverride, 'facet' | 'key'>;
-
-/** Returns every override, by `getOverrideId`. */
-export async function loadFacetOverrides(db: QueryBuilder): Promise<Map<string, FacetOverride>> {
-  const rows = await db.selectFrom('facetOverrides').selectAll().execute();
-  return new Map(rows.map((row) => [getOverrideId(row), { ...row, isHidden: row.isHidden === 1 }]));
-}
 
 async function listFacetItemIds(db: QueryBuilder, facet: Facet, keys: string[]): Promise<string[]> {
   const rows = await db

@@ -8,8 +8,8 @@ import {
   ORIGIN_ERROR_CODES,
   RETRYABLE_ERROR_CODES,
 } from '../../domain/import/import-job';
+import { createValueList } from '../bulk-statements';
 import type { WriteContext } from '../database.types';
-import { createValueList } from './bulk-statements';
 
 const INSERT_CHUNK_SIZE = 1000;
 

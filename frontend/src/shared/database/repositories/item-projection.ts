@@ -6,10 +6,10 @@ import { resolveMetadataValues } from '../../domain/metadata/metadata-patch';
 import { getCoverPath } from '../../domain/storage-paths';
 import { createSearchText } from '../../domain/text/search-text';
 import { createFacetTextColumns, createSortColumns } from '../../domain/text/sort-keys';
+import { createValueList, replaceRows } from '../bulk-statements';
 import { encodeBoolean } from '../column-types';
 import type { Tables, WriteContext } from '../database.types';
 import type { ItemState } from '../queries/item.queries';
-import { createValueList, replaceRows } from './bulk-statements';
 import { queueForOrganizing } from './organizer-queue.repository';
 
 function createItemRow({

@@ -8,8 +8,7 @@ import {
 } from '../../domain/metadata/metadata-patch';
 import { getNextTimestamp } from '../../domain/timestamps';
 import type { WriteContext } from '../database.types';
-import { getItemState, type ItemState } from '../queries/item.queries';
-import { listItemStates } from '../queries/organizer.queries';
+import { getItemState, type ItemState, listItemStates } from '../queries/item.queries';
 import { deleteAnnotations } from './annotation.repository';
 import { deleteBookmarks } from './bookmark.repository';
 import { storeItemProjections, storeItemRows } from './item-projection';
@@ -143,10 +142,6 @@ export async function insertItems(
     }
   }
   return items.map(({ id }) => ({ itemId: id, isDuplicate: isDuplicate(id) }));
-}
-
-export async function insertItem(context: WriteContext, newItem: NewItem): Promise<InsertResult> {
-  return (await insertItems(context, [newItem]))[0] as InsertResult;
 }
 
 /** Changes an item's synced record. Does nothing for a deleted item or an unchanged record. */

@@ -1,8 +1,8 @@
 import type { LookupRequest } from '@endleaf/contracts/api/lookup';
 import { sql } from 'kysely';
 import type { MetadataPatch } from '../../domain/metadata/metadata-patch';
+import { createValueList } from '../bulk-statements';
 import type { WriteContext } from '../database.types';
-import { createValueList } from './bulk-statements';
 import { patchItemMetadata } from './item.repository';
 import { queueForOrganizing } from './organizer-queue.repository';
 

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import type { MetadataPatch } from '../../domain/metadata/metadata-patch';
+import { createValueList } from '../bulk-statements';
 import { encodeBoolean } from '../column-types';
 import type { Tables, WriteContext } from '../database.types';
-import { createValueList } from './bulk-statements';
 
 /** Queues items for the organiser, in the transaction that changed them. */
 export async function queueForOrganizing(

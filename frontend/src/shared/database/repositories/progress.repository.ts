@@ -1,25 +1,26 @@
 import { clampValue } from '@endleaf/contracts/geometry';
 import type { ReadingPosition, ReadStatus, ReadStatusRecord } from '@endleaf/contracts/reading';
 import { getNextTimestamp } from '../../domain/timestamps';
+import { replaceRows } from '../bulk-statements';
 import type { WriteContext } from '../database.types';
 import { getReadingPosition, getReadStatusRecord } from '../queries/progress.queries';
 import { markForSync } from './sync-outbox.repository';
 
-/** Stores a record as given, without marking it for sync. */
-export async function storeReadingPosition(
+/** Stores records as given, without marking them for sync. */
+export async function storeReadingPositions(
   context: WriteContext,
-  position: ReadingPosition,
+  positions: readonly ReadingPosition[],
 ): Promise<void> {
-  await context.db.replaceInto('readingPositions').values(position).execute();
+  await replaceRows(context.db, 'readingPositions', positions);
   context.reportChange('progress');
 }
 
-/** Stores a record as given, without marking it for sync. */
-export async function storeReadStatus(
+/** Stores records as given, without marking them for sync. */
+export async function storeReadStatuses(
   context: WriteContext,
-  record: ReadStatusRecord,
+  records: readonly ReadStatusRecord[],
 ): Promise<void> {
-  await context.db.replaceInto('readStatuses').values(record).execute();
+  await replaceRows(context.db, 'readStatuses', records);
   context.reportChange('progress');
 }
 
@@ -28,10 +29,8 @@ async function writePosition(
   position: Omit<ReadingPosition, 'updatedAt'>,
 ): Promise<void> {
   const previous = await getReadingPosition(context.db, position);
-  await storeReadingPosition(context, {
-    ...position,
-    updatedAt: getNextTimestamp(context.now, previous?.updatedAt),
-  });
+  const updatedAt = getNextTimestamp(context.now, previous?.updatedAt);
+  await storeReadingPositions(context, [{ ...position, updatedAt }]);
   await markForSync(context, { entity: 'position', keys: [position.itemId] });
 }
 
@@ -41,11 +40,8 @@ export async function setReadStatus(
 ): Promise<void> {
   const previous = await getReadStatusRecord(context.db, { itemId });
   if ((previous?.status ?? 'unread') === status) return;
-  await storeReadStatus(context, {
-    itemId,
-    status,
-    updatedAt: getNextTimestamp(context.now, previous?.updatedAt),
-  });
+  const updatedAt = getNextTimestamp(context.now, previous?.updatedAt);
+  await storeReadStatuses(context, [{ itemId, status, updatedAt }]);
   await markForSync(context, { entity: 'readStatus', keys: [itemId] });
 }
 

@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
+import { groupValues } from '../../domain/list-operations';
 import type { SiblingLink } from '../../domain/metadata/siblings/item-inference';
-import { groupValues } from '../../domain/metadata/siblings/preferred-label';
+import { createValueList, replaceRows } from '../bulk-statements';
 import type { QueryBuilder, Tables } from '../database.types';
 import type { GroupedFacet } from '../schema/organizer.schema';
-import { createValueList, replaceRows } from './bulk-statements';
 
 type LinkRow = Tables['siblingLinks'];
 

@@ -1,9 +1,9 @@
 import type { BlobChange } from '@endleaf/contracts/api/sync';
 import { sql } from 'kysely';
 import type { SyncState } from '../../domain/item';
+import { createValueList, replaceRows } from '../bulk-statements';
 import type { WriteContext } from '../database.types';
 import type { ItemBlob } from '../queries/sync.queries';
-import { createValueList, replaceRows } from './bulk-statements';
 
 export async function storeBlobChanges(
   { db }: WriteContext,

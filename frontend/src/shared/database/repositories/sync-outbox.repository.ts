@@ -1,5 +1,6 @@
 import type { SyncEntity } from '@endleaf/contracts/sync-entity';
 import { sql } from 'kysely';
+import { createValueList } from '../bulk-statements';
 import type { WriteContext } from '../database.types';
 
 /** Queues records for the next push, in the transaction that changed them. */
@@ -19,6 +20,5 @@ export async function removeOutboxEntries(
   sequences: readonly number[],
 ): Promise<void> {
   if (sequences.length === 0) return;
-  await sql`DELETE FROM syncOutbox
-    WHERE sequence IN (SELECT value FROM json_each(${JSON.stringify(sequences)}))`.execute(db);
+  await sql`DELETE FROM syncOutbox WHERE sequence IN ${createValueList(sequences)}`.execute(db);
 }

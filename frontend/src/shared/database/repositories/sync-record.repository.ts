@@ -2,14 +2,15 @@ import type { ItemRecord } from '@endleaf/contracts/item';
 import { SYNC_ENTITIES, type SyncEntity } from '@endleaf/contracts/sync-entity';
 import { getLiveCoverHash, isItemDeleted } from '@endleaf/contracts/sync/merge-item';
 import { listValues, type SyncRecord, type SyncValues } from '@endleaf/contracts/sync/sync-record';
+import { replaceRows } from '../bulk-statements';
 import type { Tables, WriteContext } from '../database.types';
-import { type ItemState, parseItemState } from '../queries/item.queries';
+import { type ItemState, listItemStates } from '../queries/item.queries';
 import { storeAnnotations } from './annotation.repository';
 import { storeBookmark } from './bookmark.repository';
-import { createValueList, replaceRows } from './bulk-statements';
 import { storeCollection, storeMembership } from './collection.repository';
 import { storeFacetOverride } from './facet-override.repository';
 import { storeItemStates } from './item-projection';
+import { storeReadingPositions, storeReadStatuses } from './progress.repository';
 
 type BatchWriter<Value> = (context: WriteContext, values: Value[]) => Promise<void>;
 
@@ -23,12 +24,8 @@ function createBatchWriter<Value>(
 
 async function storeItemRecords(context: WriteContext, records: ItemRecord[]): Promise<void> {
   const { db } = context;
-  const rows = await db
-    .selectFrom('items')
-    .select(['id', 'record', 'inferredValues', 'deleted'])
-    .where('id', 'in', createValueList(records.map(({ id }) => id)))
-    .execute();
-  const previousStates = new Map(rows.map((row) => [row.id, parseItemState(row)]));
+  const storedStates = await listItemStates(db, { itemIds: records.map(({ id }) => id) });
+  const previousStates = new Map(storedStates.map((state) => [state.record.id, state]));
   const pendingCovers: Tables['pendingCovers'][] = [];
   const replacedCovers: Tables['replacedCovers'][] = [];
   const states = records.map((record): ItemState => {
@@ -54,14 +51,8 @@ async function storeItemRecords(context: WriteContext, records: ItemRecord[]): P
 
 const BATCH_WRITERS: { [Entity in SyncEntity]: BatchWriter<SyncValues[Entity]> } = {
   item: storeItemRecords,
-  async position(context, positions) {
-    await replaceRows(context.db, 'readingPositions', positions);
-    context.reportChange('progress');
-  },
-  async readStatus(context, statuses) {
-    await replaceRows(context.db, 'readStatuses', statuses);
-    context.reportChange('progress');
-  },
+  position: storeReadingPositions,
+  readStatus: storeReadStatuses,
   annotation: storeAnnotations,
   bookmark: createBatchWriter(storeBookmark),
   collection: createBatchWriter(storeCollection),

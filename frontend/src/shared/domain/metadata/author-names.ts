@@ -1,5 +1,6 @@
+import { removeDuplicates } from '../list-operations';
 import { foldText } from '../text/fold-text';
-import { cleanLabel, removeDuplicates } from './clean-text';
+import { cleanLabel } from './clean-text';
 
 const MAX_AUTHOR_COUNT = 50;
 const MAX_NAME_LENGTH = 120;

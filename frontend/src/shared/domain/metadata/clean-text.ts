@@ -36,12 +36,3 @@ export function cleanDescription(text: string): string {
     .replace(/\n{3,}/g, '\n\n');
   return truncateText(paragraphs.trim(), MAX_DESCRIPTION_LENGTH);
 }
-
-/** Removes the values whose key equals that of an earlier value. */
-export function removeDuplicates(
-  values: readonly string[],
-  getKey: (value: string) => string,
-): string[] {
-  const keys = values.map(getKey);
-  return values.filter((_value, index) => keys.indexOf(keys[index] ?? '') === index);
-}

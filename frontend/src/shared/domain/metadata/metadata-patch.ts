@@ -14,7 +14,7 @@ import { getNextTimestamp } from '../timestamps';
 export interface MetadataPatch {
   provenance: Provenance;
   values: Partial<MetadataValues>;
-  /** `insertItem` keeps such a patch until automatic organisation is turned on. */
+  /** `insertItems` keeps such a patch until automatic organisation is turned on. */
   isDeferred?: boolean;
 }
 

@@ -1,6 +1,7 @@
 import type { Panel } from '@endleaf/contracts/engine/panel-jobs';
+import type { Size } from '@endleaf/contracts/geometry';
 import type { WriteContext } from '../../database/database.types';
-import { findPagePanels, listPageSizes, type PageSize } from '../../database/queries/comic.queries';
+import { findPagePanels, listPageSizes } from '../../database/queries/comic.queries';
 import { storePagePanels, storePageSize } from '../../database/repositories/comic.repository';
 import type { ArchiveOptions, ComicArchive } from './comic-archive';
 import { PageCache, type PageRequest } from './page-cache';
@@ -18,8 +19,8 @@ export interface ComicSession {
   pageCount: number;
   pageCache: PageCache;
   /** Known for the pages that this or an earlier session has loaded. */
-  getPageSize(pageIndex: number): PageSize | undefined;
-  recordPageSize(pageIndex: number, size: PageSize): void;
+  getPageSize(pageIndex: number): Size | undefined;
+  recordPageSize(pageIndex: number, size: Size): void;
   /** Returns the regions that guided mode shows, in reading order. */
   loadRegions(request: PageRequest & { isRightToLeft: boolean }): Promise<Panel[]>;
   loadThumbnail(options: { pageIndex: number; signal: AbortSignal }): Promise<string>;

@@ -1,8 +1,8 @@
 import type { ItemRecord } from '@endleaf/contracts/item';
 import { buffers, type SagaIterator } from 'redux-saga';
 import { actionChannel, call, put, take } from 'typed-redux-saga';
+import { listCleanupRecords } from '../../database/queries/cleanup.queries';
 import { getItemState } from '../../database/queries/item.queries';
-import { listCleanupRecords } from '../../database/queries/organizer.queries';
 import { completeItemCleanup } from '../../database/repositories/item.repository';
 import { getItemPasswordKey } from '../../domain/secret-keys';
 import { getItemCacheDirectory, getItemFilePath } from '../../domain/storage-paths';

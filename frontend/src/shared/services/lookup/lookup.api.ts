@@ -1,4 +1,4 @@
-import { getLookupState } from '../../database/queries/organizer.queries';
+import { getLookupState } from '../../database/queries/lookup.queries';
 import { databaseApi, wrapDatabaseQuery } from '../../store/database-api';
 
 export const { useGetLookupStateQuery } = databaseApi.injectEndpoints({

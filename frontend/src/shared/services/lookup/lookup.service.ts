@@ -1,5 +1,5 @@
 import type { CatalogMatch, LookupRequest } from '@endleaf/contracts/api/lookup';
-import { getNextLookup } from '../../database/queries/organizer.queries';
+import { getNextLookup } from '../../database/queries/lookup.queries';
 import { completeLookup, recordLookupFailure } from '../../database/repositories/lookup.repository';
 import { createLookupPatch } from '../../domain/metadata/lookup-rules';
 import type { AppServices } from '../app-services';

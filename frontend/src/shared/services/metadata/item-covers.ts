@@ -1,6 +1,6 @@
 import type { WriteContext } from '../../database/database.types';
+import { isCoverInUse } from '../../database/queries/cleanup.queries';
 import { getItem } from '../../database/queries/item.queries';
-import { isCoverInUse } from '../../database/queries/organizer.queries';
 import { getCoverPath } from '../../domain/storage-paths';
 import type { AppServices } from '../app-services';
 import { storeCover } from '../items/cover.service';

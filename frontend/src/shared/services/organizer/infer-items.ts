@@ -1,9 +1,8 @@
 import type { ItemRecord } from '@endleaf/contracts/item';
 import type { MetadataValues } from '@endleaf/contracts/metadata';
 import type { QueryBuilder } from '../../database/database.types';
-import type { ItemState } from '../../database/queries/item.queries';
-import { listItemStates } from '../../database/queries/organizer.queries';
-import { loadFacetOverrides } from '../../database/repositories/facet-override.repository';
+import { loadFacetOverrides } from '../../database/queries/facet-override.queries';
+import { type ItemState, listItemStates } from '../../database/queries/item.queries';
 import {
   loadSiblingLinks,
   replaceSiblingLinks,

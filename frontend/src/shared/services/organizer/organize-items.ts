@@ -1,5 +1,6 @@
 import type { LibraryDatabase, WriteContext } from '../../database/database.types';
-import { hasOrganizerWork, listItemStates } from '../../database/queries/organizer.queries';
+import { listItemStates } from '../../database/queries/item.queries';
+import { hasOrganizerWork } from '../../database/queries/organizer.queries';
 import { storeItemProjections } from '../../database/repositories/item-projection';
 import { patchItemMetadata } from '../../database/repositories/item.repository';
 import { updateLookups } from '../../database/repositories/lookup.repository';

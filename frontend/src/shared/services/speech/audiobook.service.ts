@@ -2,11 +2,9 @@ import type { ContentsEntry } from '@endleaf/contracts/engine/reader';
 import type { TextPosition } from '@endleaf/contracts/engine/speech';
 import type { Voice } from '../../bridge/speech-synthesizer';
 import type { WriteContext } from '../../database/database.types';
+import { getAudioSession } from '../../database/queries/audio-session.queries';
 import { getReaderStart } from '../../database/queries/reader-start.queries';
-import {
-  getAudioSession,
-  saveAudioSession,
-} from '../../database/repositories/audio-session.repository';
+import { saveAudioSession } from '../../database/repositories/audio-session.repository';
 import { markItemOpened } from '../../database/repositories/item.repository';
 import {
   saveReadingPosition,

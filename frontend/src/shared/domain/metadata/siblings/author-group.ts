@@ -1,6 +1,7 @@
+import { groupValues } from '../../list-operations';
 import { orderAuthorName } from '../author-names';
 import { createFacetKey } from '../facet-keys';
-import { groupValues, selectPreferredLabel } from './preferred-label';
+import { selectPreferredLabel } from './preferred-label';
 
 export interface AuthorEvidence {
   name: string;

@@ -6,7 +6,7 @@ import {
   type MetadataValues,
   PROVENANCES,
 } from '@endleaf/contracts/metadata';
-import { removeDuplicates } from '../clean-text';
+import { removeDuplicates } from '../../list-operations';
 import { createAuthorGroupKey, createFacetKey, joinSeriesKey, splitSeriesKey } from '../facet-keys';
 import { type FacetRenames, getOverrideId, resolveRename } from '../facet-renames';
 import { type AuthorSplit, listAuthorSplits, parseFileName } from '../file-name-fields';

@@ -1,16 +1,4 @@
-export function groupValues<Value, Key>(
-  values: Iterable<Value>,
-  getKey: (value: Value) => Key,
-): Map<Key, Value[]> {
-  const groups = new Map<Key, Value[]>();
-  for (const value of values) {
-    const key = getKey(value);
-    const group = groups.get(key);
-    if (group) group.push(value);
-    else groups.set(key, [value]);
-  }
-  return groups;
-}
+import { groupValues } from '../../list-operations';
 
 /**
  * Selects one of several spellings, whatever their order: by rank, then mixed case, then accents,

@@ -1,5 +1,6 @@
+import { groupValues } from '../../list-operations';
 import { isYear } from '../series/series-match';
-import { groupValues, selectPreferredLabel } from './preferred-label';
+import { selectPreferredLabel } from './preferred-label';
 import type { SeriesEvidence, SeriesResolution } from './series-evidence';
 import { splitIntoRuns } from './series-runs';
 

@@ -1,4 +1,4 @@
-import { groupValues } from './preferred-label';
+import { groupValues } from '../../list-operations';
 import type { SeriesEvidence } from './series-evidence';
 
 /** With this many unrelated authors and no repeated number, books form one multi-author series. */

@@ -1,9 +1,11 @@
 import { type Insertable, type RawBuilder, sql } from 'kysely';
-import type { QueryBuilder, Tables } from '../database.types';
+import type { QueryBuilder, Tables } from './database.types';
 
 /** Returns the right operand of `in`. One JSON parameter avoids SQLite's parameter limit. */
-export function createValueList(values: Iterable<string>): RawBuilder<string> {
-  return sql<string>`(SELECT value FROM json_each(${JSON.stringify([...values])}))`;
+export function createValueList<Value extends string | number>(
+  values: Iterable<Value>,
+): RawBuilder<Value> {
+  return sql<Value>`(SELECT value FROM json_each(${JSON.stringify([...values])}))`;
 }
 
 /** Replaces any number of `rows`, which all have the same columns, in one statement. */
