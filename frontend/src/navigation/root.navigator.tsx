@@ -4,7 +4,9 @@ import { type ReactElement, useMemo } from 'react';
 import { ImportSheet } from '../screens/import/import.sheet';
 import { ReaderScreen } from '../screens/reader/reader.screen';
 import { AccountPrompts } from '../screens/sign-in/account-prompts.component';
+import { ModalOverlayContext } from '../shared/components/modal/modal-overlay.context';
 import { useAppTheme } from '../shared/theme/theme';
+import { ModalNoticeBar } from '../shared/widgets/notice-bar/notice-bar.component';
 import { accountRoutes } from './routes/account.routes';
 import { libraryRoutes } from './routes/library.routes';
 import { sourceRoutes } from './routes/source.routes';
@@ -46,6 +48,7 @@ declare module '@react-navigation/core' {
 }
 
 const Navigation = createStaticNavigation(RootStack);
+const MODAL_OVERLAY = <ModalNoticeBar />;
 
 export function AppNavigator(): ReactElement {
   const { colors, isDark } = useAppTheme();
@@ -63,5 +66,9 @@ export function AppNavigator(): ReactElement {
     }),
     [colors, isDark],
   );
-  return <Navigation theme={navigationTheme} documentTitle={{ enabled: false }} />;
+  return (
+    <ModalOverlayContext value={MODAL_OVERLAY}>
+      <Navigation theme={navigationTheme} documentTitle={{ enabled: false }} />
+    </ModalOverlayContext>
+  );
 }

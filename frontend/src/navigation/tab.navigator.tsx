@@ -22,6 +22,10 @@ export const TabNavigator = createBottomTabNavigator({
   screenOptions: ({ theme }) => ({
     headerShown: false,
     tabBarHideOnKeyboard: true,
+    // With labels beside the icons, the bar is only 32 pt high on an iPhone in landscape.
+    tabBarLabelPosition: 'below-icon',
+    // The bar has a fixed height, which clips a scaled label.
+    tabBarAllowFontScaling: false,
     tabBarInactiveTintColor: theme.colors.text,
     tabBarLabelStyle: TYPOGRAPHY.badge,
     tabBarIconStyle: { height: SIZES.icon + 2 },

@@ -1,9 +1,10 @@
 import type { Facet } from '@endleaf/contracts/collection';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useCardColumns } from '../../shared/components/paged-list/card-columns.hooks';
 import { useListMetrics } from '../../shared/components/paged-list/list-metrics.hooks';
 import { usePageRange } from '../../shared/components/paged-list/page-range.hooks';
 import {
@@ -39,25 +40,27 @@ export function CollectionBrowserScreen({
   const navigation = useNavigation();
   const openCollection = useOpenCollection();
   const { fontScale } = useListMetrics();
+  const { columnCount, cardWidth } = useCardColumns();
   const [searchText, setSearchText] = useState('');
   const query = { facet, searchText };
-  const { range, setVisibleIndex } = usePageRange(query, 1);
+  const { range, setVisibleIndex } = usePageRange(query, columnCount);
   const options = useFocusedQueryOptions();
   const result = useGetFacetPageQuery({ ...query, ...range }, options);
   const page = useRetainedData(result);
   const sectionsResult = useListFacetSectionsQuery(query, options);
   const sections = useRetainedData(sectionsResult);
+  const rowStyle = useMemo(() => ({ width: cardWidth, flexShrink: 1 }), [cardWidth]);
   const renderEntry = useCallback(
     (collection: CollectionSummary) => (
-      <CollectionRow collection={collection} style={styles.container} onPress={openCollection} />
+      <CollectionRow collection={collection} style={rowStyle} onPress={openCollection} />
     ),
-    [openCollection, styles],
+    [openCollection, rowStyle],
   );
 
   const content = page ? (
     <PagedList
       page={page}
-      columnCount={1}
+      columnCount={columnCount}
       rowHeight={Math.round(ROW_HEIGHT * fontScale)}
       renderEntry={renderEntry}
       onVisibleIndexChange={setVisibleIndex}
@@ -74,7 +77,7 @@ export function CollectionBrowserScreen({
     <LoadingView />
   );
   return (
-    <ScreenLayout title={t(`facets.${facet}`)} onBack={navigation.goBack}>
+    <ScreenLayout isFullWidth title={t(`facets.${facet}`)} onBack={navigation.goBack}>
       <View style={styles.search}>
         <SearchField
           label={t(`searchFacets.${facet}`)}

@@ -31,7 +31,7 @@ export function CollectionDetailsScreen({
       <LoadingView />
     );
   return (
-    <ScreenLayout title="" onBack={navigation.goBack}>
+    <ScreenLayout isFullWidth title="" onBack={navigation.goBack}>
       {result.isError ? <LoadErrorView onRetry={result.refetch} /> : status}
     </ScreenLayout>
   );

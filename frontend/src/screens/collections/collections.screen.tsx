@@ -8,6 +8,7 @@ import { ScrollView, View } from 'react-native';
 import { AppText } from '../../shared/components/app-text/app-text.component';
 import { Button } from '../../shared/components/button/button.component';
 import { ListRow } from '../../shared/components/list-row/list-row.component';
+import { useCardColumns } from '../../shared/components/paged-list/card-columns.hooks';
 import { ScreenLayout } from '../../shared/components/screen-layout/screen-layout.component';
 import {
   LoadErrorView,
@@ -38,6 +39,7 @@ const OverviewSections = memo(function OverviewSections({
   const navigation = useNavigation();
   const openCollection = useOpenCollection();
   const { isOrganizingEnabled } = usePreferences(generalPreferences).values;
+  const { cardWidth } = useCardColumns();
   const { userCollections, authorCount, tagCount } = overview;
   return (
     <ScrollView contentContainerStyle={styles.content}>
@@ -53,7 +55,7 @@ const OverviewSections = memo(function OverviewSections({
               key={collection.key}
               collection={collection}
               mosaicSize={CARD_MOSAIC_SIZE}
-              style={styles.card}
+              style={[styles.card, { width: cardWidth }]}
               onPress={openCollection}
             />
           ))}
@@ -62,7 +64,7 @@ const OverviewSections = memo(function OverviewSections({
             icon={Plus}
             label={t('create')}
             onPress={() => navigation.navigate('CollectionEditor', {})}
-            style={styles.fullWidth}
+            style={{ width: cardWidth }}
           />
         </View>
       </CollectionSection>
@@ -104,7 +106,7 @@ export function CollectionsScreen(): ReactElement {
   const overview = useRetainedData(result);
   const content = overview ? <OverviewSections overview={overview} /> : <LoadingView />;
   return (
-    <ScreenLayout title={t('title')}>
+    <ScreenLayout isFullWidth title={t('title')}>
       {result.isError ? <LoadErrorView onRetry={result.refetch} /> : content}
     </ScreenLayout>
   );

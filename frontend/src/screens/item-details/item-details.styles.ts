@@ -2,6 +2,8 @@ import { StyleSheet } from 'react-native';
 import { defineThemedStyles } from '../../shared/theme/theme';
 
 export const useItemDetailsStyles = defineThemedStyles(({ colors, radii, sizes, spacing }) => ({
+  panes: { flexDirection: 'row', gap: spacing.xxl },
+  pane: { flex: 1 },
   header: {
     flexDirection: 'row',
     alignItems: 'flex-start',

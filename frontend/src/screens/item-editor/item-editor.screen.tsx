@@ -1,6 +1,5 @@
 import type { MetadataField } from '@endleaf/contracts/metadata';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import BookX from 'lucide-react-native/icons/book-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../shared/components/button/button.component';
@@ -8,7 +7,7 @@ import { ScreenLayout } from '../../shared/components/screen-layout/screen-layou
 import {
   LoadErrorView,
   LoadingView,
-  StatusView,
+  MissingItemView,
 } from '../../shared/components/status-view/status-view.component';
 import type { Item } from '../../shared/domain/item';
 import { useGetItemQuery } from '../../shared/services/items/items.api';
@@ -51,9 +50,7 @@ export function ItemEditorScreen({
   if (item) return <ItemEditorForm item={item} focusedField={focusedField} />;
   return (
     <ScreenLayout title={t('editor.title')} onBack={navigation.goBack}>
-      {item === null && (
-        <StatusView icon={BookX} title={t('missingTitle')} message={t('missingMessage')} />
-      )}
+      {item === null && <MissingItemView onClose={navigation.goBack} />}
       {item === undefined && (isError ? <LoadErrorView onRetry={refetch} /> : <LoadingView />)}
     </ScreenLayout>
   );

@@ -14,9 +14,9 @@ import { StatusView } from '../../shared/components/status-view/status-view.comp
 import { SearchField } from '../../shared/components/text-field/search-field.component';
 import { useAppDispatch } from '../../shared/context/store.hooks';
 import { importSheetOpened } from '../../shared/services/import/import.actions';
+import { ImportIndicator } from '../../shared/widgets/import-status/import-indicator.component';
 import { BulkActionToolbar } from '../../shared/widgets/item-selection/bulk-action-toolbar.component';
 import { SelectionButtons } from '../../shared/widgets/item-selection/selection-buttons.component';
-import { ImportIndicator } from '../../shared/widgets/import-status/import-indicator.component';
 import { LibraryList } from './components/library-list.component';
 import { useLibrary } from './library.hooks';
 import { useLibraryStyles } from './library.styles';
@@ -68,6 +68,7 @@ export function LibraryScreen(): ReactElement {
   );
   return (
     <ScreenLayout
+      isFullWidth
       title={isSelecting ? t('selection.title', { count: selection.selectedIds.size }) : t('title')}
       actions={
         <>

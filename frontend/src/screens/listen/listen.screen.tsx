@@ -8,6 +8,7 @@ import { ScreenLayout } from '../../shared/components/screen-layout/screen-layou
 import {
   LoadErrorView,
   LoadingView,
+  MissingItemView,
   StatusView,
 } from '../../shared/components/status-view/status-view.component';
 import { useQuerySnapshot } from '../../shared/context/query-snapshot.hooks';
@@ -75,13 +76,9 @@ export function ListenScreen({
   if (snapshot.state !== 'loaded' || !snapshot.value) {
     return (
       <ScreenLayout title={t('title')} onBack={navigation.goBack}>
-        {snapshot.state === 'loading' ? (
-          <LoadingView />
-        ) : (
-          <LoadErrorView
-            onRetry={snapshot.state === 'failed' ? snapshot.retry : navigation.goBack}
-          />
-        )}
+        {snapshot.state === 'loading' && <LoadingView />}
+        {snapshot.state === 'failed' && <LoadErrorView onRetry={snapshot.retry} />}
+        {snapshot.state === 'loaded' && <MissingItemView onClose={navigation.goBack} />}
       </ScreenLayout>
     );
   }

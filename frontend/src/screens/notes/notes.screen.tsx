@@ -36,24 +36,22 @@ export function NotesScreen({
         />
       }
     >
-      <View style={styles.content}>
-        <View style={styles.controls}>
-          <SearchField label={t('search')} value={query} onChangeText={setQuery} />
-          <View style={styles.colourFilter}>
-            <Chip
-              label={t('allColours')}
-              isSelected={colour === null}
-              onPress={() => setColour(null)}
-            />
-            <ColourSwatches
-              value={colour}
-              getLabel={(name) => t(`reader:annotation.colours.${name}`)}
-              onPress={(name) => setColour(name === colour ? null : name)}
-            />
-          </View>
+      <View style={styles.controls}>
+        <SearchField label={t('search')} value={query} onChangeText={setQuery} />
+        <View style={styles.colourFilter}>
+          <Chip
+            label={t('allColours')}
+            isSelected={colour === null}
+            onPress={() => setColour(null)}
+          />
+          <ColourSwatches
+            value={colour}
+            getLabel={(name) => t(`reader:annotation.colours.${name}`)}
+            onPress={(name) => setColour(name === colour ? null : name)}
+          />
         </View>
-        <NoteList filter={{ itemId, query, colour }} />
       </View>
+      <NoteList filter={{ itemId, query, colour }} />
     </ScreenLayout>
   );
 }

@@ -1,7 +1,6 @@
 import { defineThemedStyles } from '../../shared/theme/theme';
 
 export const useNotesStyles = defineThemedStyles(({ sizes, spacing }) => ({
-  content: { flex: 1, width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
   controls: { gap: spacing.xs, paddingHorizontal: sizes.screenInset },
   colourFilter: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
   list: { paddingHorizontal: sizes.screenInset, paddingBottom: spacing.xl },

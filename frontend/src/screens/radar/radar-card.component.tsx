@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../shared/components/app-text/app-text.component';
 import { Chip } from '../../shared/components/chip/chip.component';
+import { useCardColumns } from '../../shared/components/paged-list/card-columns.hooks';
 import type { ItemSummary } from '../../shared/domain/item';
 import { getIdleDuration, getRadarReason } from '../../shared/domain/radar';
 import { ItemCover } from '../../shared/widgets/item-cover/item-cover.component';
@@ -20,9 +21,10 @@ interface RadarCardProps {
 export function RadarCard({ item, now, onOpen, onHide }: RadarCardProps): ReactElement {
   const { t } = useTranslation(['radar', 'common']);
   const styles = useRadarStyles();
+  const { cardWidth } = useCardColumns();
   const { unit, count } = getIdleDuration(item, now);
   return (
-    <View testID="radar-card" style={styles.card}>
+    <View testID="radar-card" style={[styles.card, { width: cardWidth }]}>
       <View style={styles.summary}>
         <ItemCover item={item} width={COVER_WIDTH} />
         <View style={styles.details}>

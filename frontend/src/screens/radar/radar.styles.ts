@@ -1,8 +1,9 @@
 import { defineThemedStyles } from '../../shared/theme/theme';
 
 export const useRadarStyles = defineThemedStyles(({ colors, radii, sizes, spacing }) => ({
+  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md, marginTop: spacing.md },
   card: {
-    marginTop: spacing.md,
+    justifyContent: 'space-between',
     padding: spacing.md,
     paddingBottom: spacing.xs,
     gap: spacing.xs,

@@ -91,7 +91,7 @@ export function useCodeForm({
       void dispatch(requestSignInCode({ email }))
         .then(() => {
           reset();
-          dispatch(noticeShown({ message: t('signInScreen.codeResent') }));
+          dispatch(noticeShown({ message: t('signInScreen.codeResent'), isUrgent: true }));
         }, showError)
         .finally(() => setIsResending(false));
     },

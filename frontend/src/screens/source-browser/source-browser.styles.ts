@@ -4,7 +4,6 @@ export const ROW_COVER_WIDTH = 48;
 export const SHEET_COVER_WIDTH = 96;
 
 export const useSourceBrowserStyles = defineThemedStyles(({ colors, radii, sizes, spacing }) => ({
-  content: { flex: 1, width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
   inset: { paddingHorizontal: sizes.screenInset },
   breadcrumbs: { flexGrow: 0, flexShrink: 0 },
   breadcrumbList: { alignItems: 'center', paddingHorizontal: spacing.md },

@@ -2,10 +2,9 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import PlugZap from 'lucide-react-native/icons/plug-zap';
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { type ScrollView, View } from 'react-native';
 import { Button } from '../../shared/components/button/button.component';
 import { ScreenLayout } from '../../shared/components/screen-layout/screen-layout.component';
-import { useScreenLayoutStyles } from '../../shared/components/screen-layout/screen-layout.styles';
 import type { Source } from '../../shared/domain/sources/source';
 import { DiscardGuard } from '../../shared/widgets/discard-guard/discard-guard.component';
 import { RemoveServerButton } from './components/remove-server-button.component';
@@ -21,40 +20,37 @@ export function SourceEditorScreen({
   const { t } = useTranslation(['sources', 'common']);
   const navigation = useNavigation();
   const styles = useSourceEditorStyles();
-  const layoutStyles = useScreenLayoutStyles();
   const scrollViewRef = useRef<ScrollView>(null);
   const { form, result, pendingAction, submitForm, ...editor } = useSourceEditor(source);
   return (
     <ScreenLayout
       title={t(source ? 'editor.editTitle' : 'editor.addTitle')}
       onBack={navigation.goBack}
+      isScrollable
+      scrollViewProps={{
+        ref: scrollViewRef,
+        onContentSizeChange: () => result && scrollViewRef.current?.scrollToEnd(),
+      }}
     >
-      <ScrollView
-        ref={scrollViewRef}
-        contentContainerStyle={layoutStyles.scrollContent}
-        keyboardShouldPersistTaps="handled"
-        onContentSizeChange={() => result && scrollViewRef.current?.scrollToEnd()}
-      >
-        <SourceFields form={form} savedSource={source} onSubmit={() => submitForm('save')} />
-        <View style={styles.actions}>
-          {result && <TestResult type={form.getValues('type')} failure={result.failure} />}
-          <Button
-            variant="secondary"
-            icon={PlugZap}
-            label={t('editor.test')}
-            isBusy={pendingAction === 'test'}
-            disabled={pendingAction !== null}
-            onPress={() => submitForm('test')}
-          />
-          <Button
-            label={t(result?.failure ? 'editor.saveAnyway' : 'common:save')}
-            isBusy={pendingAction === 'save'}
-            disabled={pendingAction !== null}
-            onPress={() => submitForm('save')}
-          />
-          {source && <RemoveServerButton name={source.name} onRemove={editor.removeServer} />}
-        </View>
-      </ScrollView>
+      <SourceFields form={form} savedSource={source} onSubmit={() => submitForm('save')} />
+      <View style={styles.actions}>
+        {result && <TestResult type={form.getValues('type')} failure={result.failure} />}
+        <Button
+          variant="secondary"
+          icon={PlugZap}
+          label={t('editor.test')}
+          isBusy={pendingAction === 'test'}
+          disabled={pendingAction !== null}
+          onPress={() => submitForm('test')}
+        />
+        <Button
+          label={t(result?.failure ? 'editor.saveAnyway' : 'common:save')}
+          isBusy={pendingAction === 'save'}
+          disabled={pendingAction !== null}
+          onPress={() => submitForm('save')}
+        />
+        {source && <RemoveServerButton name={source.name} onRemove={editor.removeServer} />}
+      </View>
       <DiscardGuard hasUnsavedChanges={editor.hasUnsavedChanges} />
     </ScreenLayout>
   );

@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, ScrollView } from 'react-native';
+import { RefreshControl } from 'react-native';
 import { ToolbarButton } from '../../shared/components/button/toolbar-button.component';
 import { ScreenLayout } from '../../shared/components/screen-layout/screen-layout.component';
-import { useScreenLayoutStyles } from '../../shared/components/screen-layout/screen-layout.styles';
 import { useAppDispatch, useAppSelector } from '../../shared/context/store.hooks';
 import { rescanRequested } from '../../shared/services/import/import.actions';
 import { useListWatchedDirectoriesQuery } from '../../shared/services/import/import.api';
@@ -17,7 +16,6 @@ import { WatchedDirectoryList } from './components/watched-directory-list.compon
 export function SourcesScreen(): ReactElement {
   const { t } = useTranslation('importing');
   const navigation = useNavigation();
-  const layoutStyles = useScreenLayoutStyles();
   const { colors } = useAppTheme();
   const dispatch = useAppDispatch();
   const isRescanning = useAppSelector(selectIsRescanning);
@@ -37,20 +35,19 @@ export function SourcesScreen(): ReactElement {
           />
         )
       }
-    >
-      <ScrollView
-        contentContainerStyle={layoutStyles.scrollContent}
-        refreshControl={
+      isScrollable
+      scrollViewProps={{
+        refreshControl: (
           <RefreshControl
             refreshing={isRescanning}
             tintColor={colors.accent}
             onRefresh={requestRescan}
           />
-        }
-      >
-        <ServerList />
-        <WatchedDirectoryList />
-      </ScrollView>
+        ),
+      }}
+    >
+      <ServerList />
+      <WatchedDirectoryList />
     </ScreenLayout>
   );
 }

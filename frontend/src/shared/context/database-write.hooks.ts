@@ -28,7 +28,7 @@ export function useSaveOperation(): SaveOperationRunner {
         return true;
       } catch (error) {
         services.adapters.crashReporter.reportError(error);
-        dispatch(noticeShown({ message: t('saveFailed') }));
+        dispatch(noticeShown({ message: t('saveFailed'), isUrgent: true }));
         return false;
       }
     },

@@ -11,6 +11,8 @@ export const SIZES = {
   iconLarge: 40,
   /** Forms, sheets and text stop growing at this width on tablets. */
   maxContentWidth: 640,
+  /** The width of a dialog, and of a sheet that sits beside the page. */
+  panelWidth: 380,
 } as const;
 
 export const TYPOGRAPHY = {

@@ -49,6 +49,7 @@ export function CollectionContent({ collection }: { collection: CollectionDetail
   if (isReordering) {
     return (
       <ScreenLayout
+        isFullWidth
         title={t('reorder.start')}
         onBack={endReordering}
         actions={<Button variant="text" label={t('common:done')} onPress={endReordering} />}
@@ -68,6 +69,7 @@ export function CollectionContent({ collection }: { collection: CollectionDetail
     const count = selection.selectedIds.size;
     return (
       <ScreenLayout
+        isFullWidth
         title={t('library:selection.title', { count })}
         onBack={selection.endSelection}
         actions={list.page && <SelectionButtons selection={selection} page={list.page} />}
@@ -129,6 +131,7 @@ export function CollectionContent({ collection }: { collection: CollectionDetail
   const userSource = isManual ? 'manual' : 'smart';
   return (
     <ScreenLayout
+      isFullWidth
       title={t(`sources.${source === 'user' ? userSource : source}`)}
       onBack={navigation.goBack}
       actions={

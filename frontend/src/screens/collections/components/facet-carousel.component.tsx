@@ -8,11 +8,15 @@ import { Button } from '../../../shared/components/button/button.component';
 import { Touchable } from '../../../shared/components/touchable/touchable.component';
 import type { CollectionSummary } from '../../../shared/domain/library/collection';
 import type { ListPage } from '../../../shared/domain/library/list-page';
+import { useIsTablet } from '../../../shared/theme/window-size.hooks';
 import { describeCollection } from '../../../shared/widgets/collection-cells/collection-text';
 import { CoverMosaic } from '../../../shared/widgets/collection-cells/cover-mosaic.component';
 import { useOpenCollection } from '../../../shared/widgets/collection-cells/open-collection.hooks';
-import { TILE_MOSAIC_SIZE, useCollectionsStyles } from '../collections.styles';
+import { useCollectionsStyles } from '../collections.styles';
 import { CollectionSection } from './collection-section.component';
+
+const PHONE_TILE_SIZE = 148;
+const TABLET_TILE_SIZE = 212;
 
 /** The first automatic collections of a facet, with a link to all of them. */
 export function FacetCarousel({
@@ -26,6 +30,7 @@ export function FacetCarousel({
   const styles = useCollectionsStyles();
   const navigation = useNavigation();
   const openCollection = useOpenCollection();
+  const tileSize = useIsTablet() ? TABLET_TILE_SIZE : PHONE_TILE_SIZE;
   if (page.totalCount === 0) return null;
   const name = t(`facets.${facet}`);
   return (
@@ -50,9 +55,9 @@ export function FacetCarousel({
             key={collection.key}
             testID="collection-cell"
             onPress={() => openCollection(collection)}
-            style={styles.tile}
+            style={[styles.tile, { width: tileSize }]}
           >
-            <CoverMosaic covers={collection.covers} size={TILE_MOSAIC_SIZE} />
+            <CoverMosaic covers={collection.covers} size={tileSize} />
             <AppText testID="cell-title" variant="label" numberOfLines={2} style={styles.tileName}>
               {collection.name}
             </AppText>

@@ -5,16 +5,18 @@ import { AppText } from '../../../shared/components/app-text/app-text.component'
 import { ProgressBar } from '../../../shared/components/progress-bar/progress-bar.component';
 import type { Item } from '../../../shared/domain/item';
 import { formatBytes } from '../../../shared/domain/text/format-bytes';
+import { useIsTablet } from '../../../shared/theme/window-size.hooks';
 import { ItemCover } from '../../../shared/widgets/item-cover/item-cover.component';
 import { useItemDetailsStyles } from '../item-details.styles';
 
-const MAX_COVER_WIDTH = 124;
-const COVER_WIDTH_FRACTION = 0.32;
+const PHONE_COVER = { maxWidth: 124, windowFraction: 0.32 };
+const TABLET_COVER = { maxWidth: 220, windowFraction: 0.19 };
 
 export function ItemHeader({ item }: { item: Item }): ReactElement {
   const { t } = useTranslation('itemDetails');
   const styles = useItemDetailsStyles();
   const { width } = useWindowDimensions();
+  const { maxWidth, windowFraction } = useIsTablet() ? TABLET_COVER : PHONE_COVER;
   const { series, seriesIndex, pageCount } = item;
   const seriesText =
     series && seriesIndex !== null ? t('seriesPosition', { series, index: seriesIndex }) : series;
@@ -25,10 +27,7 @@ export function ItemHeader({ item }: { item: Item }): ReactElement {
   ];
   return (
     <View style={styles.header}>
-      <ItemCover
-        item={item}
-        width={Math.min(MAX_COVER_WIDTH, Math.round(width * COVER_WIDTH_FRACTION))}
-      />
+      <ItemCover item={item} width={Math.min(maxWidth, Math.round(width * windowFraction))} />
       <View style={styles.headerText}>
         {series !== null && seriesText !== item.title && (
           <AppText variant="label" color="accent" numberOfLines={2}>

@@ -1,5 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../shared/components/button/button.component';
@@ -15,6 +15,7 @@ import { ContinueReading } from './continue-reading.component';
 import { KindChips } from './kind-chips.component';
 import { NoteMatches } from './note-matches.component';
 import { ViewButtons } from './view-buttons.component';
+import { ViewOptionsSheet } from './view-options.sheet';
 
 type LibraryListProps = Omit<LibraryModel, 'filters' | 'isLibraryEmpty'> &
   Omit<LibraryFilters, 'searchText'> & { isWide: boolean };
@@ -33,14 +34,17 @@ export const LibraryList = memo(function LibraryList({
   const styles = useLibraryStyles();
   const dispatch = useAppDispatch();
   const isRescanning = useAppSelector(selectIsRescanning);
+  const [areOptionsVisible, setAreOptionsVisible] = useState(false);
+  const showOptions = useCallback(() => setAreOptionsVisible(true), []);
+  const hideOptions = useCallback(() => setAreOptionsVisible(false), []);
   const { isSelecting } = selection;
   const { page } = list;
   const statusSuffix = readStatus === 'all' ? '' : ` · ${t(`readStatuses.${readStatus}`)}`;
   const toolbar = page && (
     <ListToolbar text={`${t('itemCount', { count: page.itemCount })}${statusSuffix}`}>
       <ViewButtons
-        readStatus={readStatus}
-        onChange={changeFilters}
+        isFiltered={readStatus !== 'all'}
+        onShowOptions={showOptions}
         onSelect={isSelecting ? undefined : selection.startSelection}
       />
     </ListToolbar>
@@ -70,13 +74,22 @@ export const LibraryList = memo(function LibraryList({
     </StatusView>
   );
   return (
-    <ItemList
-      list={list}
-      selection={selection}
-      header={header}
-      emptyState={emptyState}
-      isRefreshing={isRescanning}
-      onRefresh={() => dispatch(rescanRequested())}
-    />
+    <>
+      <ItemList
+        list={list}
+        selection={selection}
+        header={header}
+        emptyState={emptyState}
+        isRefreshing={isRescanning}
+        onRefresh={() => dispatch(rescanRequested())}
+      />
+      {/* A rotation remounts the toolbar, so the sheet is not part of it. */}
+      <ViewOptionsSheet
+        isVisible={areOptionsVisible}
+        readStatus={readStatus}
+        onChange={changeFilters}
+        onClose={hideOptions}
+      />
+    </>
   );
 });

@@ -9,6 +9,7 @@ import { AppText } from '../../../shared/components/app-text/app-text.component'
 import { ToolbarButton } from '../../../shared/components/button/toolbar-button.component';
 import { ColourSwatches } from '../../../shared/components/colour-swatches/colour-swatches.component';
 import { Touchable } from '../../../shared/components/touchable/touchable.component';
+import { useHardwareBack } from '../../../shared/context/hardware-back.hooks';
 import { SIZES, SPACING } from '../../../shared/theme/tokens';
 import type { AnnotationEditing, MenuTarget } from '../hooks/annotation-editing.hooks';
 import { computeMenuPosition } from '../menu-placement';
@@ -28,6 +29,7 @@ export function SelectionMenu({
   const styles = useReaderStyles();
   const frame = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  useHardwareBack(editing.closeMenu);
   const width = (isStored ? 7 : 6) * SIZES.touchTarget + BORDER_WIDTH_SUM;
   const rowCount = 1 + Number(content.noteText !== null) + Number(extension !== undefined);
   const height = rowCount * SIZES.touchTarget + BORDER_WIDTH_SUM;

@@ -83,58 +83,56 @@ export function SourceBrowser({ source, parameters }: SourceBrowserProps): React
         )
       }
     >
-      <View style={styles.content}>
-        {pathTitles.length > 1 && (
-          <BreadcrumbBar
-            titles={pathTitles}
-            onNavigateUp={(levelCount) => navigation.dispatch(StackActions.pop(levelCount))}
+      {pathTitles.length > 1 && (
+        <BreadcrumbBar
+          titles={pathTitles}
+          onNavigateUp={(levelCount) => navigation.dispatch(StackActions.pop(levelCount))}
+        />
+      )}
+      {(entries.length > 0 || listing.searchText !== '' || listing.query !== '') && (
+        <View style={styles.inset}>
+          <SearchField
+            label={t(searchUrl ? 'browser.search' : 'browser.filter')}
+            value={listing.searchText}
+            onChangeText={listing.setSearchText}
           />
-        )}
-        {(entries.length > 0 || listing.searchText !== '' || listing.query !== '') && (
-          <View style={styles.inset}>
-            <SearchField
-              label={t(searchUrl ? 'browser.search' : 'browser.filter')}
-              value={listing.searchText}
-              onChangeText={listing.setSearchText}
+        </View>
+      )}
+      {entries.length > 0 || (listing.entries && listing.hasNextPage) ? (
+        <EntryList
+          key={listing.query}
+          source={source}
+          entries={entries}
+          listing={listing}
+          selection={selection}
+          onOpenEntry={openEntry}
+          onDownloadFile={downloadFile}
+          header={
+            <ListingToolbar
+              entries={entries}
+              hasNextPage={listing.hasNextPage}
+              selection={selection}
+              onDownloadAll={downloadAll}
             />
-          </View>
-        )}
-        {entries.length > 0 || (listing.entries && listing.hasNextPage) ? (
-          <EntryList
-            key={listing.query}
-            source={source}
-            entries={entries}
-            listing={listing}
-            selection={selection}
-            onOpenEntry={openEntry}
-            onDownloadFile={downloadFile}
-            header={
-              <ListingToolbar
-                entries={entries}
-                hasNextPage={listing.hasNextPage}
-                selection={selection}
-                onDownloadAll={downloadAll}
-              />
-            }
+          }
+        />
+      ) : (
+        <ListingStatus source={source} listing={listing} />
+      )}
+      {isFocused && !selectedEntries && <ImportIndicator />}
+      {selectedEntries && (
+        <View style={styles.selectionBar}>
+          <Button
+            icon={Download}
+            label={t('browser.downloadSelected')}
+            disabled={selectedEntries.size === 0}
+            onPress={() => {
+              downloadEntries([...selectedEntries.values()]);
+              selection.endSelection();
+            }}
           />
-        ) : (
-          <ListingStatus source={source} listing={listing} />
-        )}
-        {isFocused && !selectedEntries && <ImportIndicator />}
-        {selectedEntries && (
-          <View style={styles.selectionBar}>
-            <Button
-              icon={Download}
-              label={t('browser.downloadSelected')}
-              disabled={selectedEntries.size === 0}
-              onPress={() => {
-                downloadEntries([...selectedEntries.values()]);
-                selection.endSelection();
-              }}
-            />
-          </View>
-        )}
-      </View>
+        </View>
+      )}
       {detailedEntry && (
         <EntryDetailsSheet
           source={source}

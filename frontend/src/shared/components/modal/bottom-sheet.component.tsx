@@ -2,11 +2,11 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../app-text/app-text.component';
 import { ToolbarButton } from '../button/toolbar-button.component';
 import { ModalFrame, type ModalFrameProps } from './modal-frame.component';
 import { useModalStyles } from './modal.styles';
+import { useSheetLayout } from './sheet-layout.hooks';
 
 export interface BottomSheetProps extends Omit<ModalFrameProps, 'position'> {
   /** Gives the sheet a fixed height and no scroll view, for content that renders its own list. */
@@ -23,17 +23,13 @@ export function BottomSheet({
 }: BottomSheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useModalStyles();
-  const insets = useSafeAreaInsets();
+  const { position, style } = useSheetLayout({
+    isTall,
+    isPreview: frameProps.isBackdropTransparent ?? false,
+  });
   return (
-    <ModalFrame position="bottom" {...frameProps}>
-      <View
-        style={[
-          styles.sheet,
-          isTall && styles.tallSheet,
-          frameProps.isBackdropTransparent && styles.previewSheet,
-          { paddingBottom: insets.bottom },
-        ]}
-      >
+    <ModalFrame position={position} {...frameProps}>
+      <View style={style}>
         <View style={styles.sheetHeader}>
           <AppText role="heading" variant="title" numberOfLines={1} style={styles.sheetTitle}>
             {frameProps.title}

@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, Pressable, useWindowDimensions } from 'react-native';
+import { type ReactElement, type ReactNode, useContext } from 'react';
+import { KeyboardAvoidingView, Platform, Pressable, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ModalOverlayContext } from './modal-overlay.context';
 import { useModalStyles } from './modal.styles';
 
 const TRANSITION_DURATION_MS = 200;
@@ -13,7 +14,7 @@ export interface ModalFrameProps {
   isVisible: boolean;
   /** The accessible name. */
   title: string;
-  position: 'bottom' | 'center';
+  position: 'bottom' | 'bottomRight' | 'center';
   /** Leaves the screen undimmed, so that the user sees a setting take effect. */
   isBackdropTransparent?: boolean;
   /** Called for a backdrop tap and for Android's back button. */
@@ -35,7 +36,8 @@ export function ModalFrame({
   const styles = useModalStyles();
   const frame = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const isSliding = !useReducedMotion() && position === 'bottom';
+  const overlay = useContext(ModalOverlayContext);
+  const isSliding = !useReducedMotion() && position !== 'center';
   return (
     <Modal
       aria-label={title}
@@ -64,13 +66,18 @@ export function ModalFrame({
     >
       <KeyboardAvoidingView
         behavior="padding"
+        // The content clears the bottom inset, which the keyboard covers.
+        keyboardVerticalOffset={-insets.bottom}
         style={[
           styles.container,
-          { paddingTop: insets.top, justifyContent: position === 'bottom' ? 'flex-end' : 'center' },
+          styles[position],
+          { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
         ]}
       >
         {children}
+        {position === 'center' && <View style={{ height: insets.bottom }} />}
       </KeyboardAvoidingView>
+      {isVisible && overlay}
     </Modal>
   );
 }

@@ -2,24 +2,28 @@ import { defineThemedStyles } from '../../theme/theme';
 
 export const useModalStyles = defineThemedStyles(({ colors, radii, sizes, spacing }) => ({
   modal: { margin: 0 },
-  container: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+  container: { flex: 1, pointerEvents: 'box-none' },
+  bottom: { alignItems: 'center', justifyContent: 'flex-end' },
+  bottomRight: { alignItems: 'flex-end', justifyContent: 'flex-end' },
+  center: { alignItems: 'center', justifyContent: 'center' },
   backdrop: { flex: 1, backgroundColor: colors.scrim },
   sheet: {
     flexShrink: 1,
     width: '100%',
     maxWidth: sizes.maxContentWidth,
+    marginTop: spacing.sm,
     borderTopLeftRadius: radii.lg,
     borderTopRightRadius: radii.lg,
     backgroundColor: colors.card,
     overflow: 'hidden',
   },
   previewSheet: {
-    maxHeight: '60%',
     borderWidth: 1,
     borderBottomWidth: 0,
     borderColor: colors.divider,
   },
-  tallSheet: { height: '85%' },
+  sideSheet: { maxWidth: sizes.panelWidth, marginRight: spacing.sm },
+  centeredSheet: { marginBottom: spacing.sm, borderRadius: radii.lg },
   sheetHeader: {
     minHeight: 56,
     flexDirection: 'row',
@@ -37,7 +41,8 @@ export const useModalStyles = defineThemedStyles(({ colors, radii, sizes, spacin
   dialog: {
     flexGrow: 0,
     width: '86%',
-    maxWidth: 380,
+    maxWidth: sizes.panelWidth,
+    marginVertical: spacing.sm,
     borderRadius: radii.lg,
     backgroundColor: colors.card,
   },

@@ -1,8 +1,9 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactElement, ReactNode } from 'react';
+import type { ComponentPropsWithRef, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACING } from '../../theme/tokens';
 import { AppText } from '../app-text/app-text.component';
 import { ToolbarButton } from '../button/toolbar-button.component';
 import { useScreenLayoutStyles } from './screen-layout.styles';
@@ -15,6 +16,9 @@ export interface ScreenLayoutProps {
   actions?: ReactNode;
   /** Wraps `children` in an inset scroll view. Screens that render a list omit it. */
   isScrollable?: boolean;
+  scrollViewProps?: ComponentPropsWithRef<typeof ScrollView>;
+  /** For content that lays itself out in columns. Other screens are one centred column. */
+  isFullWidth?: boolean;
   children: ReactNode;
 }
 
@@ -24,21 +28,25 @@ export function ScreenLayout({
   onBack,
   actions,
   isScrollable = false,
+  scrollViewProps,
+  isFullWidth = false,
   children,
 }: ScreenLayoutProps): ReactElement {
   const { t } = useTranslation();
   const styles = useScreenLayoutStyles();
   const insets = useSafeAreaInsets();
+  const widthStyle = !isFullWidth && styles.column;
   // On a tab, the tab bar covers the bottom inset.
+  const bottomInset = onBack ? insets.bottom : 0;
   const insetStyle = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
     paddingRight: insets.right,
-    paddingBottom: onBack ? insets.bottom : 0,
+    paddingBottom: isScrollable ? 0 : bottomInset,
   };
   return (
     <View style={[styles.screen, insetStyle]}>
-      <View style={styles.header}>
+      <View style={[styles.header, widthStyle]}>
         {onBack && <ToolbarButton icon={ChevronLeft} label={t('back')} onPress={() => onBack()} />}
         <AppText
           role={title === '' ? undefined : 'heading'}
@@ -50,11 +58,22 @@ export function ScreenLayout({
         </AppText>
         {actions}
       </View>
-      <KeyboardAvoidingView behavior="padding" style={styles.body}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // On iOS, only the scroll view's own avoidance scrolls the focused field into view.
+        enabled={!(isScrollable && Platform.OS === 'ios')}
+        style={[styles.body, !isScrollable && widthStyle]}
+      >
         {isScrollable ? (
           <ScrollView
-            contentContainerStyle={styles.scrollContent}
+            automaticallyAdjustKeyboardInsets
+            contentContainerStyle={[
+              styles.scrollContent,
+              widthStyle,
+              { paddingBottom: bottomInset + SPACING.xl },
+            ]}
             keyboardShouldPersistTaps="handled"
+            {...scrollViewProps}
           >
             {children}
           </ScrollView>

@@ -11,12 +11,6 @@ export const useScreenLayoutStyles = defineThemedStyles(({ colors, sizes, spacin
   title: { flex: 1, marginHorizontal: spacing.xs },
   tabTitle: { flex: 1, marginHorizontal: spacing.md },
   body: { flex: 1 },
-  scrollContent: {
-    flexGrow: 1,
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    alignSelf: 'center',
-    paddingHorizontal: sizes.screenInset,
-    paddingBottom: spacing.xl,
-  },
+  column: { width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
+  scrollContent: { flexGrow: 1, paddingHorizontal: sizes.screenInset },
 }));

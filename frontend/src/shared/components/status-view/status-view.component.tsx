@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import BookX from 'lucide-react-native/icons/book-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -64,6 +65,16 @@ export function LoadErrorView({ onRetry }: { onRetry: () => void }): ReactElemen
   return (
     <StatusView icon={TriangleAlert} title={t('loadFailedTitle')} message={t('loadFailedMessage')}>
       <Button label={t('retry')} onPress={() => onRetry()} />
+    </StatusView>
+  );
+}
+
+/** The state of a screen whose item has been deleted. */
+export function MissingItemView({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation(['itemDetails', 'common']);
+  return (
+    <StatusView icon={BookX} title={t('missingTitle')} message={t('missingMessage')}>
+      <Button label={t('common:close')} onPress={() => onClose()} />
     </StatusView>
   );
 }

@@ -7,9 +7,11 @@ import {
 } from '@reduxjs/toolkit';
 import { rootReducer } from '../../store/root-reducer';
 
-/** A short message at the bottom of the screen. */
+/** A short message over the screen. */
 export interface Notice {
   message: string;
+  /** Shows it at the top and above any modal, where neither a sheet nor the keyboard covers it. */
+  isUrgent?: boolean;
   /** A button, such as Undo, that dispatches `action`. */
   button?: { label: string; action: UnknownAction };
 }

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ViewStyle } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { AppText } from '../../components/app-text/app-text.component';
 import { Touchable } from '../../components/touchable/touchable.component';
 import type { CollectionSummary } from '../../domain/library/collection';
@@ -12,7 +12,7 @@ import { RuleChips } from './rule-chips.component';
 interface CollectionRowProps {
   collection: CollectionSummary;
   mosaicSize?: number;
-  style?: ViewStyle;
+  style?: StyleProp<ViewStyle>;
   onPress: (collection: CollectionSummary) => void;
 }
 

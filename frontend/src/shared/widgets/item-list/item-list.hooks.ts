@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useCardColumns } from '../../components/paged-list/card-columns.hooks';
 import { useListMetrics } from '../../components/paged-list/list-metrics.hooks';
 import { usePageRange } from '../../components/paged-list/page-range.hooks';
 import { MIN_INDEXED_ENTRY_COUNT } from '../../components/paged-list/paged-list.component';
@@ -13,10 +14,10 @@ import {
 } from '../../services/library/library.api';
 import type { ItemLayout } from '../../services/library/library.preferences';
 import { COVER_ASPECT_RATIO, SPACING, TYPOGRAPHY } from '../../theme/tokens';
+import { useIsTablet } from '../../theme/window-size.hooks';
 
 const MIN_PHONE_CELL_WIDTH = 100;
-const MIN_TABLET_CELL_WIDTH = 124;
-const TABLET_CONTENT_WIDTH = 900;
+const MIN_TABLET_CELL_WIDTH = 140;
 
 export interface ItemListModel {
   /** While another query or range loads, this is the previous result. */
@@ -31,13 +32,8 @@ export interface ItemListModel {
   onVisibleIndexChange: (entryIndex: number) => void;
 }
 
-function computeColumnCount(contentWidth: number, fontScale: number): number {
-  const minCellWidth =
-    contentWidth < TABLET_CONTENT_WIDTH ? MIN_PHONE_CELL_WIDTH : MIN_TABLET_CELL_WIDTH;
-  return Math.max(
-    2,
-    Math.floor((contentWidth + SPACING.md) / (minCellWidth * fontScale + SPACING.md)),
-  );
+function computeGridColumnCount(contentWidth: number, minCellWidth: number): number {
+  return Math.max(2, Math.floor((contentWidth + SPACING.md) / (minCellWidth + SPACING.md)));
 }
 
 function computeRowHeight(layout: ItemLayout, cellWidth: number, fontScale: number): number {
@@ -60,7 +56,12 @@ export function useItemList({
   maxWidth?: number;
 }): ItemListModel {
   const { contentWidth, fontScale } = useListMetrics(maxWidth);
-  const columnCount = layout === 'grid' ? computeColumnCount(contentWidth, fontScale) : 1;
+  const minCellWidth = (useIsTablet() ? MIN_TABLET_CELL_WIDTH : MIN_PHONE_CELL_WIDTH) * fontScale;
+  const cardColumns = useCardColumns(maxWidth);
+  const columnCount =
+    layout === 'grid'
+      ? computeGridColumnCount(contentWidth, minCellWidth)
+      : cardColumns.columnCount;
   const { range, setVisibleIndex } = usePageRange(query, columnCount);
   const options = useFocusedQueryOptions();
   const result = useGetLibraryPageQuery({ ...query, ...range }, options);

@@ -3,8 +3,7 @@ import { defineThemedStyles } from '../../theme/theme';
 export const useNoticeBarStyles = defineThemedStyles(({ colors, radii, sizes, spacing }) => ({
   container: {
     position: 'absolute',
-    left: sizes.screenInset,
-    right: sizes.screenInset,
+    paddingHorizontal: sizes.screenInset,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
