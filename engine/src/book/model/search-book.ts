@@ -1,4 +1,5 @@
 import type { SearchMatch } from '@endleaf/contracts/engine/reader';
+import { markCutEnd, markCutStart } from '../../text/excerpts';
 import type { BookProgress } from './book-progress';
 import type { Book, SectionContent } from './book.types';
 import { normalizeSpaces, type TextSpan } from './section-text';
@@ -19,12 +20,14 @@ function describeMatch(
     normalizeSpaces(value.slice(start, end)).replace(/\s+/g, ' ').toWellFormed();
   const contextStart = Math.max(0, span.start - CONTEXT_BEFORE_LENGTH);
   const textBefore = getText(contextStart, span.start);
+  const contextEnd = span.end + CONTEXT_AFTER_LENGTH;
+  const textAfter = getText(span.end, contextEnd);
   return {
     locator: content.createLocator(span),
     sectionLabel: progress.getSectionLabel({ content, offset: span.start }),
-    textBefore: contextStart > 0 ? textBefore.replace(/^\S{0,15} /, '') : textBefore.trimStart(),
+    textBefore: contextStart > 0 ? markCutStart(textBefore) : textBefore.trimStart(),
     matchedText: getText(span.start, span.end),
-    textAfter: getText(span.end, span.end + CONTEXT_AFTER_LENGTH),
+    textAfter: contextEnd < value.length ? markCutEnd(textAfter) : textAfter,
   };
 }
 

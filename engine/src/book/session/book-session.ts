@@ -5,6 +5,7 @@ import type {
   BookMarks,
 } from '@endleaf/contracts/engine/book';
 import type { LocationChange, ReaderLocation } from '@endleaf/contracts/engine/reader';
+import { createExcerpt, EXCERPT_LENGTH } from '../../text/excerpts';
 import type { DocumentHost } from '../../host/connect-document';
 import { isExternalUrl } from '../epub/epub-paths';
 import { extractFootnote, isNoteReference } from '../epub/footnotes';
@@ -20,8 +21,6 @@ import { ViewPool } from '../view/view-pool';
 import { BookNavigator, computeWindowLayout } from './book-navigator';
 import { PageMarks } from './page-marks';
 import { SelectionTracker } from './selection-tracker';
-
-const EXCERPT_LENGTH = 140;
 
 export interface SessionOptions {
   host: DocumentHost<BookContract>;
@@ -108,7 +107,7 @@ export class BookSession {
     const contentsIndex = this.progress.findContentsIndex(anchor);
     const spans = renderer.listVisibleSpans();
     const start = spans.find((span) => span.content === content)?.start ?? offset;
-    const excerpt = content.text
+    const visibleText = content.text
       .getQuote({ start, end: start + 3 * EXCERPT_LENGTH })
       .replaceAll('\n', ' ');
     return {
@@ -116,10 +115,7 @@ export class BookSession {
       percent: isAtEnd ? 100 : this.progress.getPercent(anchor),
       sectionLabel: this.book.contents[contentsIndex ?? -1]?.label ?? '',
       contentsIndex,
-      excerpt:
-        excerpt.length > EXCERPT_LENGTH
-          ? `${excerpt.slice(0, EXCERPT_LENGTH).replace(/ \S{0,20}$|[\uD800-\uDBFF]$/, '')}…`
-          : excerpt,
+      excerpt: createExcerpt(visibleText),
       ...(!this.book.sections[content.index]?.isFixedLayout &&
         this.progress.estimateMinutesLeft(anchor)),
       visibleBookmarkLocators: this.pageMarks.listVisibleBookmarks(spans, locator),

@@ -1,5 +1,6 @@
 import type { PdfMatch } from '@endleaf/contracts/engine/pdf';
 import { formatPdfRegions } from '@endleaf/contracts/engine/pdf-locator';
+import { markCutEnd, markCutStart } from '../../text/excerpts';
 import { normalizeRect } from '../geometry';
 import { getRunRect, type PageText, type TextRun } from './text-runs';
 
@@ -116,9 +117,9 @@ export function findPageMatches({ pageIndex, size, runs }: PageText, pattern: Re
       slices,
       match: {
         locator: formatPdfRegions([{ pageIndex, rects }]),
-        textBefore: contextStart > 0 ? textBefore.replace(/^\S{0,20} /, '…') : textBefore,
+        textBefore: contextStart > 0 ? markCutStart(textBefore) : textBefore,
         matchedText: unwrapLines(text.slice(start, end), text),
-        textAfter: contextEnd < text.length ? textAfter.replace(/ \S{0,20}$/, '…') : textAfter,
+        textAfter: contextEnd < text.length ? markCutEnd(textAfter) : textAfter,
       },
     };
   });

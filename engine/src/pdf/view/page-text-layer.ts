@@ -1,5 +1,6 @@
 import type { Rect } from '@endleaf/contracts/geometry';
 import { type PDFPageProxy, TextLayer } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { createExcerpt, EXCERPT_LENGTH } from '../../text/excerpts';
 import { mergeLineRects } from '../geometry';
 import { convertPageText, isSideways, type PageText, type TextRun } from '../text/text-runs';
 import { joinRuns, type RunSlice, unwrapLines } from '../text/text-search';
@@ -7,7 +8,6 @@ import { createBox } from './dom';
 
 /** Overlays are laid out once at this width and scaled, so that zooming does not reflow them. */
 export const SHEET_WIDTH = 1200;
-const EXCERPT_LENGTH = 140;
 /** In line heights. A mark continues over the wide spaces of justified text. */
 const MAX_MARK_GAP = 2.5;
 
@@ -74,8 +74,6 @@ export class PageTextLayer {
   readExcerpt(top: number): string {
     const { runs, size } = this.text;
     const visibleRuns = runs.filter((run) => run.y - run.fontSize >= top * size.height);
-    return unwrapLines(joinRuns(visibleRuns.slice(0, EXCERPT_LENGTH)))
-      .trim()
-      .slice(0, EXCERPT_LENGTH);
+    return createExcerpt(unwrapLines(joinRuns(visibleRuns.slice(0, EXCERPT_LENGTH))).trim());
   }
 }
