@@ -16,7 +16,7 @@ const MAILBOX_POLL_INTERVAL_MS = 1000;
 
 const backendControls = createControlStore('backend', DEFAULT_BACKEND_CONTROLS);
 
-function Mailbox(): ReactElement {
+export function MailboxSection(): ReactElement {
   const [messages, setMessages] = useState<MailMessage[]>([]);
   useEffect(() => {
     const timer = setInterval(
@@ -45,36 +45,33 @@ export function BackendSection(): ReactElement {
     return backendControls.subscribe(sendControls);
   }, []);
   return (
-    <>
-      <Mailbox />
-      <section>
-        <h2>Backend and store</h2>
-        <ControlField
-          store={backendControls}
-          name="fault"
-          label="Backend fault"
-          options={BACKEND_FAULTS}
-        />
-        <ControlField
-          store={backendControls}
-          name="quotaMegabytes"
-          label="Quota in MB (0: the plan’s)"
-        />
-        <ControlField
-          store={billingControls}
-          name="tier"
-          label="Plan owned in the store"
-          options={TIERS}
-        />
-        <ControlField
-          store={billingControls}
-          name="outcome"
-          label="Purchase outcome"
-          options={BILLING_OUTCOMES}
-        />
-        <ControlField store={billingControls} name="delayMs" label="Store delay in ms" />
-        <ControlField store={billingControls} name="isStoreUnreachable" label="Store unreachable" />
-      </section>
-    </>
+    <section>
+      <h2>Backend and store</h2>
+      <ControlField
+        store={backendControls}
+        name="fault"
+        label="Backend fault"
+        options={BACKEND_FAULTS}
+      />
+      <ControlField
+        store={backendControls}
+        name="quotaMegabytes"
+        label="Quota in MB (0: the plan’s)"
+      />
+      <ControlField
+        store={billingControls}
+        name="tier"
+        label="Plan owned in the store"
+        options={TIERS}
+      />
+      <ControlField
+        store={billingControls}
+        name="outcome"
+        label="Purchase outcome"
+        options={BILLING_OUTCOMES}
+      />
+      <ControlField store={billingControls} name="delayMs" label="Store delay in ms" />
+      <ControlField store={billingControls} name="isStoreUnreachable" label="Store unreachable" />
+    </section>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { BackendSection } from './backend-section.component';
+import { BackendSection, MailboxSection } from './backend-section.component';
 import { DeviceSection } from './device-section.component';
 import { DocumentProviderSection } from './document-provider-section.component';
 import './preview-frame.css';
@@ -17,6 +17,7 @@ export function PreviewFrame(): ReactElement {
         <h1>Endleaf preview</h1>
         <p>These controls simulate the phone and its services. They are not part of the app.</p>
         <SampleLibrarySection />
+        <MailboxSection />
         <DeviceSection />
         <DocumentProviderSection />
         <SampleSourceSection />

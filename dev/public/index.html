@@ -22,6 +22,18 @@
       #root {
         display: flex;
       }
+      #root:empty::before {
+        content: 'Starting Endleaf. The first start compiles the app, which can take a minute or two.';
+        margin: auto;
+        padding: 24px;
+        text-align: center;
+        animation: reveal 0s 2s backwards;
+      }
+      @keyframes reveal {
+        from {
+          visibility: hidden;
+        }
+      }
     </style>
   </head>
   <body>
