@@ -116,7 +116,12 @@ test('a footnote opens in a pop-up, a picture zooms, and a link offers the way b
   await waitForSheetToClose(page);
   await tapText(page, 'Read on');
   await expectVisibleText(page, 'Entry1x1:');
-  await page.getByRole('button', { name: 'Back to 0%' }).tap();
+  const returnButton = page.getByRole('button', { name: 'Back to 0%' });
+  const textArea = (await getBookFrame(page).locator('main').boundingBox())!;
+  expect((await returnButton.boundingBox())!.y).toBeGreaterThanOrEqual(
+    textArea.y + textArea.height,
+  );
+  await returnButton.tap();
   await expectVisibleText(page, 'The tide turned.');
 });
 

@@ -25,10 +25,12 @@ export function ControlsHint({ areBarsVisible }: { areBarsVisible: boolean }): R
 
   if (hasOpenedControls || hasExpired) return null;
   return (
-    <View style={[styles.pill, styles.hint]}>
-      <AppText variant="detail" style={styles.centeredText}>
-        {t('controlsHint')}
-      </AppText>
+    <View style={styles.pillRow}>
+      <View style={[styles.pill, styles.hint]}>
+        <AppText variant="detail" style={styles.centeredText}>
+          {t('controlsHint')}
+        </AppText>
+      </View>
     </View>
   );
 }

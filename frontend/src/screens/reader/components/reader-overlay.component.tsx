@@ -51,6 +51,14 @@ export function ReaderOverlay({
   const { areBarsVisible, openedDocument, position } = session;
   const { location, returnPoint } = position;
   if (!location || !openedDocument) return <OpeningIndicator session={session} />;
+  const returnButton = returnPoint && (
+    <ReturnButton
+      returnPoint={returnPoint}
+      pages={openedDocument.pages}
+      onReturn={position.goToReturnPoint}
+      onDismiss={position.dismissReturnPoint}
+    />
+  );
 
   return (
     <View style={styles.overlay}>
@@ -74,14 +82,7 @@ export function ReaderOverlay({
       {areBarsVisible && <ReaderHeader session={session} />}
       <View style={styles.spacer} />
       <ControlsHint areBarsVisible={areBarsVisible} />
-      {returnPoint && (
-        <ReturnButton
-          returnPoint={returnPoint}
-          pages={openedDocument.pages}
-          onReturn={position.goToReturnPoint}
-          onDismiss={position.dismissReturnPoint}
-        />
-      )}
+      {areBarsVisible && returnButton && <View style={styles.pillRow}>{returnButton}</View>}
       {areBarsVisible ? (
         <ReaderFooter session={session} location={location} openedDocument={openedDocument} />
       ) : (
@@ -89,6 +90,7 @@ export function ReaderOverlay({
           location={location}
           pages={openedDocument.pages}
           pageColors={pageColors}
+          accessory={returnButton}
           onPress={session.modeProps.onToggleBars}
         />
       )}

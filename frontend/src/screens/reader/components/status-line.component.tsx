@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../../shared/components/app-text/app-text.component';
 import type { PageColors } from '../../../shared/theme/palettes';
-import type { OpenedDocument } from '../modes/reading-mode';
+import { type OpenedDocument, STATUS_LINE_HEIGHT } from '../modes/reading-mode';
 import { describeDuration, describePagePosition, describePercent } from '../reader.labels';
 import { useReaderStyles } from '../reader.styles';
 
@@ -16,6 +16,8 @@ interface StatusLineProps {
   location: ReaderLocation;
   pages: OpenedDocument['pages'];
   pageColors: PageColors;
+  /** Shares the line's row, where it covers no text. */
+  accessory: ReactElement | null;
   onPress: () => void;
 }
 
@@ -24,6 +26,7 @@ export function StatusLine({
   location,
   pages,
   pageColors,
+  accessory,
   onPress,
 }: StatusLineProps): ReactElement {
   const { t } = useTranslation('reader');
@@ -44,20 +47,19 @@ export function StatusLine({
   }
 
   return (
-    <Pressable
-      role="button"
-      aria-label={t('showControls')}
-      accessibilityHint={`${describeProgress()}, ${describePercent(location.percent)}`}
-      onPress={() => onPress()}
-      style={styles.statusButton}
-    >
+    <View style={[styles.statusRow, { paddingLeft: insets.left, paddingRight: insets.right }]}>
       <View
-        style={{
-          paddingBottom: insets.bottom,
-          paddingLeft: insets.left,
-          paddingRight: insets.right,
-          backgroundColor: pageColors.background,
-        }}
+        style={[
+          styles.statusBackground,
+          { height: STATUS_LINE_HEIGHT + insets.bottom, backgroundColor: pageColors.background },
+        ]}
+      />
+      <Pressable
+        role="button"
+        aria-label={t('showControls')}
+        accessibilityHint={`${describeProgress()}, ${describePercent(location.percent)}`}
+        onPress={() => onPress()}
+        style={[styles.statusButton, { paddingBottom: insets.bottom }]}
       >
         <View style={styles.statusLine}>
           <AppText
@@ -76,7 +78,10 @@ export function StatusLine({
             {describePercent(location.percent)}
           </AppText>
         </View>
-      </View>
-    </Pressable>
+      </Pressable>
+      {accessory && (
+        <View style={[styles.statusAccessory, { marginBottom: insets.bottom }]}>{accessory}</View>
+      )}
+    </View>
   );
 }
