@@ -5,7 +5,7 @@ import {
   MIN_CHROMIUM_VERSION,
   MIN_SAFARI_VERSION,
 } from '@endleaf/contracts/engine/web-view-versions';
-import { buildSync } from 'esbuild';
+import { build, type Plugin } from 'esbuild';
 import type { AssetManifest } from './asset-manifest';
 import { bookAssets } from './assets/book.assets';
 import { comicAssets } from './assets/comic.assets';
@@ -15,8 +15,18 @@ import { renderDocument } from './render-document';
 const ENTRY_DIRECTORY = path.join(__dirname, '../src/entries');
 const OUTPUT_DIRECTORY = path.join(__dirname, '../dist');
 
-function bundleEntries(): Record<string, string> {
-  const { outputFiles } = buildSync({
+/** zip.js declares no `sideEffects`, so each document would otherwise parse its unused writer. */
+const omitZipWriter: Plugin = {
+  name: 'omit-zip-writer',
+  setup: ({ onResolve }) =>
+    onResolve({ filter: /^\.\/core\/zip-writer\.js$/ }, (request) => ({
+      path: path.join(request.resolveDir, request.path),
+      sideEffects: false,
+    })),
+};
+
+async function bundleEntries(): Promise<Record<string, string>> {
+  const { outputFiles } = await build({
     entryPoints: readdirSync(ENTRY_DIRECTORY).map((name) => path.join(ENTRY_DIRECTORY, name)),
     outdir: OUTPUT_DIRECTORY,
     bundle: true,
@@ -29,6 +39,7 @@ function bundleEntries(): Record<string, string> {
     external: ['fs', 'path', 'module', 'url', 'node:*'],
     logOverride: { 'empty-import-meta': 'silent' },
     legalComments: 'none',
+    plugins: [omitZipWriter],
   });
   return Object.fromEntries(
     outputFiles.map((file) => {
@@ -63,7 +74,7 @@ function writeOutput(fileName: string, content: string): void {
 }
 
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-writeOutput('text-assets.json', JSON.stringify(bundleEntries()));
+void bundleEntries().then((assets) => writeOutput('text-assets.json', JSON.stringify(assets)));
 writeOutput(
   'binary-assets.json',
   JSON.stringify(readBinaryAssets({ ...bookAssets, ...comicAssets, ...pdfAssets })),

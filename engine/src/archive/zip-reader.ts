@@ -13,6 +13,8 @@ import type { RangeReader } from '../host/range-reader';
 
 /** zip.js reads an entry's header and data separately. Reading ahead saves a round trip. */
 const READ_AHEAD_BYTES = 16 * 1024;
+/** Bounds the search for the central directory, which would read the whole of a truncated file. */
+const MAX_APPENDED_BYTES = 64 * 1024;
 /** `DecompressionStream` does not support this compression method. */
 const DEFLATE64_METHOD = 9;
 
@@ -50,8 +52,11 @@ class BufferedRangeReader extends Reader<RangeReader> {
 export async function readZipDirectory(
   file: RangeReader,
 ): Promise<{ entries: ZipEntry[]; comment: Uint8Array }> {
-  // The engine never uses an entry name as a path, so an absolute name is harmless.
+  // Repacking tools leave local headers that differ from the central directory. The engine never
+  // uses an entry name as a path, so an absolute name is harmless.
   const zipReader = new ZipReader(new BufferedRangeReader(file), {
+    strictness: 'tolerant',
+    maxAppendedDataSize: MAX_APPENDED_BYTES,
     filenameValidation: 'tolerant',
   });
   const entries: ZipEntry[] = [];
@@ -92,9 +97,8 @@ export async function readZipEntry(entry: ZipEntry): Promise<Uint8Array<ArrayBuf
     );
   }
   try {
-    // This entry point registers a JavaScript codec, whose tables take milliseconds to build.
-    if (entry.compressionMethod === DEFLATE64_METHOD)
-      await import('@zip.js/zip.js/lib/zip-core-native.js');
+    // The codec's tables take milliseconds to build.
+    if (entry.compressionMethod === DEFLATE64_METHOD) await import('./register-deflate64');
     return await entry.getData(new Uint8ArrayWriter());
   } catch (error) {
     throw new EngineError(
