@@ -112,11 +112,13 @@ test('a highlight across two lines stays on its words through zoom, rotation, cr
 
   await page.setViewportSize({ width: 390, height: 844 });
   await changePdfAppearance(page, 'Crop margins');
+  await expect.poll(getPageWidth).toBeLessThan(760);
   await expectHighlightOn(page, passage);
+  const croppedWidth = await getPageWidth();
 
   await restartApp(page);
   await openOnlyItem(page);
-  await expect.poll(getPageWidth).toBeCloseTo(780, -1);
+  await expect.poll(getPageWidth).toBeCloseTo(croppedWidth, -1);
   await expectHighlightOn(page, passage);
 });
 

@@ -22,6 +22,7 @@ import {
   getStoredPosition,
   goToPage,
   openReaderSheet,
+  showReaderBars,
   waitForSheetToClose,
 } from '../support/reader-actions';
 
@@ -127,7 +128,9 @@ test('a double tap fits a column, and a pinch zooms sharply about its centre', a
     .toBe(0);
 });
 
-test('a link and a search match keep the whole column on a zoomed-in screen', async ({ page }) => {
+test('a link, a search match, margin crop and a page turn keep the whole column on a zoomed-in screen', async ({
+  page,
+}) => {
   const paper = await buildManualPdf({ title: 'Paper', pageCount: 4, columnCount: 2 });
   const pdf = await PDFDocument.load(paper);
   const destination = [pdf.getPage(2).ref, 'XYZ', 50, 770, null];
@@ -151,6 +154,18 @@ test('a link and a search match keep the whole column on a zoomed-in screen', as
   await sheet.getByTestId('search-match').tap();
   await expect(getReaderProgress(page)).toHaveText('2 of 4');
   await expectFittedColumn(2);
+
+  const getLineWidth = async () => (await getBox(getTextLines(page, 2).nth(1))).width;
+  const expectedWidth = await getLineWidth();
+  await changePdfAppearance(page, 'Crop margins');
+  await expect.poll(async () => (await getBox(getPdfPage(page, 2))).width).toBeLessThan(1000);
+  expect(await getLineWidth()).toBeCloseTo(expectedWidth, -1);
+
+  await changePdfAppearance(page, 'Crop margins', 'Single page');
+  await getTextLines(page, 3).first().waitFor({ state: 'attached' });
+  await showReaderBars(page);
+  await page.getByRole('button', { name: 'Next page' }).tap();
+  await expectFittedColumn(3);
 });
 
 test('the single-page layout turns by swipe and by tap, up to the end', async ({ page }) => {

@@ -28,6 +28,11 @@ export const END_PULL_DISTANCE = 80;
 
 const REGION_SCALE = 10_000;
 
+/** Returns 1 for a zoom that is too close to it to be deliberate. */
+export function snapPdfZoom(zoom: number): number {
+  return zoom < 1.05 ? 1 : Math.min(zoom, MAX_PDF_ZOOM);
+}
+
 function parseNumbers(text: string): number[] {
   const numbers = text.split(',').map(Number);
   return numbers.every(Number.isFinite) ? numbers : [];

@@ -8,13 +8,17 @@ const SAMPLE_LINE_COUNT = 15;
 /** A line this much wider than its neighbours is a title or caption that spans several columns. */
 const MAX_WIDTH_RATIO = 1.3;
 
-/** Returns the bounds of the lines around `point` that share its column. Lengths are in points. */
-export function findTextColumn(runs: readonly TextRun[], point: Point): Rect | null {
+function listLineRects(runs: readonly TextRun[]): Rect[] {
   const horizontalRuns = runs.filter((run) => run.text.trim() !== '' && !isSideways(run));
-  const lines = mergeLineRects(
+  return mergeLineRects(
     horizontalRuns.map((run) => getRunRect(run)),
     MAX_WORD_GAP,
-  )
+  );
+}
+
+/** Returns the bounds of the lines around `point` that share its column. Lengths are in points. */
+export function findTextColumn(runs: readonly TextRun[], point: Point): Rect | null {
+  const lines = listLineRects(runs)
     .filter((line) => point.x >= line.x && point.x <= line.x + line.width)
     .sort((first, second) => measureDistance(point, first) - measureDistance(point, second))
     .slice(0, SAMPLE_LINE_COUNT);
@@ -29,4 +33,24 @@ export function findTextColumn(runs: readonly TextRun[], point: Point): Rect | n
 export function findPageColumn({ runs, size }: PageText, point: Point): Rect | null {
   const bounds = findTextColumn(runs, { x: point.x * size.width, y: point.y * size.height });
   return bounds && normalizeRect(bounds, { x: 0, y: 0, ...size });
+}
+
+/**
+ * Returns the outermost column on `side` among those that nearly fill `maxWidth`. `maxWidth` and
+ * the result are in fractions of the page.
+ */
+export function findOuterColumn(
+  text: PageText,
+  side: 'left' | 'right',
+  maxWidth: number,
+): Rect | null {
+  const centers = listLineRects(text.runs)
+    .map((line) => normalizeRect(line, { x: 0, y: 0, ...text.size }))
+    .filter(({ width }) => width <= maxWidth && width * MAX_WIDTH_RATIO >= maxWidth)
+    .map(({ x, y, width, height }) => ({ x: x + width / 2, y: y + height / 2 }))
+    .sort((first, second) => (side === 'left' ? first.x - second.x : second.x - first.x));
+  const outerX = centers[0]?.x ?? 0;
+  const outerCenters = centers.filter(({ x }) => Math.abs(x - outerX) < maxWidth / 3);
+  const medianCenter = outerCenters[outerCenters.length >> 1];
+  return medianCenter ? findPageColumn(text, medianCenter) : null;
 }

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { findTextColumn } from './text-column';
+import { findOuterColumn, findTextColumn } from './text-column';
 import { buildTextLines } from './text-lines';
 import type { TextRun } from './text-runs';
 import { compileQuery, findPageMatches, unwrapLines } from './text-search';
@@ -89,7 +89,7 @@ test('buildTextLines ignores the size of a drop cap and of a margin stamp', () =
   ]);
 });
 
-describe('findTextColumn', () => {
+describe('columns', () => {
   const createColumn = (x: number) =>
     Array.from({ length: 20 }, (_, index) =>
       createRun('line', { x, y: 100 + 12 * index, length: index === 1 ? 90 : 230 }),
@@ -99,6 +99,16 @@ describe('findTextColumn', () => {
 
   test('returns one column, also from a short line just below a full-width title', () => {
     expect(findTextColumn(runs, { x: 320, y: 110 })).toMatchObject({ x: 300, width: 230 });
+  });
+
+  test.each([
+    ['left', 0.25, 0.05],
+    ['right', 0.25, 0.3],
+    ['left', 0.2, undefined],
+    ['left', 0.4, undefined],
+  ] as const)('finds the %s column for maxWidth=%d at x=%s', (side, maxWidth, expectedX) => {
+    const text = { pageIndex: 0, size: { width: 1000, height: 800 }, runs };
+    expect(findOuterColumn(text, side, maxWidth)?.x).toBe(expectedX);
   });
 
   test('returns null far from any text', () => {

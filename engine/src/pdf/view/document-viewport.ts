@@ -5,6 +5,7 @@ import {
   MAX_PDF_ZOOM,
   type PdfLocator,
   type PdfPosition,
+  snapPdfZoom,
 } from '@endleaf/contracts/engine/pdf-locator';
 import { clampValue, denormalizeRect, type Point, type Rect } from '@endleaf/contracts/geometry';
 import { getUncroppedRect, normalizeRect } from '../geometry';
@@ -69,8 +70,14 @@ export class DocumentViewport {
 
   /** Forgets the measured pages, because the appearance that they depend on has changed. */
   resetLayout(changes: Pick<ViewportState, 'isSinglePage' | 'estimatedGeometry'>): void {
+    const { zoom, target } = this.state;
+    const previousWidth = this.getSheetRect(target.pageIndex).width;
     this.state = { ...this.state, ...changes };
     this.geometries.clear();
+    this.layout = this.createLayout();
+    // A zoomed-in page keeps its size, so that a fitted column still fits.
+    const growth = this.getSheetRect(target.pageIndex).width / previousWidth;
+    if (zoom > 1) this.state.zoom = snapPdfZoom(zoom / growth);
     this.showTarget();
   }
 

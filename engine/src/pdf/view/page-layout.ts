@@ -1,6 +1,6 @@
 import type { Rect, Size } from '@endleaf/contracts/geometry';
 
-export const PAGE_GAP = 8;
+const PAGE_GAP = 8;
 
 export interface LayoutParameters {
   /** Each page's height divided by its width. */

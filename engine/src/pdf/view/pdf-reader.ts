@@ -6,18 +6,17 @@ import type {
   PdfViewportChange,
 } from '@endleaf/contracts/engine/pdf';
 import { formatPdfPosition, parsePdfLocator } from '@endleaf/contracts/engine/pdf-locator';
-import type { Point } from '@endleaf/contracts/geometry';
+import type { Point, Rect } from '@endleaf/contracts/geometry';
 import type { DocumentHost } from '../../host/connect-document';
 import { uniteRects } from '../geometry';
 import { readPdfStructure, resolveDestination } from '../pdf-structure';
 import { DocumentSearch } from '../text/document-search';
-import { findPageColumn } from '../text/text-column';
+import { findOuterColumn, findPageColumn } from '../text/text-column';
 import { readPageText } from '../text/text-runs';
 import { compileQuery } from '../text/text-search';
 import { DocumentViewport, type ViewportState } from './document-viewport';
 import { recognizeGestures } from './gesture-recognizer';
 import { estimateGeometry } from './page-geometry';
-import { PAGE_GAP } from './page-layout';
 import type { SearchMarks, TapTarget } from './page-overlay';
 import { PagePool } from './page-pool';
 import type { PageContext } from './page-view';
@@ -117,18 +116,21 @@ export class PdfReader {
     applyDocumentColors(appearance);
     this.pool.pages.forEach((page) => page.invalidate({ hasCropChanged }));
     const isSinglePage = appearance.layout === 'singlePage';
+    const previousZoom = this.viewport.getState().zoom;
     this.viewport.resetLayout({ isSinglePage, estimatedGeometry });
     this.updateScreen('layout');
+    const { zoom } = this.viewport.getState();
+    if (zoom !== previousZoom) void this.host.emitEvent('zoomChanged', zoom);
   }
 
   setHighlights(highlights: readonly PdfHighlight[]): void {
     this.pool.setHighlights(highlights);
   }
 
-  goTo(locator: string, cause: 'jump' | 'link' | 'turn'): void {
+  goTo(locator: string, cause: 'jump' | 'link' | 'turn', column?: Rect): void {
     document.getSelection()?.removeAllRanges();
     this.context.area.stopScrolling();
-    this.viewport.showTarget(parsePdfLocator(locator));
+    this.viewport.showTarget({ ...parsePdfLocator(locator), column });
     this.updateScreen(cause);
     this.showMatches({ ...this.context.searchMarks, currentLocator: locator });
     this.jumpCount += 1;
@@ -147,9 +149,12 @@ export class PdfReader {
     const hasPage = pageIndex >= 0 && pageIndex < pageCount;
     // A zoomed page enters with the edge that was next to the previous page.
     const x = isSinglePage && zoom > 1 ? Number(step < 0) : undefined;
-    if (hasPage) this.goTo(formatPdfPosition({ pageIndex, y: 0, x }), 'turn');
+    const column = x === undefined ? undefined : this.findEntryColumn(step);
+    const getScreenX = (): number => this.viewport.getPageRect(pageIndex).x - area.viewport.x;
+    const previousScreenX = getScreenX();
+    if (hasPage) this.goTo(formatPdfPosition({ pageIndex, y: 0, x }), 'turn', column);
     else if (step > 0) void this.host.emitEvent('endReached', null);
-    const turnDistance = hasPage ? step * (area.viewport.width + PAGE_GAP) : 0;
+    const turnDistance = previousScreenX - getScreenX();
     if (isSinglePage) area.animateFrom(area.createTranslation(dragOffset + turnDistance));
   }
 
@@ -162,6 +167,15 @@ export class PdfReader {
     await this.search.findMatches(pattern, this.searchController.signal, (matches) =>
       this.host.emitEvent('matchesFound', { searchId, matches }),
     );
+  }
+
+  /** Returns the nearest column of the adjacent page, if it fits the screen and its text is loaded. */
+  private findEntryColumn(step: 1 | -1): Rect | undefined {
+    const pageIndex = this.viewport.getState().target.pageIndex + step;
+    const text = this.pool.findPage(pageIndex)?.overlay.textLayer?.text;
+    if (!text) return undefined;
+    const maxWidth = this.context.area.viewport.width / this.viewport.getSheetRect(pageIndex).width;
+    return findOuterColumn(text, step > 0 ? 'left' : 'right', maxWidth) ?? undefined;
   }
 
   /** Shows whole lines of the column at `point`, which a zoomed-in jump would otherwise cut off. */

@@ -1,4 +1,8 @@
-import { END_PULL_DISTANCE, MAX_PDF_ZOOM } from '@endleaf/contracts/engine/pdf-locator';
+import {
+  END_PULL_DISTANCE,
+  MAX_PDF_ZOOM,
+  snapPdfZoom,
+} from '@endleaf/contracts/engine/pdf-locator';
 import { clampValue, denormalizeRect, type Point } from '@endleaf/contracts/geometry';
 import { measureDistance } from '../geometry';
 import { findPageColumn } from '../text/text-column';
@@ -104,8 +108,7 @@ export function createGestureListeners(
           area.previewTransform(transform);
         },
         onEnd() {
-          const endZoom = zoom * transform.scale;
-          applyZoom(endZoom < 1.05 ? 1 : endZoom, transform, transform.screenPoint);
+          applyZoom(snapPdfZoom(zoom * transform.scale), transform, transform.screenPoint);
         },
       };
     },
