@@ -7,7 +7,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { PdfProps, PdfRef } from 'react-native-pdf';
 import type { PdfViewProps } from '../../shared/bridge/pdf-view';
 import { useLatestValue } from '../../shared/context/latest-value.hooks';
@@ -59,7 +59,6 @@ function LoadedPdf({
         horizontal={isSinglePage}
         enablePaging={isSinglePage}
         spacing={PAGE_GAP}
-        enableTextSelection={false}
         renderActivityIndicator={() => <View />}
         style={{ flex: 1, backgroundColor: props.appearance.backgroundColor }}
         onLoadComplete={(pageCount) =>
@@ -79,8 +78,19 @@ function LoadedPdf({
 export function createPdfView(library: PdfLibrary): ComponentType<PdfViewProps> {
   return function NativePdfView(props) {
     const { layout, backgroundColor } = props.appearance;
-    // The library computes its fit and the unit of its scale once, so a new width needs a new view.
-    const { width } = useWindowDimensions();
-    return <LoadedPdf key={`${layout}/${backgroundColor}/${width}`} library={library} {...props} />;
+    // Android ignores a resize while it loads, so a new width needs a new view. The window's width
+    // would not do: in a rotation, it changes before the safe area does.
+    const [width, setWidth] = useState(0);
+    return (
+      <View
+        testID="native-pdf-container"
+        style={StyleSheet.absoluteFill}
+        onLayout={({ nativeEvent }) => setWidth(Math.round(nativeEvent.layout.width))}
+      >
+        {width > 0 && (
+          <LoadedPdf key={`${layout}/${backgroundColor}/${width}`} library={library} {...props} />
+        )}
+      </View>
+    );
   };
 }
