@@ -19,7 +19,7 @@ export const PROVENANCES = [
 ] as const;
 export type Provenance = (typeof PROVENANCES)[number];
 
-export const metadataValuesSchema = z.object({
+const metadataValuesSchema = z.object({
   title: z.string(),
   authors: z.array(z.string()),
   series: z.string().nullable(),

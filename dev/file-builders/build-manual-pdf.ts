@@ -21,7 +21,7 @@ export interface ManualOptions {
   seed?: number;
 }
 
-export const MANUAL_LAYOUT = { width: 595, height: 842, margin: 72, gutter: 24 };
+const MANUAL_LAYOUT = { width: 595, height: 842, margin: 72, gutter: 24 };
 export const MANUAL_LINK_URL = 'https://example.org/manual';
 
 const FONT_SIZE = 10;

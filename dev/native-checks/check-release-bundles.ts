@@ -13,7 +13,7 @@ export interface ReleaseBundle {
 }
 
 /** Compiles the Android and iOS bundles to Hermes bytecode. */
-export async function exportReleaseBundles(): Promise<ReleaseBundle[]> {
+async function exportReleaseBundles(): Promise<ReleaseBundle[]> {
   await buildEngine();
   await waitForSuccess(
     spawnExpo('frontend', ['export', '-p', 'android', '-p', 'ios', '--source-maps']),

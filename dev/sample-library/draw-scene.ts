@@ -1,7 +1,7 @@
 import type { SeededRandom } from '../file-builders/seeded-random';
 
 /** Colours from back to front: upper sky, lower sky, sun, then three layers of land. */
-export const SCENE_PALETTES = {
+const SCENE_PALETTES = {
   dusk: ['#2B2150', '#E9816B', '#FFE3A3', '#7A4272', '#46295A', '#1F1536'],
   sea: ['#0F4C64', '#8FD3CE', '#FFF4D2', '#2C8496', '#17607A', '#0B3349'],
   night: ['#090F2B', '#2C4A86', '#F6EFD2', '#223A6E', '#16264E', '#0A1230'],

@@ -76,9 +76,3 @@ export function loadConfiguration(environment: NodeJS.ProcessEnv): Configuration
     googlePlay: parseStoreGroup('GOOGLE_PLAY_', googlePlayEnvironmentSchema),
   };
 }
-
-/** Ends a command that failed to start or to finish. */
-export function exitWithError(error: unknown): never {
-  console.error((error instanceof Error && error.message) || error);
-  process.exit(1);
-}

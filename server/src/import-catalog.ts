@@ -1,7 +1,8 @@
 // `npm run catalog:import -- [--covers DIRECTORY] DUMP_FILE...`
 import { parseArgs } from 'node:util';
 import { importCovers, importDumpLines, readDumpLines } from './catalog/catalog-import.service';
-import { exitWithError, parseEnvironment, storageEnvironmentSchema } from './configuration';
+import { parseEnvironment, storageEnvironmentSchema } from './configuration';
+import { exitWithError } from './exit-with-error';
 import { createDirectoryBlobStore } from './storage/plugins/directory/directory-blob-store';
 import { openPostgresDataStore } from './storage/plugins/postgres/postgres-data-store';
 

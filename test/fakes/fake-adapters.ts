@@ -3,7 +3,7 @@ import type { PlatformAdapters } from '../../frontend/src/shared/bridge/platform
 import { createFakeClock, createMemoryDatabaseDriver } from '../support/test-database';
 import { createMemoryFileStorage } from './memory-file-storage';
 
-export function createMemoryKeyValueStorage() {
+function createMemoryKeyValueStorage() {
   const values = new Map<string, string>();
   return {
     values,

@@ -1,5 +1,3 @@
-import { configureStore } from '@reduxjs/toolkit';
-import createSagaMiddleware from 'redux-saga';
 import type { PlatformAdapters } from '../../frontend/src/shared/bridge/platform-adapters';
 import { createAppServices } from '../../frontend/src/shared/services/app-services';
 import type { EngineJobRunner } from '../../frontend/src/shared/services/engine/engine-job-runner';
@@ -8,7 +6,8 @@ import {
   selectionConfirmed,
 } from '../../frontend/src/shared/services/import/import.actions';
 import { runImportSaga } from '../../frontend/src/shared/services/import/import.saga';
-import { rootReducer } from '../../frontend/src/shared/store/root-reducer';
+import { describeDirectory } from '../../frontend/src/shared/services/import/origins/origin-provider';
+import { createAppStore } from '../../frontend/src/shared/store/create-store';
 import { createFakeAdapters } from '../fakes/fake-adapters';
 import { createMemoryDocumentPicker } from '../fakes/memory-document-picker';
 
@@ -51,17 +50,8 @@ export async function startImportRuntime(
     ...(await createAppServices({ adapters: device, configuration: { backendUrl: null } })),
     engine: device.engine as EngineJobRunner,
   };
-  const sagaMiddleware = createSagaMiddleware({
-    onError: (error) => device.crashReporter.reportError(error),
-  });
-  const store = configureStore({
-    reducer: rootReducer,
-    middleware: (getDefaultMiddleware) =>
-      getDefaultMiddleware({ immutableCheck: false, serializableCheck: false }).concat(
-        sagaMiddleware,
-      ),
-  });
-  sagaMiddleware.run(runImportSaga, services);
+  const { store, runSaga } = createAppStore(services);
+  runSaga(runImportSaga);
 
   async function dispatchAction(action: Parameters<typeof store.dispatch>[0]) {
     store.dispatch(action);
@@ -74,14 +64,7 @@ export async function startImportRuntime(
     store,
     dispatchAction,
     async importDirectory(uri: string) {
-      const entry = {
-        uri,
-        name: uri,
-        isDirectory: true,
-        mimeType: null,
-        sizeBytes: null,
-        modifiedAt: null,
-      };
+      const entry = describeDirectory({ uri, name: uri });
       await dispatchAction(entriesSelected({ entries: [entry], originBase: { type: 'document' } }));
       await dispatchAction(selectionConfirmed({ hasDirectoryTags: false, isWatched: true }));
     },

@@ -13,7 +13,7 @@ const textLineSchema = z.object({
 });
 export type TextLine = z.infer<typeof textLineSchema>;
 
-export const fileFactsSchema = z.object({
+const fileFactsSchema = z.object({
   contentInfo: contentInfoSchema,
   embedded: embeddedFieldsSchema,
   /** PDF: the lines of each of the first pages. TXT: one page with the first lines of the file. */

@@ -6,13 +6,13 @@ interface RpcMessage {
 }
 
 /** Replaces the error with plain data: JSON and structured cloning both drop its `code`. */
-export function encodeMessageError(message: RpcMessage): RpcMessage {
+function encodeMessageError(message: RpcMessage): RpcMessage {
   if (message.e === undefined) return message;
   const text = message.e instanceof Error ? message.e.message : String(message.e);
   return { ...message, e: { code: getEngineErrorCode(message.e), text } };
 }
 
-export function decodeMessageError(message: RpcMessage): RpcMessage {
+function decodeMessageError(message: RpcMessage): RpcMessage {
   if (message.e == null) return message;
   const { code, text } = message.e as { code?: unknown; text?: unknown };
   const knownCode = ENGINE_ERROR_CODES.find((candidate) => candidate === code) ?? 'internal';

@@ -56,7 +56,7 @@ function convertNodes(nodes: OrderedNode[]): Pick<XmlElement, 'children' | 'text
 }
 
 /** Returns the document node, whose child is the root element. Throws for malformed markup. */
-export function parseXml(source: Uint8Array | string): XmlElement {
+function parseXml(source: Uint8Array | string): XmlElement {
   const text = typeof source === 'string' ? source : decodeXml(source);
   const nodes = parser.parse(text) as OrderedNode[];
   return { name: '#document', attributes: {}, ...convertNodes(nodes) };

@@ -8,13 +8,13 @@ import {
   accountRefreshRequested,
   selectAccount,
 } from '../../shared/services/account/account.slice';
-import type { AccountThunk } from '../../shared/services/account/account.thunks';
 import {
   type BillingOutcome,
   purchasePlan,
   restorePurchases,
 } from '../../shared/services/billing/billing.thunks';
 import { noticeShown } from '../../shared/services/notices/notices.slice';
+import type { AppThunk } from '../../shared/store/app-thunk';
 
 export const RESTORE_ACTION_ID = 'restore';
 
@@ -40,7 +40,7 @@ export function usePlanActions(): PlanActions {
 
   useEffect(() => void dispatch(accountRefreshRequested()), [dispatch]);
 
-  async function runAction(actionId: string, thunk: AccountThunk<BillingOutcome>): Promise<void> {
+  async function runAction(actionId: string, thunk: AppThunk<BillingOutcome>): Promise<void> {
     setResult(null);
     setActiveActionId(actionId);
     const outcome = await dispatch(thunk);

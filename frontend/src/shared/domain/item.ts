@@ -1,6 +1,7 @@
 import type { ContentInfo, ItemFormat } from '@endleaf/contracts/item';
 import type { MetadataRecord, MetadataValues } from '@endleaf/contracts/metadata';
 import type { ReadStatus } from '@endleaf/contracts/reading';
+import type { StoredFile } from './storage-paths';
 
 export type SyncState = 'local' | 'uploading' | 'synced' | 'error';
 export type MetadataSource = 'file' | 'lookup' | 'user';
@@ -40,4 +41,8 @@ export interface Item extends ItemSummary, MetadataValues {
   metadataSource: MetadataSource;
   sourceId: string | null;
   updatedAt: number;
+}
+
+export function getItemFile(item: Item): StoredFile {
+  return { path: item.fileUri, sizeBytes: item.sizeBytes };
 }

@@ -1,4 +1,5 @@
 import type { ItemFormat } from '@endleaf/contracts/item';
+import type { FileStorage } from '../bridge/file-storage';
 
 /** Every top-level directory of `FileStorage`. */
 export const STORAGE_DIRECTORIES = {
@@ -26,4 +27,10 @@ export function getCoverPath(coverHash: string): string {
 /** The directory for all cached data of one item. Deleting the item removes it. */
 export function getItemCacheDirectory(itemId: string): string {
   return `${STORAGE_DIRECTORIES.cache}/items/${itemId}`;
+}
+
+export interface StoredFile {
+  /** A `FileStorage` path. */
+  path: string;
+  sizeBytes: number;
 }

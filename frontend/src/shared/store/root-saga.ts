@@ -9,10 +9,9 @@ import { runRadarSaga } from '../services/radar/radar.saga';
 import { runReadingSaga } from '../services/reading/reading.saga';
 import { runSourcesSaga } from '../services/sources/sources.saga';
 import { runSyncSaga } from '../services/sync/sync.saga';
+import type { AppSaga } from './create-store';
 
-type FeatureSaga = (services: AppServices) => SagaIterator;
-
-const FEATURE_SAGAS: FeatureSaga[] = [
+const FEATURE_SAGAS: AppSaga[] = [
   runPreferencesSaga,
   runItemCleanupSaga,
   runImportSaga,
@@ -25,7 +24,7 @@ const FEATURE_SAGAS: FeatureSaga[] = [
 const MAX_RESTART_DELAY_MS = 60_000;
 
 /** Restarts a saga after an uncaught error, so that one feature's failure stops no other. */
-function* superviseSaga(saga: FeatureSaga, services: AppServices): SagaIterator {
+function* superviseSaga(saga: AppSaga, services: AppServices): SagaIterator {
   for (let delayMs = 1000; ; delayMs = Math.min(delayMs * 2, MAX_RESTART_DELAY_MS)) {
     try {
       yield* call(saga, services);

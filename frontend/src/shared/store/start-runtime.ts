@@ -1,13 +1,12 @@
-import { configureStore, type Store } from '@reduxjs/toolkit';
-import createSagaMiddleware from 'redux-saga';
+import type { Store } from '@reduxjs/toolkit';
 import { type AppServices, createAppServices } from '../services/app-services';
 import { loadPreferences } from '../services/preferences/preferences.saga';
 import { preferencesLoaded } from '../services/preferences/preferences.slice';
 import { runPendingErasure } from '../services/storage/erasure.service';
-import { databaseApi } from './database-api';
+import { createAppStore } from './create-store';
 import { forwardEvents } from './forward-events';
 import { networkChanged } from './network.slice';
-import { rootReducer, type RootState } from './root-reducer';
+import type { RootState } from './root-reducer';
 import { runRootSaga } from './root-saga';
 
 /** The app without its views. */
@@ -28,22 +27,11 @@ export async function startRuntime({
     loadPreferences(adapters.settingsStorage),
     adapters.networkMonitor.getState(),
   ]);
-  const sagaMiddleware = createSagaMiddleware();
-  const store = configureStore({
-    reducer: rootReducer,
-    middleware: (getDefaultMiddleware) =>
-      getDefaultMiddleware({
-        thunk: { extraArgument: services },
-        immutableCheck: false,
-        serializableCheck: false,
-      }).concat(databaseApi.middleware, sagaMiddleware),
-    // The default holds each query result until the next animation frame.
-    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
-  });
+  const { store, runSaga } = createAppStore(services);
   store.dispatch(preferencesLoaded(preferences));
   store.dispatch(networkChanged(networkState));
   const stopForwarding = forwardEvents(services, store.dispatch);
-  const rootTask = sagaMiddleware.run(runRootSaga, services);
+  const rootTask = runSaga(runRootSaga);
 
   return {
     services,

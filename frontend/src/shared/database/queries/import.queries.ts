@@ -142,3 +142,15 @@ export async function listRequiredDocumentUris(db: QueryBuilder): Promise<string
     ) WHERE origin ->> 'type' = 'document'`.execute(db);
   return rows.map(({ uri }) => uri);
 }
+
+/** Returns the jobs that were claimed and have not finished. `targets` is JSON `JobTargets`. */
+export function listStartedJobs(
+  db: QueryBuilder,
+): Promise<{ id: string; targets: string | null }[]> {
+  return db
+    .selectFrom('importJobs')
+    .select(['id', 'targets'])
+    .where('groupName', '=', 'pending')
+    .where('state', '<>', 'queued')
+    .execute();
+}

@@ -1,3 +1,4 @@
+import { decodeUrlComponent } from '../text/decode-url-component';
 import { cleanLabel, MAX_LABEL_LENGTH, truncateText } from './clean-text';
 import { trimSeparators } from './series/series-match';
 
@@ -55,11 +56,7 @@ export function convertFullWidthForms(text: string): string {
 }
 
 function decodePercentEscapes(text: string): string {
-  try {
-    return /%20|(?:%[\dA-F]{2}){2}/i.test(text) ? decodeURIComponent(text) : text;
-  } catch {
-    return text;
-  }
+  return /%20|(?:%[\dA-F]{2}){2}/i.test(text) ? decodeUrlComponent(text) : text;
 }
 
 export function getFileStem(fileName: string): string {

@@ -82,10 +82,12 @@ function detectTitleSeries(title: string | undefined, kind: ItemKind): Values {
 
 /** Removes the number and year of each series that a source of higher precedence contradicts. */
 function discardContradictedSeries(patches: MetadataPatch[]): MetadataPatch[] {
-  const winner = patches.filter(({ values }) => values.series).at(-1)?.values;
+  const effectiveValues = patches.filter(({ values }) => values.series).at(-1)?.values;
   return patches.map((patch) => {
     const { series, seriesIndex, seriesYear, ...values } = patch.values;
-    return winner && series && !isSameSeries(winner, patch.values) ? { ...patch, values } : patch;
+    return effectiveValues && series && !isSameSeries(effectiveValues, patch.values)
+      ? { ...patch, values }
+      : patch;
   });
 }
 

@@ -36,7 +36,7 @@ const EMPTY_METADATA: MetadataValues = {
   description: null,
 };
 
-export function isEmptyValue(value: unknown): boolean {
+function isEmptyValue(value: unknown): boolean {
   return value == null || value === '' || (Array.isArray(value) && value.length === 0);
 }
 

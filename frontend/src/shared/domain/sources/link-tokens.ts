@@ -1,6 +1,7 @@
 import { aessiv } from '@noble/ciphers/aes.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';
+import { hashText } from '../text/hash-text';
 import { SourceError } from './source';
 import { isKeyPrefix, isRandomValue, mapUrlValues } from './url-keys';
 
@@ -19,10 +20,6 @@ export interface LinkTokenCipher {
   encryptTokens(url: string): string;
   /** Throws a `SourceError` for a token that was encrypted with another key. */
   decryptTokens(url: string): string;
-}
-
-function hashText(text: string): string {
-  return bytesToHex(sha256(utf8ToBytes(text)));
 }
 
 /**

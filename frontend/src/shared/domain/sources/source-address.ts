@@ -1,4 +1,5 @@
-import { decodeUrlComponent, formatHttpUrl, parseHttpUrl, removeScheme } from './source-urls';
+import { decodeUrlComponent } from '../text/decode-url-component';
+import { formatHttpUrl, parseHttpUrl, removeScheme } from './source-urls';
 
 /** Also matches the WebDAV schemes of file managers, and a scheme that lost a colon or a slash. */
 const SCHEME_PATTERN = /^(?:http|(?:web)?dav)(s?)(?::\/+|\/\/)/i;

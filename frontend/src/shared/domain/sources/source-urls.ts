@@ -25,15 +25,6 @@ export function formatHttpUrl({ origin, pathname, search }: URL): string {
   return origin + (pathname + search).replace(/[[\]{}|^`\\]|%(?![\da-f]{2})/gi, encodeURIComponent);
 }
 
-/** Returns `text` unchanged when it is not percent-encoded UTF-8. */
-export function decodeUrlComponent(text: string): string {
-  try {
-    return decodeURIComponent(text);
-  } catch {
-    return text;
-  }
-}
-
 /** Returns the scheme, host and port of a formatted URL, or the host and port of a bare address. */
 export function getOrigin(url: string): string {
   return /^(?:https?:\/\/)?[^/?]*/.exec(url)?.[0] ?? '';

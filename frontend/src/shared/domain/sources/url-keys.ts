@@ -1,4 +1,5 @@
-import { decodeUrlComponent, getOrigin } from './source-urls';
+import { decodeUrlComponent } from '../text/decode-url-component';
+import { getOrigin } from './source-urls';
 
 const PLACEHOLDER_PATTERN = /^\(hidden-key-(\d+)\)$/;
 /** What precedes a key: Kavita's feed, a Nextcloud share, or a parameter with a telling name. */

@@ -36,7 +36,7 @@ export function createTitleSortKey(title: string, language: string | null = null
 }
 
 /** Returns a key that orders by the first author's family name. Items without authors sort last. */
-export function createAuthorSortKey([author]: readonly string[]): string {
+function createAuthorSortKey([author]: readonly string[]): string {
   if (author === undefined) return '\uffff';
   const words = author.trim().replace(NAME_SUFFIX, '').split(/\s+/);
   // When there is no particle, the index of -1 selects the last word.

@@ -3,26 +3,17 @@ import {
   sessionSchema,
   type VerifyCodeRequest,
 } from '@endleaf/contracts/api/auth';
-import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { forgetRemoteBlobs } from '../../database/repositories/sync-blob.repository';
 import { relinkLibrary } from '../../database/repositories/sync-link.repository';
-import type { RootState } from '../../store/root-reducer';
-import type { AppServices } from '../app-services';
+import type { AppThunk } from '../../store/app-thunk';
 import { sessionEnded, sessionRejected, sessionStarted } from './account.slice';
 import { hasErrorCode } from './backend-error';
 import { type BackendRequest, requestBackend } from './backend-request';
 import { getBackendSession } from './backend-session';
 
-export type AccountThunk<Result = void> = ThunkAction<
-  Promise<Result>,
-  RootState,
-  AppServices,
-  UnknownAction
->;
-
 /** Sends a request with the session token. A 401 ends the session and opens sign-in. */
-export function requestWithSession<Result>(request: BackendRequest<Result>): AccountThunk<Result> {
+export function requestWithSession<Result>(request: BackendRequest<Result>): AppThunk<Result> {
   return (dispatch, _getState, services) =>
     getBackendSession(services)
       .request(request)
@@ -32,7 +23,7 @@ export function requestWithSession<Result>(request: BackendRequest<Result>): Acc
       });
 }
 
-export function requestSignInCode(body: RequestCodeRequest): AccountThunk {
+export function requestSignInCode(body: RequestCodeRequest): AppThunk {
   return (_dispatch, _getState, services) =>
     requestBackend(services, {
       method: 'POST',
@@ -42,7 +33,7 @@ export function requestSignInCode(body: RequestCodeRequest): AccountThunk {
     });
 }
 
-export function signIn(body: VerifyCodeRequest): AccountThunk {
+export function signIn(body: VerifyCodeRequest): AppThunk {
   return async (dispatch, _getState, services) => {
     const session = await requestBackend(services, {
       method: 'POST',
@@ -57,7 +48,7 @@ export function signIn(body: VerifyCodeRequest): AccountThunk {
 }
 
 /** Stops sync and deletes the token. After the dispatch, sync sends and stores no record. */
-export function signOut(): AccountThunk {
+export function signOut(): AppThunk {
   return (dispatch, _getState, services) => {
     dispatch(sessionEnded());
     return getBackendSession(services).clearSession({ shouldRevoke: true });
@@ -65,7 +56,7 @@ export function signOut(): AccountThunk {
 }
 
 /** Deletes the account and its cloud data. The library on this device stays. */
-export function deleteAccount(): AccountThunk {
+export function deleteAccount(): AppThunk {
   return async (dispatch, _getState, services) => {
     await dispatch(
       requestWithSession({ method: 'DELETE', path: '/account', responseSchema: z.undefined() }),

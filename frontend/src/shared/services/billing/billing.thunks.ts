@@ -1,7 +1,8 @@
 import type { Account } from '@endleaf/contracts/api/account';
 import type { Entitlement, Plan } from '../../bridge/billing-client';
+import type { AppThunk } from '../../store/app-thunk';
 import { accountRefreshRequested, accountUpdated, selectAccount } from '../account/account.slice';
-import { type AccountThunk, requestWithSession } from '../account/account.thunks';
+import { requestWithSession } from '../account/account.thunks';
 import { hasErrorCode } from '../account/backend-error';
 import { syncPreferences } from '../sync/sync.preferences';
 import { createReceiptRequest } from './receipt-request';
@@ -18,7 +19,7 @@ export type BillingOutcome =
   | 'receiptRejected'
   | 'storeFailed';
 
-function activateEntitlement(entitlement: Entitlement): AccountThunk<BillingOutcome> {
+function activateEntitlement(entitlement: Entitlement): AppThunk<BillingOutcome> {
   return async (dispatch) => {
     if (entitlement.tier === 'free') return 'nothingToRestore';
     try {
@@ -44,7 +45,7 @@ export function purchasePlan({
 }: {
   plan: Plan;
   account: Account;
-}): AccountThunk<BillingOutcome> {
+}): AppThunk<BillingOutcome> {
   return async (dispatch, getState, { adapters: { billingClient } }) => {
     try {
       // Either purchase would take money for nothing: a second plan, or another account's.
@@ -66,7 +67,7 @@ export function purchasePlan({
   };
 }
 
-export function restorePurchases(): AccountThunk<BillingOutcome> {
+export function restorePurchases(): AppThunk<BillingOutcome> {
   return (dispatch, _getState, { adapters }) =>
     adapters.billingClient.restore().then(
       (entitlement) => dispatch(activateEntitlement(entitlement)),

@@ -1,6 +1,5 @@
 import type { Item } from '../../domain/item';
 import type { AppServices } from '../app-services';
-import type { StoredFile } from '../engine/engine-connection';
 
 /** A source of page images, in reading order. */
 export interface ComicArchive {
@@ -27,8 +26,4 @@ export interface ArchiveOptions {
 /** Names are numeric, so that no entry name reaches a URI or decides a path. */
 export function getPagePath(outputDirectory: string, pageIndex: number): string {
   return `${outputDirectory}/${pageIndex}`;
-}
-
-export function getArchiveFile(item: Item): StoredFile {
-  return { path: item.fileUri, sizeBytes: item.sizeBytes };
 }

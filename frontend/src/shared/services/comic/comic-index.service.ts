@@ -1,7 +1,8 @@
 import type { ComicIndex } from '@endleaf/contracts/engine/comic-jobs';
 import { findComicIndex } from '../../database/queries/comic.queries';
 import { storeComicIndex } from '../../database/repositories/comic.repository';
-import { type ArchiveOptions, getArchiveFile } from './comic-archive';
+import { getItemFile } from '../../domain/item';
+import type { ArchiveOptions } from './comic-archive';
 
 /** Import stores the index. An item that arrived through sync is indexed when it first opens. */
 export async function loadComicIndex({
@@ -15,7 +16,7 @@ export async function loadComicIndex({
   const index = await engine.runJob({
     name: 'indexComic',
     parameters: { parser },
-    file: getArchiveFile(item),
+    file: getItemFile(item),
     lane: 'interactive',
   });
   database

@@ -1,7 +1,7 @@
 import { EngineError } from '@endleaf/contracts/engine/engine-error';
 import { Mutex } from 'async-mutex';
 import type { FileStorage } from '../../bridge/file-storage';
-import type { StoredFile } from '../engine/engine-connection';
+import type { StoredFile } from '../../domain/storage-paths';
 import { type ComicArchive, getPagePath } from './comic-archive';
 
 /** Paging backwards through a sequential archive restarts it only once per this many pages. */

@@ -13,11 +13,7 @@ import {
 import { getEngineAsset } from '@endleaf/engine';
 import { createBirpc } from 'birpc';
 import type { FileStorage } from '../../bridge/file-storage';
-
-export interface StoredFile {
-  path: string;
-  sizeBytes: number;
-}
+import type { StoredFile } from '../../domain/storage-paths';
 
 export interface FileGrant {
   file: EngineFile;

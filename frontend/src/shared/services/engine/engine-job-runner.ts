@@ -2,7 +2,8 @@ import type { BackgroundContract, JobOutput } from '@endleaf/contracts/engine/ba
 import { EngineError, getEngineErrorCode } from '@endleaf/contracts/engine/engine-error';
 import { type EngineJobs, engineJobs, type JobName } from '@endleaf/contracts/engine/jobs';
 import type { ParametersOf, ResultOf } from '@endleaf/contracts/engine/rpc';
-import type { EngineConnection, StoredFile } from './engine-connection';
+import type { StoredFile } from '../../domain/storage-paths';
+import type { EngineConnection } from './engine-connection';
 import { WorkerLane } from './worker-lane';
 
 export const JOB_INACTIVITY_TIMEOUT_MS = 30_000;

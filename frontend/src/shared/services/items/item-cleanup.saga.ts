@@ -8,8 +8,8 @@ import { getItemPasswordKey } from '../../domain/secret-keys';
 import { getItemCacheDirectory, getItemFilePath } from '../../domain/storage-paths';
 import { matchDatabaseChange } from '../../store/app.actions';
 import type { AppServices } from '../app-services';
-import { removeUnusedCover } from '../metadata/item-covers';
 import { preferenceScopeRemoved } from '../preferences/preferences.slice';
+import { removeUnusedCover } from './cover.service';
 import { runWithItemFileLock } from './item-file-lock';
 
 const BATCH_SIZE = 100;

@@ -3,7 +3,7 @@ import { getNextLookup } from '../../database/queries/lookup.queries';
 import { completeLookup, recordLookupFailure } from '../../database/repositories/lookup.repository';
 import { createLookupPatch } from '../../domain/metadata/lookup-rules';
 import type { AppServices } from '../app-services';
-import { applyCover } from '../metadata/item-covers';
+import { applyCover } from '../items/cover.service';
 import type { MetadataProvider } from './metadata-provider';
 
 export type LookupOutcome = 'completed' | 'failed' | 'queueEmpty';

@@ -1,13 +1,12 @@
-import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 import { getItem } from '../../database/queries/item.queries';
 import { patchItemMetadata, updateItemRecord } from '../../database/repositories/item.repository';
 import { resetLookup } from '../../database/repositories/lookup.repository';
-import type { Item } from '../../domain/item';
+import { getItemFile, type Item } from '../../domain/item';
 import { createFilePatches } from '../../domain/metadata/file-patches';
 import { getItemPasswordKey } from '../../domain/secret-keys';
-import type { RootState } from '../../store/root-reducer';
+import type { AppThunk } from '../../store/app-thunk';
 import type { AppServices } from '../app-services';
-import { applyCover } from './item-covers';
+import { applyCover } from '../items/cover.service';
 
 async function analyzeStoredFile(
   services: AppServices,
@@ -18,7 +17,7 @@ async function analyzeStoredFile(
   const { coverBase64, ...facts } = await services.engine.runJob({
     name: 'analyzeFile',
     parameters: { format, password },
-    file: { path: item.fileUri, sizeBytes: item.sizeBytes },
+    file: getItemFile(item),
     lane: 'background',
   });
   if (facts.contentInfo.isAnalysisPending) return;
@@ -52,7 +51,7 @@ export function refreshItemMetadata({
 }: {
   itemId: string;
   password?: string;
-}): ThunkAction<Promise<void>, RootState, AppServices, UnknownAction> {
+}): AppThunk {
   return async (_dispatch, _getState, services) => {
     const { adapters, database } = services;
     const item = await getItem(database.db, { itemId });

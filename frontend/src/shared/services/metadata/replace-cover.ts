@@ -2,7 +2,7 @@ import { LIMITS } from '@endleaf/contracts/limits';
 import { patchItemMetadata } from '../../database/repositories/item.repository';
 import { getItemCacheDirectory } from '../../domain/storage-paths';
 import type { AppServices } from '../app-services';
-import { applyCover } from './item-covers';
+import { applyCover } from '../items/cover.service';
 
 /** Lets the user pick an image as the item's cover. Resolves to false when they cancel. */
 export async function replaceCover(

@@ -1,4 +1,4 @@
-export const INACTIVITY_TIMEOUT_MS = 15_000;
+const INACTIVITY_TIMEOUT_MS = 15_000;
 
 export interface ActivityMonitor {
   /** Aborts with the caller's signal, and after `INACTIVITY_TIMEOUT_MS` without activity. */

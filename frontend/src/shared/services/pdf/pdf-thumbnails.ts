@@ -1,4 +1,4 @@
-import type { Item } from '../../domain/item';
+import { getItemFile, type Item } from '../../domain/item';
 import { getItemCacheDirectory } from '../../domain/storage-paths';
 import type { AppServices } from '../app-services';
 
@@ -15,7 +15,7 @@ export async function loadPdfThumbnail(
   const { base64 } = await engine.runJob({
     name: 'renderPdfPage',
     parameters: { pageIndex, maxDimension: THUMBNAIL_MAX_DIMENSION, password },
-    file: { path: item.fileUri, sizeBytes: item.sizeBytes },
+    file: getItemFile(item),
     lane: 'interactive',
     signal,
   });

@@ -5,7 +5,7 @@ import {
   type SourceFile,
 } from '../../domain/sources/source-entry';
 import { getOrigin } from '../../domain/sources/source-urls';
-import type { OriginEntry } from '../import/origins/origin-provider';
+import { describeDirectory, type OriginEntry } from '../import/origins/origin-provider';
 
 export interface SourceRoot {
   sourceId: string;
@@ -47,15 +47,11 @@ export function createImportRequest(
 export function createImportEntries(root: SourceRoot, entries: SourceEntry[]): OriginEntry[] {
   return entries.flatMap((entry) => {
     if (entry.directoryUrl !== undefined) {
-      return {
+      return describeDirectory({
         uri: encodeOriginUri(root, entry.directoryUrl),
         // A scan would skip a feed such as ".NET" as hidden.
         name: entry.title.replace(/^\.(?!\.)/, ''),
-        isDirectory: true,
-        mimeType: null,
-        sizeBytes: null,
-        modifiedAt: null,
-      };
+      });
     }
     const file = listSupportedFiles(entry)[0] ?? entry.files[0];
     if (!file) return [];

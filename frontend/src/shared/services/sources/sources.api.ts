@@ -14,7 +14,7 @@ export interface ListingRequest {
   query?: string;
 }
 
-export function fetchSourcePage(
+function fetchSourcePage(
   services: AppServices,
   { sourceId, url, query }: Omit<ListingRequest, 'credentialRef'>,
 ): Promise<SourcePage> {

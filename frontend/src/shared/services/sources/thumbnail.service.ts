@@ -1,14 +1,13 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { Semaphore } from 'async-mutex';
 import { STORAGE_DIRECTORIES } from '../../domain/storage-paths';
+import { hashText } from '../../domain/text/hash-text';
 import type { AppServices } from '../app-services';
 import { getSourceSession } from './source-session';
 
 export const THUMBNAIL_ROOT_DIRECTORY = `${STORAGE_DIRECTORIES.cache}/sources`;
 const MAX_THUMBNAIL_BYTES = 8_000_000;
 /** Below the per-host connection limit of the phones, so that covers never delay a listing. */
-const downloadSlots = new Semaphore(3);
+const downloadSemaphore = new Semaphore(3);
 
 export function getThumbnailDirectory(sourceId: string): string {
   return `${THUMBNAIL_ROOT_DIRECTORY}/${sourceId}`;
@@ -24,9 +23,9 @@ export async function loadThumbnail(
 ): Promise<string | null> {
   const { fileStorage, generateUuid } = services.adapters;
   const directory = getThumbnailDirectory(sourceId);
-  const path = `${directory}/${bytesToHex(sha256(utf8ToBytes(url)))}.jpg`;
+  const path = `${directory}/${hashText(url)}.jpg`;
   if (await fileStorage.getFileSize({ path })) return fileStorage.getUri({ path });
-  return downloadSlots.runExclusive(async () => {
+  return downloadSemaphore.runExclusive(async () => {
     if (signal.aborted) return null;
     const { transport } = await getSourceSession(services, sourceId);
     const targetPath = `${directory}/${generateUuid()}`;

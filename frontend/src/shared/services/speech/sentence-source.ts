@@ -45,11 +45,13 @@ export class SentenceSource {
         charIndex: findWordStart(sentence.text, charOffset - sentence.charOffset),
       };
     const sectionEnd = { sectionIndex, sentenceIndex: sentences.length };
-    return (await this.findAdjacent(sectionEnd, 1)) ?? this.findAdjacent(sectionEnd, -1);
+    return (
+      (await this.findAdjacentCursor(sectionEnd, 1)) ?? this.findAdjacentCursor(sectionEnd, -1)
+    );
   }
 
   /** Returns null at either end of the book. */
-  async findAdjacent(
+  async findAdjacentCursor(
     origin: Pick<SpeechCursor, 'sectionIndex' | 'sentenceIndex'>,
     step: 1 | -1,
   ): Promise<SpeechCursor | null> {
@@ -76,9 +78,9 @@ export class SentenceSource {
       Math.abs(seconds) +
       step * estimateSpeechSeconds(origin.sentence.text.slice(0, origin.charIndex));
     for (
-      let next = await this.findAdjacent(cursor, step);
+      let next = await this.findAdjacentCursor(cursor, step);
       next;
-      next = await this.findAdjacent(cursor, step)
+      next = await this.findAdjacentCursor(cursor, step)
     ) {
       const duration = estimateSpeechSeconds((step === 1 ? cursor : next).sentence.text);
       if (remainingSeconds < duration / 2 && cursor.sentence !== origin.sentence) break;
@@ -89,7 +91,7 @@ export class SentenceSource {
   }
 
   /** Loads the text from `startIndex` onwards and releases the rest. A later call ends an earlier one. */
-  async prefetchFrom(startIndex: number): Promise<void> {
+  async prefetchSections(startIndex: number): Promise<void> {
     if (startIndex === this.prefetchStartIndex) return;
     this.prefetchStartIndex = startIndex;
     let endIndex = startIndex;

@@ -109,7 +109,7 @@ export class SpeechPlayer {
     for (;;) {
       const { cursor, rate, voiceId } = this.state;
       // A section that fails to load is requested again, and reported, when speech reaches it.
-      source.prefetchFrom(cursor.sectionIndex).catch(() => undefined);
+      source.prefetchSections(cursor.sectionIndex).catch(() => undefined);
       await synthesizer.speakUtterance({
         text: cursor.sentence.text.slice(cursor.charIndex),
         voiceId,
@@ -121,7 +121,7 @@ export class SpeechPlayer {
             this.setState({ cursor: { ...cursor, charIndex: cursor.charIndex + charIndex } })
           ),
       });
-      const nextCursor = await source.findAdjacent(cursor, 1);
+      const nextCursor = await source.findAdjacentCursor(cursor, 1);
       if (signal.aborted) return;
       if (!nextCursor)
         return this.applyCommand({ status: 'ended', cursor: { ...cursor, charIndex: 0 } });

@@ -2,7 +2,7 @@ import { getEngineErrorCode } from '@endleaf/contracts/engine/engine-error';
 import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { useServices } from '../../context/services.context';
 import { useAppDispatch } from '../../context/store.hooks';
-import type { Item } from '../../domain/item';
+import { getItemFile, type Item } from '../../domain/item';
 import { getItemPasswordKey } from '../../domain/secret-keys';
 import { refreshItemMetadata } from '../../services/metadata/refresh-metadata';
 import { type PasswordEntry, PdfPasswordDialog } from './pdf-password-dialog.component';
@@ -59,7 +59,7 @@ export function PdfPasswordGate({
       .runJob({
         name: 'readPdfStructure',
         parameters: { password: entry.password },
-        file: { path: item.fileUri, sizeBytes: item.sizeBytes },
+        file: getItemFile(item),
         lane: 'interactive',
       })
       .then(() => null, getEngineErrorCode);

@@ -4,6 +4,7 @@ import type { TextSelection } from '@endleaf/contracts/engine/reader';
 import { type RefObject, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import type { PdfViewHandle } from '../../../../shared/bridge/pdf-view';
 import { useServices } from '../../../../shared/context/services.context';
+import { getItemFile } from '../../../../shared/domain/item';
 import { loadPdfThumbnail } from '../../../../shared/services/pdf/pdf-thumbnails';
 import { describeSection } from '../../reader.labels';
 import type { JumpTarget, OpenedDocument, ReadingModeProps } from '../reading-mode';
@@ -58,7 +59,7 @@ export function usePdfNavigation(
 
   useEffect(() => {
     if (loadId === null || structure !== EMPTY_STRUCTURE) return;
-    const file = { path: item.fileUri, sizeBytes: item.sizeBytes };
+    const file = getItemFile(item);
     const reading =
       viewRef.current?.readStructure?.() ??
       services.engine.runJob({

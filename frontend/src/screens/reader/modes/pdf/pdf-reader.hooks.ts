@@ -7,6 +7,7 @@ import type { PdfViewProps } from '../../../../shared/bridge/pdf-view';
 import { usePreferences } from '../../../../shared/context/preferences.hooks';
 import { useServices } from '../../../../shared/context/services.context';
 import { useAppDispatch } from '../../../../shared/context/store.hooks';
+import { getItemFile } from '../../../../shared/domain/item';
 import { noticeShown } from '../../../../shared/services/notices/notices.slice';
 import { pdfZoomPreferences } from '../../../../shared/services/pdf/pdf.preferences';
 import { ANNOTATION_SWATCHES } from '../../../../shared/theme/palettes';
@@ -75,7 +76,7 @@ export function usePdfReader(
 
   const viewProps: PdfViewProps = {
     ref: viewRef,
-    file: { path: item.fileUri, sizeBytes: item.sizeBytes },
+    file: getItemFile(item),
     password,
     appearance,
     highlights,

@@ -7,7 +7,7 @@ import { splitIntoRuns } from './series-runs';
 /** `Fahrenheit 451` and `Fahrenheit 911` are too far apart to confirm each other. */
 const MAX_SIBLING_DISTANCE = 40;
 
-function shareAuthor(left: SeriesEvidence, right: SeriesEvidence): boolean {
+function haveCommonAuthor(left: SeriesEvidence, right: SeriesEvidence): boolean {
   return left.authorKeys.some((key) => right.authorKeys.includes(key));
 }
 
@@ -17,7 +17,7 @@ function canBeSiblings(left: SeriesEvidence, right: SeriesEvidence): boolean {
     left.isComic ||
     left.authorKeys.length === 0 ||
     right.authorKeys.length === 0 ||
-    shareAuthor(left, right)
+    haveCommonAuthor(left, right)
   );
 }
 
@@ -40,7 +40,7 @@ function listConfirmedMembers(members: readonly SeriesEvidence[]): SeriesEvidenc
   const firstVolumes = members.filter((member) => {
     if (member.basis !== 'unnumbered') return false;
     const indexes = confirmed
-      .filter((other) => shareAuthor(member, other))
+      .filter((other) => haveCommonAuthor(member, other))
       .map(({ index }) => index ?? 0);
     return !indexes.includes(1) && indexes.some((index) => index > 1 && !isYear(index));
   });

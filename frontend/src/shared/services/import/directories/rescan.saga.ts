@@ -8,6 +8,7 @@ import { appForegrounded } from '../../../store/app.actions';
 import type { AppServices } from '../../app-services';
 import { rescanRequested } from '../import.actions';
 import { rescanFinished } from '../import.slice';
+import { describeDirectory } from '../origins/origin-provider';
 import { createDirectoryLister } from '../origins/origin-providers';
 import { getAccessFailure } from '../pipeline/import-errors';
 import { enqueueChanges } from './enqueue-scan';
@@ -15,14 +16,7 @@ import { scanEntry } from './scan-entries';
 
 async function rescanDirectory(services: AppServices, directory: WatchedDirectory): Promise<void> {
   const { id: directoryId, name, origin } = directory;
-  const root = {
-    uri: origin.uri,
-    name,
-    isDirectory: true,
-    mimeType: null,
-    sizeBytes: null,
-    modifiedAt: null,
-  };
+  const root = describeDirectory({ uri: origin.uri, name });
   await scanEntry(root, {
     originBase: origin,
     listDirectory: createDirectoryLister(services),

@@ -29,3 +29,7 @@ export interface OriginProvider {
     signal?: AbortSignal,
   ): Promise<OriginEntry[]>;
 }
+
+export function describeDirectory({ uri, name }: Pick<DocumentEntry, 'uri' | 'name'>): OriginEntry {
+  return { uri, name, isDirectory: true, mimeType: null, sizeBytes: null, modifiedAt: null };
+}

@@ -1,12 +1,12 @@
-import { findMatchingItems } from '../../../database/queries/import.queries';
+import { findMatchingItems, listStartedJobs } from '../../../database/queries/import.queries';
 import {
   type JobTargets,
   updateImportJobs,
 } from '../../../database/repositories/import-job.repository';
 import { getItemFilePath, STORAGE_DIRECTORIES } from '../../../domain/storage-paths';
 import type { AppServices } from '../../app-services';
+import { removeUnusedCover } from '../../items/cover.service';
 import { runWithItemFileLock } from '../../items/item-file-lock';
-import { removeUnusedCover } from '../../metadata/item-covers';
 
 /** Holds only the temporary files of running jobs. */
 const JOB_DIRECTORY = `${STORAGE_DIRECTORIES.incoming}/import`;
@@ -41,12 +41,7 @@ export function removeUnusedTargets(
 /** Undoes the file operations of jobs that a previous process left running, and queues them again. */
 export async function recoverInterruptedJobs(services: AppServices): Promise<void> {
   const { adapters, database } = services;
-  const jobs = await database.db
-    .selectFrom('importJobs')
-    .select(['id', 'targets'])
-    .where('groupName', '=', 'pending')
-    .where('state', '<>', 'queued')
-    .execute();
+  const jobs = await listStartedJobs(database.db);
   await adapters.fileStorage.removePath({ path: JOB_DIRECTORY });
   for (const { id, targets } of jobs) {
     if (targets !== null)

@@ -3,7 +3,7 @@ import { EngineError } from '@endleaf/contracts/engine/engine-error';
 import type { ItemFormat } from '@endleaf/contracts/item';
 import type { ImportOrigin } from '../../../domain/import/import-job';
 import { createCalibreOriginKey } from '../../../domain/import/origin-keys';
-import type { StoredFile } from '../../engine/engine-connection';
+import type { StoredFile } from '../../../domain/storage-paths';
 import { ORIGIN_PROVIDERS } from '../origins/origin-providers';
 import { getImportErrorCode } from './import-errors';
 import type { JobContext } from './job-context';

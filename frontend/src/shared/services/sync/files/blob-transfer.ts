@@ -58,11 +58,11 @@ export async function uploadBlob(
   return account;
 }
 
-/** Downloads to a temporary path, verifies the hash, and lets `moveIntoPlace` take the file. */
+/** Downloads to a temporary path, verifies the hash, and lets `commitFile` take the file. */
 export async function downloadBlob(
   context: TransferContext,
   transfer: Omit<BlobTransfer, 'path'>,
-  moveIntoPlace: (sourcePath: string) => Promise<void>,
+  commitFile: (sourcePath: string) => Promise<void>,
 ): Promise<void> {
   const { fileStorage, fileTransfer, generateUuid } = context.services.adapters;
   const path = `${PARTIAL_DOWNLOAD_DIRECTORY}/${generateUuid()}`;
@@ -73,7 +73,7 @@ export async function downloadBlob(
     if ((await fileStorage.computeFileHash({ path })) !== transfer.hash)
       throw new BackendError('hashMismatch');
     assertNotAborted(context.signal);
-    await moveIntoPlace(path);
+    await commitFile(path);
   } catch (error) {
     await fileStorage.removePath({ path });
     throw error;

@@ -6,8 +6,8 @@ import {
 } from '../../../database/repositories/sync-blob.repository';
 import type { Item } from '../../../domain/item';
 import { BackendError, hasErrorCode } from '../../account/backend-error';
+import { removeUnusedCover } from '../../items/cover.service';
 import { runWithItemFileLock } from '../../items/item-file-lock';
-import { removeUnusedCover } from '../../metadata/item-covers';
 import { type TransferContext, writeUnlessAborted } from '../sync-context';
 import { downloadBlob } from './blob-transfer';
 import { runConcurrently } from './run-concurrently';
@@ -47,11 +47,13 @@ export async function downloadPendingCovers(context: TransferContext): Promise<v
           storedCovers.push(cover);
       },
     );
-    await writeUnlessAborted(context, (write) => completeCoverDownloads(write, storedCovers));
+    await writeUnlessAborted(context, (writeContext) =>
+      completeCoverDownloads(writeContext, storedCovers),
+    );
   }
-  await writeUnlessAborted(context, async (write) => {
-    for (const coverHash of await takeReplacedCovers(write))
-      await removeUnusedCover(services, write, coverHash);
+  await writeUnlessAborted(context, async (writeContext) => {
+    for (const coverHash of await takeReplacedCovers(writeContext))
+      await removeUnusedCover(services, writeContext, coverHash);
   });
 }
 

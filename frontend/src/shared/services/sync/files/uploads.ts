@@ -107,15 +107,15 @@ class UploadPass {
       this.options.rejectedHashes.add(blob.hash);
       return 'error';
     }
-    await writeUnlessAborted(this.context, (write) => storeUploadedBlob(write, blob));
+    await writeUnlessAborted(this.context, (writeContext) => storeUploadedBlob(writeContext, blob));
     return 'synced';
   }
 
   private async sendFile(file: ItemBlob): Promise<void> {
     const { services, signal } = this.context;
     const setSyncState = (syncState: SyncState): Promise<void> =>
-      services.database.write((write) =>
-        setItemSyncState(write, { itemId: file.itemId, syncState }),
+      services.database.write((writeContext) =>
+        setItemSyncState(writeContext, { itemId: file.itemId, syncState }),
       );
     await setSyncState('uploading');
     try {

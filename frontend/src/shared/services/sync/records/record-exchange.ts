@@ -48,7 +48,9 @@ export class RecordExchange {
       await this.pullPages(context);
     } catch (error) {
       if (!hasErrorCode(error, 'cursorInvalid')) throw error;
-      await writeUnlessAborted(context, (write) => linkLibrary(write, context.account));
+      await writeUnlessAborted(context, (writeContext) =>
+        linkLibrary(writeContext, context.account),
+      );
       await this.pullPages(context);
     }
   }
@@ -60,7 +62,7 @@ export class RecordExchange {
       // Two edits of one record in consecutive batches must not be clamped to the same time.
       serverTime = Math.max(this.serverTime, serverTime + 1);
       const range = { afterSequence, serverTime };
-      return writeUnlessAborted(context, (write) => preparePushBatch(write, range));
+      return writeUnlessAborted(context, (writeContext) => preparePushBatch(writeContext, range));
     };
     let rejectedCount = 0;
     let batch = await prepareBatch(0);
@@ -74,10 +76,10 @@ export class RecordExchange {
     }
 
     const { hasBlobChanges } = this;
-    const lastSyncAt = await writeUnlessAborted(context, async (write) => {
-      if (hasBlobChanges) await reconcileSyncStates(write);
-      await updateSyncLink(write, { lastSyncAt: write.now });
-      return write.now;
+    const lastSyncAt = await writeUnlessAborted(context, async (writeContext) => {
+      if (hasBlobChanges) await reconcileSyncStates(writeContext);
+      await updateSyncLink(writeContext, { lastSyncAt: writeContext.now });
+      return writeContext.now;
     });
     this.hasBlobChanges = false;
     return { lastSyncAt, hasBlobChanges, rejectedCount };
@@ -110,9 +112,9 @@ export class RecordExchange {
     response: SyncResponse,
     completedSequences: number[] = [],
   ): Promise<void> {
-    await writeUnlessAborted(context, async (write) => {
-      await removeOutboxEntries(write, completedSequences);
-      await applySyncResponse(write, response);
+    await writeUnlessAborted(context, async (writeContext) => {
+      await removeOutboxEntries(writeContext, completedSequences);
+      await applySyncResponse(writeContext, response);
       this.hasBlobChanges ||=
         response.blobs.length > 0 || response.records.some(({ entity }) => entity === 'item');
     });

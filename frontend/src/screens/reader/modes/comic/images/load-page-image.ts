@@ -6,10 +6,10 @@ import {
 import type { Rect, Size } from '@endleaf/contracts/geometry';
 import { type SkData, Skia } from '@shopify/react-native-skia';
 import { imageSize } from 'image-size';
+import type { StoredFile } from '../../../../../shared/domain/storage-paths';
 import type { AppServices } from '../../../../../shared/services/app-services';
 import type { ComicSession } from '../../../../../shared/services/comic/comic-session';
 import type { PageRequest } from '../../../../../shared/services/comic/page-cache';
-import type { StoredFile } from '../../../../../shared/services/engine/engine-connection';
 
 /** Hermes implements it, but React Native's types omit it. */
 declare function atob(base64: string): string;

@@ -1,10 +1,6 @@
 import { EngineError } from '@endleaf/contracts/engine/engine-error';
-import {
-  type ArchiveOptions,
-  type ComicArchive,
-  getArchiveFile,
-  getPagePath,
-} from '../../comic-archive';
+import { getItemFile } from '../../../../domain/item';
+import { type ArchiveOptions, type ComicArchive, getPagePath } from '../../comic-archive';
 
 /** Keeps lettering sharp when one panel of a three-column page fills a phone's screen. */
 const PAGE_DIMENSION = 2800;
@@ -16,7 +12,7 @@ async function loadPageCount({ services, item, password }: ArchiveOptions): Prom
   const { contentInfo } = await services.engine.runJob({
     name: 'analyzeFile',
     parameters: { format: item.format, password },
-    file: getArchiveFile(item),
+    file: getItemFile(item),
     lane: 'interactive',
   });
   if (contentInfo.pageCount) return contentInfo.pageCount;
@@ -34,7 +30,7 @@ export async function openPdfComicArchive(options: ArchiveOptions): Promise<Comi
     const { base64 } = await services.engine.runJob({
       name: 'renderPdfPage',
       parameters: { pageIndex, maxDimension, password },
-      file: getArchiveFile(item),
+      file: getItemFile(item),
       lane: 'interactive',
       signal,
     });

@@ -1,9 +1,5 @@
-import {
-  type ArchiveOptions,
-  type ComicArchive,
-  getArchiveFile,
-  getPagePath,
-} from '../../comic-archive';
+import { getItemFile } from '../../../../domain/item';
+import { type ArchiveOptions, type ComicArchive, getPagePath } from '../../comic-archive';
 import { getPageEntry, loadComicIndex } from '../../comic-index.service';
 
 export async function openRarComicArchive({
@@ -24,7 +20,7 @@ export async function openRarComicArchive({
           layout,
           entryIndices: pageIndices.map((pageIndex) => getPageEntry(index, pageIndex).entryIndex),
         },
-        file: getArchiveFile(item),
+        file: getItemFile(item),
         lane: 'interactive',
         signal,
         onOutput(output) {

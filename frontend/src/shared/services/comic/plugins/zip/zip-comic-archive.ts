@@ -1,9 +1,5 @@
-import {
-  type ArchiveOptions,
-  type ComicArchive,
-  getArchiveFile,
-  getPagePath,
-} from '../../comic-archive';
+import { getItemFile } from '../../../../domain/item';
+import { type ArchiveOptions, type ComicArchive, getPagePath } from '../../comic-archive';
 import { getPageEntry, loadComicIndex } from '../../comic-index.service';
 
 export async function openZipComicArchive({
@@ -47,7 +43,7 @@ export async function openZipComicArchive({
         await services.engine.runJob({
           name: 'extractZipEntry',
           parameters: { entryIndex },
-          file: getArchiveFile(item),
+          file: getItemFile(item),
           lane: 'interactive',
           signal,
           onOutput: ({ base64 }) =>

@@ -2,8 +2,9 @@ import { findSidecars, isSystemName } from '../../../../domain/import/directory-
 import { getExtension, getFormatByFileName } from '../../../../domain/import/file-format';
 import { SourceError } from '../../../../domain/sources/source';
 import { createDirectoryEntry, type SourceEntry } from '../../../../domain/sources/source-entry';
-import { decodeUrlComponent, getOrigin } from '../../../../domain/sources/source-urls';
+import { getOrigin } from '../../../../domain/sources/source-urls';
 import { createUrlOriginKey } from '../../../../domain/sources/link-tokens';
+import { decodeUrlComponent } from '../../../../domain/text/decode-url-component';
 import { createTitleSortKey } from '../../../../domain/text/sort-keys';
 import { classifyUnexpectedBody } from '../../http/request-failures';
 import { getText, listChildren, parseXmlDocument, type XmlNode } from '../parse-document';
