@@ -1,5 +1,4 @@
 import type { ItemFormat } from '@endleaf/contracts/item';
-import type { FileStorage } from '../bridge/file-storage';
 
 /** Every top-level directory of `FileStorage`. */
 export const STORAGE_DIRECTORIES = {
