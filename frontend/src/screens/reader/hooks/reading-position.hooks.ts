@@ -86,7 +86,7 @@ export function useReadingPosition({
     },
     [goTo, tracked],
   );
-  useRemotePositionOffer({ itemId, storedPosition, onAccept: requestLocator });
+  useRemotePositionOffer({ itemId, storedPosition, location, onAccept: requestLocator });
 
   // Listening moves the stored position while this screen is covered.
   useEffect(() => {

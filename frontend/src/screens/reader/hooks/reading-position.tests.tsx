@@ -45,11 +45,13 @@ async function renderOffer() {
   );
   act(() => reportLocation('scroll', 'local'));
   const position = { itemId, locator: 'remote', percent: 60, deviceId: 'other', updatedAt: 2 };
-  await database.write((context) => storeReadingPosition(context, position));
+  const receivePosition = (changes) =>
+    database.write((context) => storeReadingPosition(context, { ...position, ...changes }));
+  await receivePosition({});
   const getNotice = () => selectCurrentNotice(store.getState());
   await waitFor(() => expect(getNotice()?.message).toContain('60%'));
   const getLocator = async () => (await getReadingPosition(database.db, { itemId })).locator;
-  return { result, unmount, store, getNotice, getLocator };
+  return { result, unmount, store, getNotice, getLocator, receivePosition };
 }
 
 test.each(['pending', 'saved'])(
@@ -68,4 +70,12 @@ test('closing the reader withdraws the offer', async () => {
   const { unmount, getNotice } = await renderOffer();
   unmount();
   expect(getNotice()).toBeNull();
+});
+
+test('a position on the current page is not offered', async () => {
+  const { getNotice, getLocator, receivePosition } = await renderOffer();
+  const previousNotice = getNotice();
+  await receivePosition({ locator: 'nearby', percent: 9.8, updatedAt: 3 });
+  expect(await getLocator()).toBe('nearby');
+  expect(getNotice()).toBe(previousNotice);
 });

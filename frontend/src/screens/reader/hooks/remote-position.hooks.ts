@@ -1,3 +1,4 @@
+import type { ReaderLocation } from '@endleaf/contracts/engine/reader';
 import type { ReadingPosition } from '@endleaf/contracts/reading';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,11 +16,24 @@ import {
   selectAcceptedPosition,
 } from '../../../shared/services/sync/sync.slice';
 
+/** The same page starts slightly earlier in another device's layout. */
+const SAME_PAGE_TOLERANCE_PERCENT = 0.5;
+
 interface RemotePositionOptions {
   itemId: string;
   /** The position that was stored when the reader opened. It is never offered. */
   storedPosition: ReadingPosition | null;
+  location: ReaderLocation | null;
   onAccept: (locator: string) => void;
+}
+
+function isSamePage(position: ReadingPosition, location: ReaderLocation | null): boolean {
+  if (!location) return false;
+  const difference = location.percent - position.percent;
+  return (
+    position.locator === location.locator ||
+    (difference >= 0 && difference < SAME_PAGE_TOLERANCE_PERCENT)
+  );
 }
 
 /**
@@ -42,6 +56,7 @@ export function useRemotePositionOffer({ itemId, ...options }: RemotePositionOpt
       if (!isMounted || !position?.locator || position.deviceId === deviceId) return;
       if (position.updatedAt === knownUpdatedAt) return;
       knownUpdatedAt = position.updatedAt;
+      if (isSamePage(position, latestOptions.current.location)) return;
       const { payload } = store.dispatch(
         noticeShown({
           message: t('message', { percent: Math.round(position.percent) }),
