@@ -1,4 +1,6 @@
 import type { Page } from '@playwright/test';
+import { tapPageEdge } from '../support/book-actions';
+import { importFiles } from '../support/import-files';
 import {
   getCollectionCell,
   getItemCell,
@@ -10,6 +12,7 @@ import {
   tapButton,
 } from '../support/library-actions';
 import { expect, openTab, querySql, restartApp, test } from '../support/preview-test';
+import { waitForReader } from '../support/reader-actions';
 
 const SEEDS = [
   { title: 'The Salt Road', authors: ['Mara Voss'], ageDays: 1, percent: 40 },
@@ -135,6 +138,18 @@ test('the alphabet index reaches unloaded items, and a covered library keeps its
   await expect.poll(() => countCachedEntries(page)).toBe(0);
   await openTab(page, 'Library');
   await expect(getItemCell(page, 'Worth Abbey')).toBeInViewport();
+});
+
+test('the library takes its new order while the reader still covers it', async ({ page }) => {
+  await importFiles(page, [{ name: 'Tides.txt', buffer: Buffer.from('High water. '.repeat(900)) }]);
+  await seedItems(page, [{ title: 'Newer' }]);
+  const titles = page.getByTestId('cell-title');
+  await expect(titles).toHaveText(['Newer', 'Tides']);
+  await getItemCell(page, 'Tides').tap();
+  await waitForReader(page);
+  await expect(titles).toHaveText(['Tides', 'Newer']);
+  await tapPageEdge(page, 'right');
+  await expect(page.getByText('Continue reading')).toBeAttached();
 });
 
 test('in landscape, a row of results is fully visible, and no title is repeated below itself', async ({

@@ -43,6 +43,7 @@ export async function setReadStatus(
   const updatedAt = getNextTimestamp(context.now, previous?.updatedAt);
   await storeReadStatuses(context, [{ itemId, status, updatedAt }]);
   await markForSync(context, { entity: 'readStatus', keys: [itemId] });
+  context.reportChange('listOrder');
 }
 
 /** Saves the result of the user's navigation. An unread item becomes `reading`. */
