@@ -20,7 +20,10 @@ import {
 } from '../../shared/components/status-view/status-view.component';
 import { SearchField } from '../../shared/components/text-field/search-field.component';
 import { useFocusedQueryOptions, useRetainedData } from '../../shared/context/focused-query.hooks';
-import type { CollectionSummary } from '../../shared/domain/library/collection';
+import {
+  type CollectionSummary,
+  MIN_BROWSED_ITEM_COUNTS,
+} from '../../shared/domain/library/collection';
 import {
   useGetFacetPageQuery,
   useListFacetSectionsQuery,
@@ -42,7 +45,7 @@ export function CollectionBrowserScreen({
   const { fontScale } = useListMetrics();
   const { columnCount, cardWidth } = useCardColumns();
   const [searchText, setSearchText] = useState('');
-  const query = { facet, searchText };
+  const query = { facet, searchText, minItemCount: MIN_BROWSED_ITEM_COUNTS[facet] };
   const { range, setVisibleIndex } = usePageRange(query, columnCount);
   const options = useFocusedQueryOptions();
   const result = useGetFacetPageQuery({ ...query, ...range }, options);

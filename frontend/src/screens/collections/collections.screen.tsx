@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Drama from 'lucide-react-native/icons/drama';
 import Plus from 'lucide-react-native/icons/plus';
 import Tags from 'lucide-react-native/icons/tags';
 import Users from 'lucide-react-native/icons/users';
@@ -40,7 +41,12 @@ const OverviewSections = memo(function OverviewSections({
   const openCollection = useOpenCollection();
   const { isOrganizingEnabled } = usePreferences(generalPreferences).values;
   const { cardWidth } = useCardColumns();
-  const { userCollections, authorCount, tagCount } = overview;
+  const { userCollections } = overview;
+  const browseRows = [
+    { facet: 'author', icon: Users, count: overview.authorCount },
+    { facet: 'genre', icon: Drama, count: overview.genreCount },
+    { facet: 'tag', icon: Tags, count: overview.tagCount },
+  ] as const;
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <CollectionSection title={t('yours')}>
@@ -81,18 +87,15 @@ const OverviewSections = memo(function OverviewSections({
       )}
       <CollectionSection title={t('browse')}>
         <View style={styles.inset}>
-          <ListRow
-            icon={Users}
-            label={t('facets.author')}
-            value={String(authorCount)}
-            onPress={() => navigation.navigate('CollectionBrowser', { facet: 'author' })}
-          />
-          <ListRow
-            icon={Tags}
-            label={t('facets.tag')}
-            value={String(tagCount)}
-            onPress={() => navigation.navigate('CollectionBrowser', { facet: 'tag' })}
-          />
+          {browseRows.map(({ facet, icon, count }) => (
+            <ListRow
+              key={facet}
+              icon={icon}
+              label={t(`facets.${facet}`)}
+              value={String(count)}
+              onPress={() => navigation.navigate('CollectionBrowser', { facet })}
+            />
+          ))}
           {isOrganizingEnabled && <HiddenCollections collections={overview.hiddenCollections} />}
         </View>
       </CollectionSection>

@@ -52,6 +52,7 @@ test('automatic collections exist from 2 volumes and from 5 items of a genre', a
   expect(await getCollectionOverview(db, { now })).toMatchObject({
     series: { entries: [] },
     genre: { entries: [] },
+    genreCount: 1,
   });
 });
 

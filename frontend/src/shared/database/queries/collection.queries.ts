@@ -8,6 +8,7 @@ import {
   type CollectionSummary,
   createCollectionQuery,
   type FacetCollection,
+  MIN_BROWSED_ITEM_COUNTS,
   MIN_ITEM_COUNTS,
   MOSAIC_COVER_COUNT,
 } from '../../domain/library/collection';
@@ -34,6 +35,7 @@ export interface CollectionOverview {
   genre: ListPage<CollectionSummary>;
   hiddenCollections: FacetCollection[];
   authorCount: number;
+  genreCount: number;
   tagCount: number;
 }
 
@@ -111,6 +113,10 @@ export async function getCollectionOverview(
     genre: await getFacetPage(db, { facet: 'genre', ...OVERVIEW_RANGE }),
     hiddenCollections: hiddenGroups.flat(),
     authorCount: await countFacetCollections(db, { facet: 'author' }),
+    genreCount: await countFacetCollections(db, {
+      facet: 'genre',
+      minItemCount: MIN_BROWSED_ITEM_COUNTS.genre,
+    }),
     tagCount: await countFacetCollections(db, { facet: 'tag' }),
   };
 }

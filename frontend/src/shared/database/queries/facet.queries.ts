@@ -24,6 +24,8 @@ export interface FacetQuery {
   isHidden?: boolean;
   /** Selects one value, whatever its size and visibility. */
   key?: string;
+  /** The default is the size at which a value becomes an automatic collection. */
+  minItemCount?: number;
   /** Orders series by their latest activity, and other values by size, instead of by name. */
   isRanked?: boolean;
 }
@@ -45,6 +47,7 @@ function compileFacetSource({
   searchText,
   isHidden = false,
   key,
+  minItemCount = MIN_ITEM_COUNTS[facet],
 }: FacetQuery): RawBuilder<unknown> {
   const values =
     facet === 'series'
@@ -63,7 +66,7 @@ function compileFacetSource({
       (${override} = substr(facetValue.key, 1, instr(facetValue.key, '~') - 1)),
       0) AS isHidden
     FROM (${values}) AS facetValue
-  ) WHERE ${key === undefined ? sql`itemCount >= ${MIN_ITEM_COUNTS[facet]} AND isHidden = ${Number(isHidden)}` : sql`key = ${key}`}`;
+  ) WHERE ${key === undefined ? sql`itemCount >= ${minItemCount} AND isHidden = ${Number(isHidden)}` : sql`key = ${key}`}`;
 }
 
 export async function listFacetCollections(

@@ -7,6 +7,9 @@ import type { LibraryQuery } from './library-query';
 /** The number of items from which a facet value is listed as a collection. */
 export const MIN_ITEM_COUNTS: Record<Facet, number> = { series: 2, genre: 5, author: 1, tag: 1 };
 
+/** Browsing omits series of one item, because nearly every comic has a series. */
+export const MIN_BROWSED_ITEM_COUNTS: Record<Facet, number> = { ...MIN_ITEM_COUNTS, genre: 1 };
+
 /** The facets whose values become automatic collections. */
 export const AUTOMATIC_FACETS = ['series', 'genre'] as const;
 
