@@ -2,6 +2,7 @@
 import { watch } from 'node:fs';
 import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
+import { loadSampleFiles } from '../sample-library/load-sample-files';
 import { startPreviewServer } from '../server/preview-server';
 import { buildEngine, ROOT_DIRECTORY, spawnExpo } from './expo-cli';
 
@@ -30,6 +31,8 @@ async function waitForMetro(): Promise<void> {
 }
 
 async function startPreview(): Promise<void> {
+  // On demand, the generation can exceed the app's timeout for the first request to a sample server.
+  void loadSampleFiles();
   await buildEngine();
   watchEngineSources();
   const metro = spawnExpo('dev', ['start', '--localhost', '--port', new URL(METRO_URL).port]);
