@@ -4,7 +4,7 @@ import type { JobContext } from '../jobs/job.types';
 import { readOpfFields } from '../metadata/opf-fields';
 import { findElements } from '../metadata/xml';
 import { createEpubCover } from './epub-cover';
-import { type EpubPackage, openEpubArchive, readEpubPackage, readXmlEntry } from './epub-package';
+import { type EpubPackage, readEpubPackage, readXmlEntry } from './epub-package';
 
 /** Every DRM scheme encrypts the reading order. Font obfuscation lists only fonts. */
 async function isCopyProtected({ findEntry, spine }: EpubPackage): Promise<boolean> {
@@ -18,7 +18,7 @@ async function isCopyProtected({ findEntry, spine }: EpubPackage): Promise<boole
 }
 
 export async function analyzeEpub(context: JobContext): Promise<FileFacts> {
-  const book = await readEpubPackage(await openEpubArchive(context.file));
+  const book = await readEpubPackage(context.file);
   if (await isCopyProtected(book))
     throw new EngineError('copyProtected', 'EPUB spine is encrypted');
   return {

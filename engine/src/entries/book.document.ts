@@ -1,10 +1,10 @@
 import type { BookAppearance, BookContract } from '@endleaf/contracts/engine/book';
-import { createPrefetchingReader } from '../book/epub/prefetching-reader';
 import { openBook } from '../book/model/open-book';
 import { BookSession } from '../book/session/book-session';
 import documentCss from '../book/session/document.css';
 import { ReaderFonts } from '../book/view/reader-fonts';
 import { connectDocument } from '../host/connect-document';
+import { createPrefetchingReader } from '../host/prefetching-reader';
 
 function applyDocumentAppearance({ colors, insets }: BookAppearance): void {
   const { style } = document.documentElement;

@@ -1,7 +1,7 @@
+import { createEntryFinder } from '../../archive/epub-paths';
 import { listZipEntries, readZipEntry, type ZipEntry } from '../../archive/zip-reader';
+import { createPrefetchingReader } from '../../host/prefetching-reader';
 import type { RangeReader } from '../../host/range-reader';
-import { getPathKey } from './epub-paths';
-import { createPrefetchingReader } from './prefetching-reader';
 
 export interface EpubArchive {
   getSize(path: string): number;
@@ -25,12 +25,7 @@ const PREFETCHED_ENTRY_BYTES = { min: 16 * 1024, max: 4 * 1024 * 1024 };
 export async function openEpubArchive(file: RangeReader): Promise<EpubArchive> {
   const reader = createPrefetchingReader(file);
   const entries = await listZipEntries(reader);
-  const entriesByPath = new Map([
-    ...entries.map((entry) => [getPathKey(entry.filename), entry] as const),
-    ...entries.map((entry) => [entry.filename, entry] as const),
-  ]);
-  const findEntry = (path: string): ZipEntry | undefined =>
-    entriesByPath.get(path) ?? entriesByPath.get(getPathKey(path));
+  const findEntry = createEntryFinder(entries);
 
   function readBytes(entry: ZipEntry): ReturnType<EpubArchive['readEntry']> {
     const { offset, compressedSize } = entry;

@@ -1,11 +1,11 @@
 import { EngineError } from '@endleaf/contracts/engine/engine-error';
 import { EPUB, type SpineSection, type TocItem } from 'foliate-js/epub.js';
+import { getPathKey } from '../../archive/epub-paths';
 import type { RangeReader } from '../../host/range-reader';
 import { decodeXml } from '../../metadata/decode-xml';
 import type { Book, BookContentsEntry, BookSection } from '../model/book.types';
 import { SectionText } from '../model/section-text';
 import { openEpubArchive } from './epub-archive';
-import { getPathKey } from './epub-paths';
 import { createCfi, createSectionFinder, resolveEpubLocator } from './epub-locators';
 import { expandFencedMath } from './legacy-mathml';
 import { createImageDocument, parseSection, repairXml } from './parse-section';

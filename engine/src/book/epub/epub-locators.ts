@@ -8,9 +8,9 @@ import {
   type ParsedCfi,
   toRange,
 } from 'foliate-js/epubcfi.js';
+import { getPathKey } from '../../archive/epub-paths';
 import type { Book } from '../model/book.types';
 import type { SectionText, TextSpan } from '../model/section-text';
-import { getPathKey } from './epub-paths';
 
 function getCommonPath(cfi: ParsedCfi): CfiPath {
   return 'parent' in cfi ? cfi.parent : cfi;

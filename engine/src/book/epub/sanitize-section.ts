@@ -1,4 +1,4 @@
-import { isExternalUrl, resolveReference } from './epub-paths';
+import { isExternalUrl, resolveReference } from '../../archive/epub-paths';
 
 /** The archive path of the image, medium or style sheet that a view loads into the element. */
 export const RESOURCE_ATTRIBUTE = 'data-endleaf-resource';

@@ -5,9 +5,9 @@ import type {
   BookMarks,
 } from '@endleaf/contracts/engine/book';
 import type { LocationChange, ReaderLocation } from '@endleaf/contracts/engine/reader';
+import { isExternalUrl } from '../../archive/epub-paths';
 import { createExcerpt, EXCERPT_LENGTH } from '../../text/excerpts';
 import type { DocumentHost } from '../../host/connect-document';
-import { isExternalUrl } from '../epub/epub-paths';
 import { extractFootnote, isNoteReference } from '../epub/footnotes';
 import { LINK_ATTRIBUTE } from '../epub/sanitize-section';
 import { ImageViewer } from '../input/image-viewer';

@@ -1,8 +1,8 @@
 import { LIMITS } from '@endleaf/contracts/limits';
+import { resolveReference } from '../../archive/epub-paths';
 import { encodeBase64 } from '../../host/base64';
 import { readImageDimensions } from '../../images/decode-image';
 import { decodeXml } from '../../metadata/decode-xml';
-import { resolveReference } from '../epub/epub-paths';
 import type { Book, BookResource } from '../model/book.types';
 import { rewritePublisherCss } from './publisher-css';
 

@@ -1,4 +1,4 @@
-import { isExternalUrl, resolveReference } from '../epub/epub-paths';
+import { isExternalUrl, resolveReference } from '../../archive/epub-paths';
 
 /** Matches the form that `rewritePublisherCss` gives to a URL in the archive. */
 export const ARCHIVE_URL_PATTERN = /url\("archive:([^"]*)"\)/g;

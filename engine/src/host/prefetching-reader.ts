@@ -1,6 +1,6 @@
 import type { FileRange } from '@endleaf/contracts/engine/book';
-import { decodeBase64 } from '../../host/base64';
-import type { RangeReader } from '../../host/range-reader';
+import { decodeBase64 } from './base64';
+import type { RangeReader } from './range-reader';
 
 export interface PrefetchingReader extends RangeReader {
   /** Starts one read that serves all reads inside its range, until the returned function is called. */
@@ -23,8 +23,9 @@ export function createPrefetchingReader(
     const range = [...ranges].find(
       ({ start, end }) => start <= offset && Math.min(offset + length, file.sizeBytes) <= end,
     );
+    // A copy, because pdf.js detaches the buffers that it receives.
     return range
-      ? (await range.bytes).subarray(offset - range.start, offset - range.start + length)
+      ? (await range.bytes).slice(offset - range.start, offset - range.start + length)
       : file.readBytes(offset, length);
   };
 
