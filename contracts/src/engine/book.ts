@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import {
   contentsEntrySchema,
+  highlightMarkSchema,
   locationChangeSchema,
   searchMatchSchema,
   textSelectionSchema,
@@ -42,10 +43,7 @@ const bookAppearanceSchema = z.object({
 export type BookAppearance = z.infer<typeof bookAppearanceSchema>;
 
 const bookMarksSchema = z.object({
-  /** `color` has the form `#RRGGBB`. */
-  highlights: z.array(
-    z.object({ id: z.string(), locator: z.string(), color: z.string(), hasNote: z.boolean() }),
-  ),
+  highlights: z.array(highlightMarkSchema),
   bookmarkLocators: z.array(z.string()).readonly(),
 });
 export type BookMarks = z.infer<typeof bookMarksSchema>;
@@ -67,7 +65,7 @@ const footnoteSchema = z.object({
 });
 export type Footnote = z.infer<typeof footnoteSchema>;
 
-const bookTargetSchema = z.union([
+export const bookTargetSchema = z.union([
   z.object({ locator: z.string() }),
   z.object({ percent: z.number() }),
 ]);

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import {
   contentsEntrySchema,
+  highlightMarkSchema,
   locationChangeSchema,
   searchMatchSchema,
   textSelectionSchema,
@@ -20,14 +21,6 @@ const pdfAppearanceSchema = z.object({
 });
 export type PdfAppearance = z.infer<typeof pdfAppearanceSchema>;
 export type PdfPageTheme = NonNullable<PdfAppearance['pageTheme']>;
-
-const pdfHighlightSchema = z.object({
-  id: z.string(),
-  locator: z.string(),
-  color: z.string(),
-  hasNote: z.boolean(),
-});
-export type PdfHighlight = z.infer<typeof pdfHighlightSchema>;
 
 export const pdfStructureSchema = z.object({
   outline: z.array(contentsEntrySchema),
@@ -74,7 +67,7 @@ export const pdfContract = {
     },
     readStructure: { parameters: noParameters, result: pdfStructureSchema },
     setAppearance: { parameters: pdfAppearanceSchema, result: z.void() },
-    setHighlights: { parameters: z.array(pdfHighlightSchema), result: z.void() },
+    setHighlights: { parameters: z.array(highlightMarkSchema), result: z.void() },
     goTo: { parameters: z.object({ locator: z.string() }), result: z.void() },
     turnPage: { parameters: z.object({ step: z.literal([1, -1]) }), result: z.void() },
     clearSelection: { parameters: noParameters, result: z.void() },

@@ -61,6 +61,9 @@ export const textSelectionSchema = z.object({
 });
 export type TextSelection = z.infer<typeof textSelectionSchema>;
 
+/** The result list shows no more than this. Every match is still marked on its page. */
+export const MAX_LISTED_MATCH_COUNT = 500;
+
 export const searchMatchSchema = z.object({
   locator: z.string(),
   sectionLabel: z.string(),
@@ -70,3 +73,12 @@ export const searchMatchSchema = z.object({
   textAfter: z.string(),
 });
 export type SearchMatch = z.infer<typeof searchMatchSchema>;
+
+export const highlightMarkSchema = z.object({
+  id: z.string(),
+  locator: z.string(),
+  /** In the form `#RRGGBB`. */
+  color: z.string(),
+  hasNote: z.boolean(),
+});
+export type HighlightMark = z.infer<typeof highlightMarkSchema>;

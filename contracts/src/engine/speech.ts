@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { bookSourceSchema } from './book';
+import { bookSourceSchema, bookTargetSchema } from './book';
 import { contentsEntrySchema } from './reader';
 import type { DocumentContract } from './rpc';
 
@@ -30,7 +30,7 @@ export const speechContract = {
       }),
     },
     findPosition: {
-      parameters: z.union([z.object({ locator: z.string() }), z.object({ percent: z.number() })]),
+      parameters: bookTargetSchema,
       result: textPositionSchema,
     },
     listSentences: {

@@ -2,7 +2,7 @@ import type { analysisJobs, FileFacts } from '@endleaf/contracts/engine/analysis
 import { EngineError, getEngineErrorCode } from '@endleaf/contracts/engine/engine-error';
 import type { ItemFormat } from '@endleaf/contracts/item';
 import { analyzeComic } from '../comic/analyze-comic';
-import { bufferFileHead } from '../host/range-reader';
+import { createPrefetchingReader } from '../host/prefetching-reader';
 import { createCoverThumbnail } from '../images/cover-thumbnail';
 import type { JobContext, JobHandlers } from '../jobs/job.types';
 import { parseOpfFields } from '../metadata/opf-fields';
@@ -37,10 +37,8 @@ export const analysisJobHandlers: JobHandlers<typeof analysisJobs> = {
   async analyzeFile({ format, password }, context) {
     const { sizeBytes } = context.file;
     if (sizeBytes === 0) throw new EngineError('emptyFile', 'File has sizeBytes=0');
-    const file = await bufferFileHead(
-      context.file,
-      sizeBytes <= SMALL_FILE_BYTES ? sizeBytes : HEAD_BYTES,
-    );
+    const file = createPrefetchingReader(context.file);
+    file.prefetchRange(0, sizeBytes <= SMALL_FILE_BYTES ? sizeBytes : HEAD_BYTES);
     const parser = await detectParser(file, format);
     try {
       return await runParser({ ...context, file }, parser, password);

@@ -1,4 +1,5 @@
 import { getEngineErrorCode } from '@endleaf/contracts/engine/engine-error';
+import type { Size } from '@endleaf/contracts/geometry';
 import { readZipEntry, type ZipEntry } from '../archive/zip-reader';
 import {
   COVER_MAX_HEIGHT,
@@ -6,7 +7,7 @@ import {
   createCoverThumbnail,
   encodeCoverThumbnail,
 } from '../images/cover-thumbnail';
-import { type ImageDimensions, readImageDimensions } from '../images/decode-image';
+import { readImageDimensions } from '../images/decode-image';
 import type { JobContext } from '../jobs/job.types';
 import { findElements } from '../metadata/xml';
 import type { EpubPackage } from './epub-package';
@@ -22,7 +23,7 @@ const IMAGE_REFERENCE_PATTERN =
   /<(?:\w+:)?(?:img|image)\b[^<>]*?[\s:](?:src|href)\s*=\s*(["'])(?!data:)([^<>]*?)\1/i;
 
 /** Rejects logos, ornaments and banners. */
-function hasCoverShape({ width, height }: ImageDimensions): boolean {
+function hasCoverShape({ width, height }: Size): boolean {
   return width >= MIN_COVER_WIDTH && height >= width * 1.1 && height <= width * 2;
 }
 

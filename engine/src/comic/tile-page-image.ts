@@ -1,5 +1,6 @@
 import type { TileRows } from '@endleaf/contracts/engine/comic-jobs';
 import { decodeImage } from '../images/decode-image';
+import { createWhiteCanvasContext } from '../images/white-canvas';
 import type { JobContext } from '../jobs/job.types';
 
 const TILE_JPEG_QUALITY = 0.92;
@@ -24,16 +25,14 @@ export async function tilePageImage(
     const tiles: TileRows[] = [];
     for (let y = 0; y < height; y += stride) {
       const tile = { y, height: Math.min(stride + TILE_OVERLAP_PIXELS, height - y) };
-      const canvas = new OffscreenCanvas(width, tile.height);
-      const canvasContext = canvas.getContext('2d', { willReadFrequently: true });
-      if (!canvasContext) throw new Error(`2D context unavailable: width=${width}`);
-      canvasContext.fillStyle = 'white';
-      canvasContext.fillRect(0, 0, width, tile.height);
-      canvasContext.imageSmoothingQuality = 'medium';
+      const canvasContext = createWhiteCanvasContext({ width, height: tile.height });
       canvasContext.drawImage(image, 0, -y, width, height);
       await context.emitOutput(
         tiles.length,
-        await canvas.convertToBlob({ type: 'image/jpeg', quality: TILE_JPEG_QUALITY }),
+        await canvasContext.canvas.convertToBlob({
+          type: 'image/jpeg',
+          quality: TILE_JPEG_QUALITY,
+        }),
       );
       tiles.push(tile);
     }

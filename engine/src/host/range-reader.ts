@@ -34,15 +34,3 @@ export function createRangeReader(
     },
   };
 }
-
-/** Reads the first `headBytes` once, and serves the ranges inside them without a round trip. */
-export async function bufferFileHead(file: RangeReader, headBytes: number): Promise<RangeReader> {
-  const head = await file.readBytes(0, headBytes);
-  return {
-    ...file,
-    readBytes: async (offset, length) =>
-      Math.min(offset + length, file.sizeBytes) <= head.length
-        ? head.slice(offset, offset + length)
-        : file.readBytes(offset, length),
-  };
-}

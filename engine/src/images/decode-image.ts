@@ -1,14 +1,10 @@
 import { EngineError } from '@endleaf/contracts/engine/engine-error';
+import type { Size } from '@endleaf/contracts/geometry';
 import { LIMITS } from '@endleaf/contracts/limits';
 import { imageSize } from 'image-size';
 
-export interface ImageDimensions {
-  width: number;
-  height: number;
-}
-
 /** Reads only the header. Throws `undecodableImage`. */
-export function readImageDimensions(bytes: Uint8Array): ImageDimensions {
+export function readImageDimensions(bytes: Uint8Array): Size {
   try {
     return imageSize(bytes);
   } catch (error) {

@@ -1,5 +1,6 @@
 import type { panelJobs } from '@endleaf/contracts/engine/panel-jobs';
 import { decodeImage } from '../images/decode-image';
+import { createWhiteCanvasContext } from '../images/white-canvas';
 import type { JobHandlers } from '../jobs/job.types';
 import { detectPanels } from './detect-panels';
 import { getAnalysisSize, type PageImage } from './page-image';
@@ -8,13 +9,7 @@ async function decodePage(bytes: Uint8Array<ArrayBuffer>): Promise<PageImage> {
   const bitmap = await decodeImage(bytes);
   try {
     const { width, height } = getAnalysisSize(bitmap);
-    const context = new OffscreenCanvas(width, height).getContext('2d', {
-      willReadFrequently: true,
-    });
-    if (!context) throw new Error(`2D context unavailable: width=${width}, height=${height}`);
-    context.fillStyle = 'white';
-    context.fillRect(0, 0, width, height);
-    context.imageSmoothingQuality = 'medium';
+    const context = createWhiteCanvasContext({ width, height });
     context.drawImage(bitmap, 0, 0, width, height);
     return { width, height, data: context.getImageData(0, 0, width, height).data };
   } finally {

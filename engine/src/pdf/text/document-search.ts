@@ -1,10 +1,9 @@
 import type { PdfMatch } from '@endleaf/contracts/engine/pdf';
+import { MAX_LISTED_MATCH_COUNT } from '@endleaf/contracts/engine/reader';
 import type { PdfSource } from '../pdf-source';
 import { type PageText, readPageText } from './text-runs';
 import { findPageMatches } from './text-search';
 
-/** The result list shows no more than this. Every match is still marked on its page. */
-const MAX_MATCH_COUNT = 500;
 /** Pages are requested in batches, so that the parser does not idle between round trips. */
 const BATCH_PAGE_COUNT = 4;
 const REPORT_INTERVAL_MS = 150;
@@ -28,7 +27,7 @@ export class DocumentSearch {
     reportMatches: (matches: PdfMatch[]) => Promise<void>,
   ): Promise<void> {
     const pendingMatches: PdfMatch[] = [];
-    let remainingCount = MAX_MATCH_COUNT;
+    let remainingCount = MAX_LISTED_MATCH_COUNT;
     let reportedAt = -Infinity;
     for (let start = 0; start < this.pageCount && remainingCount > 0; start += BATCH_PAGE_COUNT) {
       const length = Math.min(BATCH_PAGE_COUNT, this.pageCount - start);

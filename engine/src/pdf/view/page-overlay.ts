@@ -1,4 +1,4 @@
-import type { PdfHighlight } from '@endleaf/contracts/engine/pdf';
+import type { HighlightMark } from '@endleaf/contracts/engine/reader';
 import { denormalizeRect, type Rect, type Size } from '@endleaf/contracts/geometry';
 import { AnnotationType, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { getBoundingRect, getUncroppedRect, normalizeRect } from '../geometry';
@@ -8,7 +8,7 @@ import { createBox, positionElement } from './dom';
 import type { PageGeometry } from './page-geometry';
 import { PageTextLayer, SHEET_WIDTH } from './page-text-layer';
 
-export type PageHighlight = PdfHighlight & { rects: Rect[] };
+export type PageHighlight = HighlightMark & { rects: Rect[] };
 
 /** Something on a page that reacts to a tap. */
 export type TapTarget = { rects: Rect[] } & (

@@ -1,5 +1,5 @@
-import type { PdfHighlight } from '@endleaf/contracts/engine/pdf';
 import { parsePdfLocator } from '@endleaf/contracts/engine/pdf-locator';
+import type { HighlightMark } from '@endleaf/contracts/engine/reader';
 import type { DocumentViewport } from './document-viewport';
 import { getSelectedRange } from './dom';
 import type { PageHighlight } from './page-overlay';
@@ -49,7 +49,7 @@ export class PagePool {
       if (page.priority === priority) page.startTask(() => this.updatePages());
   }
 
-  setHighlights(highlights: readonly PdfHighlight[]): void {
+  setHighlights(highlights: readonly HighlightMark[]): void {
     const pageHighlights = highlights.flatMap((highlight) =>
       (parsePdfLocator(highlight.locator).regions ?? [])
         .filter(({ rects }) => rects.length > 0)

@@ -1,11 +1,11 @@
 import type {
   PdfAppearance,
   PdfContract,
-  PdfHighlight,
   PdfStructure,
   PdfViewportChange,
 } from '@endleaf/contracts/engine/pdf';
 import { formatPdfPosition, parsePdfLocator } from '@endleaf/contracts/engine/pdf-locator';
+import type { HighlightMark } from '@endleaf/contracts/engine/reader';
 import type { Point, Rect } from '@endleaf/contracts/geometry';
 import type { DocumentHost } from '../../host/connect-document';
 import { uniteRects } from '../geometry';
@@ -123,7 +123,7 @@ export class PdfReader {
     if (zoom !== previousZoom) void this.host.emitEvent('zoomChanged', zoom);
   }
 
-  setHighlights(highlights: readonly PdfHighlight[]): void {
+  setHighlights(highlights: readonly HighlightMark[]): void {
     this.pool.setHighlights(highlights);
   }
 

@@ -1,13 +1,12 @@
 import type { EngineErrorCode } from '@endleaf/contracts/engine/engine-error';
 import type {
   PdfAppearance,
-  PdfHighlight,
   PdfMatch,
   PdfSelection,
   PdfStructure,
   PdfViewportChange,
 } from '@endleaf/contracts/engine/pdf';
-import type { ViewRect } from '@endleaf/contracts/engine/reader';
+import type { HighlightMark, ViewRect } from '@endleaf/contracts/engine/reader';
 import type { Ref } from 'react';
 
 /** Only a view with access to the text has the optional commands. */
@@ -33,7 +32,7 @@ export interface PdfViewProps {
   /** Called each time the view loads the file. At zoom 1, a page fits the view. */
   getInitialState: () => { locator: string; zoom: number };
   appearance: PdfAppearance;
-  highlights: PdfHighlight[];
+  highlights: HighlightMark[];
   /** The first call means that the file is open. */
   onViewportChange: (change: PdfViewportChange) => void;
   onZoomChange: (zoom: number) => void;

@@ -1,10 +1,9 @@
-import type { SearchMatch } from '@endleaf/contracts/engine/reader';
+import { MAX_LISTED_MATCH_COUNT, type SearchMatch } from '@endleaf/contracts/engine/reader';
 import { useEffect, useState } from 'react';
 import { useServices } from '../../../shared/context/services.context';
 import type { ReadingModeController } from '../modes/reading-mode';
 
 const TYPING_DELAY_MS = 250;
-export const MAX_MATCH_COUNT = 500;
 
 export interface TextSearch {
   query: string;
@@ -34,9 +33,9 @@ export function useTextSearch(
       if (!signal.aborted) setResult({ query: trimmedQuery, matches, isComplete });
     }
     function appendMatches(newMatches: SearchMatch[]): void {
-      if (matches.length === MAX_MATCH_COUNT) return;
-      matches = [...matches, ...newMatches].slice(0, MAX_MATCH_COUNT);
-      publishResult(matches.length === MAX_MATCH_COUNT);
+      if (matches.length === MAX_LISTED_MATCH_COUNT) return;
+      matches = [...matches, ...newMatches].slice(0, MAX_LISTED_MATCH_COUNT);
+      publishResult(matches.length === MAX_LISTED_MATCH_COUNT);
     }
     const timer = setTimeout(() => {
       void searchText({ query: trimmedQuery, signal, onMatches: appendMatches })

@@ -1,3 +1,4 @@
+import { MAX_LISTED_MATCH_COUNT } from '@endleaf/contracts/engine/reader';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,7 @@ import { AppText } from '../../../shared/components/app-text/app-text.component'
 import { BottomSheet } from '../../../shared/components/modal/bottom-sheet.component';
 import { SearchField } from '../../../shared/components/text-field/search-field.component';
 import { Touchable } from '../../../shared/components/touchable/touchable.component';
-import { MAX_MATCH_COUNT, useTextSearch } from '../hooks/text-search.hooks';
+import { useTextSearch } from '../hooks/text-search.hooks';
 import { describeSection } from '../reader.labels';
 import type { ReaderSheetProps } from './sheet.types';
 import { useSheetStyles } from './sheets.styles';
@@ -24,7 +25,7 @@ export function SearchSheet({
   function describeResult(): string {
     const count = matches.length;
     if (isSearching) return t('search.searching', { count });
-    if (count === MAX_MATCH_COUNT) return t('search.truncated', { count });
+    if (count === MAX_LISTED_MATCH_COUNT) return t('search.truncated', { count });
     return count > 0 ? t('search.matchCount', { count }) : t('search.noMatches');
   }
 

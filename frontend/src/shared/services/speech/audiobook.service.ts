@@ -1,3 +1,4 @@
+import type { BookTarget } from '@endleaf/contracts/engine/book';
 import type { ContentsEntry } from '@endleaf/contracts/engine/reader';
 import type { TextPosition } from '@endleaf/contracts/engine/speech';
 import type { Voice } from '../../bridge/speech-synthesizer';
@@ -21,15 +22,13 @@ import { type PlayerState, SpeechPlayer } from './speech-player';
 /** Each saved reading position starts a sync, so continuous speech saves it no more often than this. */
 const POSITION_SAVE_INTERVAL_MS = 30_000;
 
-export type SeekTarget = { locator: string } | { percent: number };
-
 export interface Audiobook {
   player: SpeechPlayer;
   contents: ContentsEntry[];
   /** The best match for the book comes first. */
   voices: Voice[];
   language: string;
-  seekToTarget(target: SeekTarget): void;
+  seekToTarget(target: BookTarget): void;
 }
 
 interface AudiobookOptions {
@@ -51,7 +50,7 @@ export async function openAudiobook(
     getAudioSession(database.db, { itemId }),
     getReaderStart(database.db, { itemId }),
   ]);
-  const findPosition = (target: SeekTarget): Promise<TextPosition> =>
+  const findPosition = (target: BookTarget): Promise<TextPosition> =>
     speechDocument.runWithBook(({ connection }) => connection.callMethod('findPosition', target));
   const source = new SentenceSource({
     sectionCount: book.sectionCount,

@@ -1,17 +1,15 @@
 import { getEngineErrorCode } from '@endleaf/contracts/engine/engine-error';
 import { type PdfContract, pdfContract, type PdfMatch } from '@endleaf/contracts/engine/pdf';
-import type { ParametersOf } from '@endleaf/contracts/engine/rpc';
-import { type ReactElement, useCallback, useEffect, useImperativeHandle, useRef } from 'react';
+import { type ReactElement, useEffect, useImperativeHandle, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import type { PdfViewProps } from '../../bridge/pdf-view';
 import { useLatestValue } from '../../context/latest-value.hooks';
 import { useServices } from '../../context/services.context';
+import { createCommandSender } from '../../services/engine/engine-command';
 import type { EngineConnection } from '../../services/engine/engine-connection';
 import { monitorLiveness } from '../../services/engine/liveness-monitor';
 import { EngineHost } from '../engine-host/engine-host.component';
-
-type PdfMethods = PdfContract['methods'];
 
 /** Shows a PDF with pdf.js in the engine. */
 export function EnginePdfView({ ref, ...props }: PdfViewProps): ReactElement {
@@ -22,16 +20,8 @@ export function EnginePdfView({ ref, ...props }: PdfViewProps): ReactElement {
   const connectionRef = useRef<EngineConnection<PdfContract> | null>(null);
   const searchRef = useRef<{ id: number; onMatches?: (matches: PdfMatch[]) => void }>({ id: 0 });
 
-  // A command that a restart interrupts is dropped, because reconnecting restores the state.
-  const sendCommand = useCallback(
-    async <Name extends keyof PdfMethods>(
-      name: Name,
-      parameters: ParametersOf<PdfMethods[Name]>,
-    ) => {
-      await connectionRef.current?.callMethod(name, parameters).catch((error: unknown) => {
-        if (getEngineErrorCode(error) !== 'terminated') crashReporter.reportError(error);
-      });
-    },
+  const sendCommand = useMemo(
+    () => createCommandSender(() => connectionRef.current, crashReporter),
     [crashReporter],
   );
 

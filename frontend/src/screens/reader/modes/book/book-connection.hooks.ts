@@ -1,15 +1,18 @@
 import type { BookAppearance, BookContract, BookMarks } from '@endleaf/contracts/engine/book';
 import { getEngineErrorCode } from '@endleaf/contracts/engine/engine-error';
-import type { ParametersOf } from '@endleaf/contracts/engine/rpc';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { useServices } from '../../../../shared/context/services.context';
 import { grantBookSource } from '../../../../shared/services/engine/book-source';
+import {
+  type CommandSender,
+  createCommandSender,
+} from '../../../../shared/services/engine/engine-command';
 import type { EngineConnection } from '../../../../shared/services/engine/engine-connection';
 import { monitorLiveness } from '../../../../shared/services/engine/liveness-monitor';
-import { ANNOTATION_SWATCHES } from '../../../../shared/theme/palettes';
 import type { EngineHostProps } from '../../../../shared/widgets/engine-host/engine-host.component';
+import { createHighlightMark } from '../highlight-marks';
 import type { ReadingModeProps } from '../reading-mode';
 import { useBookAppearance } from './book-appearance.hooks';
 import { readOpeningRanges } from './opening-ranges';
@@ -17,17 +20,12 @@ import { readOpeningRanges } from './opening-ranges';
 /** After this many crashes or hangs in a row, the reader stops restarting the engine. */
 const MAX_FAILURE_COUNT = 3;
 
-type BookMethods = BookContract['methods'];
-
 export interface BookConnection extends Pick<
   EngineHostProps<BookContract>,
   'onConnect' | 'onProcessTerminated'
 > {
-  /** Does nothing while no book is open, and never rejects. */
-  sendCommand<Name extends keyof BookMethods>(
-    name: Name,
-    parameters: ParametersOf<BookMethods[Name]>,
-  ): Promise<void>;
+  /** Does nothing while no book is open. */
+  sendCommand: CommandSender<BookContract>;
 }
 
 /** Opens the book whenever the engine starts, and keeps its appearance and marks current. */
@@ -51,22 +49,13 @@ export function useBookConnection({
   const marks = useMemo<BookMarks>(
     () => ({
       bookmarkLocators,
-      highlights: annotations.map(({ id, locator, colour, noteText }) => ({
-        id,
-        locator,
-        color: ANNOTATION_SWATCHES[colour],
-        hasNote: noteText !== null,
-      })),
+      highlights: annotations.map(createHighlightMark),
     }),
     [annotations, bookmarkLocators],
   );
 
-  const sendCommand = useCallback<BookConnection['sendCommand']>(
-    async (name, parameters) => {
-      await openedRef.current?.connection.callMethod(name, parameters).catch((error: unknown) => {
-        if (getEngineErrorCode(error) !== 'terminated') crashReporter.reportError(error);
-      });
-    },
+  const sendCommand = useMemo(
+    () => createCommandSender(() => openedRef.current?.connection, crashReporter),
     [crashReporter],
   );
 

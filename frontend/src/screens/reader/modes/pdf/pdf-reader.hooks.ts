@@ -10,8 +10,8 @@ import { useAppDispatch } from '../../../../shared/context/store.hooks';
 import { getItemFile } from '../../../../shared/domain/item';
 import { noticeShown } from '../../../../shared/services/notices/notices.slice';
 import { pdfZoomPreferences } from '../../../../shared/services/pdf/pdf.preferences';
-import { ANNOTATION_SWATCHES } from '../../../../shared/theme/palettes';
 import type { PdfAccess } from '../../../../shared/widgets/pdf-view/pdf-password-gate.component';
+import { createHighlightMark } from '../highlight-marks';
 import type { ReadingModeProps } from '../reading-mode';
 import { usePdfAppearance } from './pdf-appearance.hooks';
 import { usePdfNavigation } from './pdf-navigation.hooks';
@@ -40,16 +40,7 @@ export function usePdfReader(
     isSearchable: viewName === 'engine' && contentInfo.hasTextLayer !== false,
     crashCount: crashTimes.length,
   });
-  const highlights = useMemo(
-    () =>
-      annotations.map(({ id, locator, colour, noteText }) => ({
-        id,
-        locator,
-        color: ANNOTATION_SWATCHES[colour],
-        hasNote: noteText !== null,
-      })),
-    [annotations],
-  );
+  const highlights = useMemo(() => annotations.map(createHighlightMark), [annotations]);
 
   function handleMemoryFailure(): void {
     if (viewName === 'native') return props.onError(t('errors.tooLarge'));

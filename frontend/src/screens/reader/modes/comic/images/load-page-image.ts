@@ -11,9 +11,6 @@ import type { AppServices } from '../../../../../shared/services/app-services';
 import type { ComicSession } from '../../../../../shared/services/comic/comic-session';
 import type { PageRequest } from '../../../../../shared/services/comic/page-cache';
 
-/** Hermes implements it, but React Native's types omit it. */
-declare function atob(base64: string): string;
-
 /** The largest texture that every supported GPU accepts. */
 const MAX_TEXTURE_DIMENSION = 4096;
 const SKIA_IMAGE_TYPES = ['jpg', 'png', 'webp', 'gif'];
