@@ -13,8 +13,7 @@ import { documentProviderControls } from '../adapters/documents/document-provide
 import { storeFiles } from '../adapters/documents/document-picker';
 import { putDocuments, removeDocument } from '../adapters/documents/document-store';
 import { type ImportReportRow, readImportReport } from './import-report';
-
-const POLL_INTERVAL_MS = 20;
+import { waitUntil } from './wait-until';
 
 export interface ImportAutomation {
   providerControls: typeof documentProviderControls;
@@ -30,11 +29,6 @@ export interface ImportAutomation {
   waitForSelection(previousJobId: string | null): Promise<'queued' | 'confirming'>;
   waitUntilIdle(): Promise<void>;
   readReport(): Promise<ImportReportRow[]>;
-}
-
-async function waitUntil(isSatisfied: () => Promise<boolean>): Promise<void> {
-  while (!(await isSatisfied()))
-    await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
 }
 
 export function createImportAutomation({ services, store }: AppRuntime): ImportAutomation {
@@ -79,7 +73,8 @@ export function createImportAutomation({ services, store }: AppRuntime): ImportA
     getLastJobId,
     async waitForSelection(previousJobId) {
       await waitUntil(async () => {
-        if (getStepName() === 'failed') throw new Error('Selection could not be scanned');
+        if (getStepName() === 'failed')
+          throw new Error('Directory scan failed: selectionStep=failed');
         return getStepName() === 'confirming' || (await getLastJobId()) !== previousJobId;
       });
       return getStepName() === 'confirming' ? 'confirming' : 'queued';

@@ -1,6 +1,7 @@
 import { hasOrganizerWork } from '@endleaf/frontend/src/shared/database/queries/organizer.queries';
 import { selectIsOrganizingEnabled } from '@endleaf/frontend/src/shared/services/organizer/organizer.selectors';
 import type { AppRuntime } from '@endleaf/frontend/src/shared/store/start-runtime';
+import { waitUntil } from './wait-until';
 
 const POLL_INTERVAL_MS = 4;
 
@@ -13,9 +14,10 @@ export function createOrganizerAutomation({ services, store }: AppRuntime): Orga
   return {
     async waitUntilIdle() {
       const isOrganizingEnabled = selectIsOrganizingEnabled(store.getState());
-      while (await hasOrganizerWork(services.database.db, { isOrganizingEnabled })) {
-        await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
-      }
+      await waitUntil(
+        async () => !(await hasOrganizerWork(services.database.db, { isOrganizingEnabled })),
+        POLL_INTERVAL_MS,
+      );
     },
   };
 }

@@ -7,7 +7,7 @@ const SOCKET_INACTIVITY_TIMEOUT_MS = 2 * MINUTE_MS;
 
 interface ServerOptions {
   dependencies: ServerDependencies;
-  /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For header is believed. */
+  /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For header is trusted. */
   trustedProxies: string;
   logLevel: string;
   logStream?: { write(line: string): void };

@@ -1,7 +1,7 @@
-import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { Page } from '@playwright/test';
 import { getBookFrame, readScreen } from '../support/book-actions';
+import { readCorpusManifest, resolveCorpusPath } from '../support/corpus';
 import { importFiles } from '../support/import-files';
 import { getItemCells } from '../support/library-actions';
 import { expect, test } from '../support/preview-test';
@@ -63,14 +63,11 @@ for (const format of ['epub', 'txt']) {
     page,
   }, testInfo) => {
     test.setTimeout(600_000);
-    const corpusDirectory = process.env.CORPUS_DIRECTORY!;
-    const manifest = JSON.parse(
-      readFileSync(path.join(corpusDirectory, 'files.json'), 'utf8'),
-    ) as CorpusRow[];
+    const manifest = readCorpusManifest('files.json') as CorpusRow[];
     for (const { file, expected } of manifest) {
       if (expected.format !== format || expected.state !== 'done') continue;
       await test.step(file, async () => {
-        await importFiles(page, [path.resolve(corpusDirectory, 'files', file)]);
+        await importFiles(page, [resolveCorpusPath('files', file)]);
         await getItemCells(page).first().tap();
         await waitForReader(page);
 

@@ -1,15 +1,13 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { expectComicView } from '../support/comic-actions';
+import { readCorpusManifest, resolveCorpusPath } from '../support/corpus';
 import { importFiles } from '../support/import-files';
 import { getItemCells } from '../support/library-actions';
 import { expect, test } from '../support/preview-test';
 
-const corpusDirectory = process.env.CORPUS_DIRECTORY;
 const manifest: { file: string; expected: { state?: string; pageCount?: number } }[] =
-  corpusDirectory ? JSON.parse(readFileSync(path.join(corpusDirectory, 'files.json'), 'utf8')) : [];
+  readCorpusManifest('files.json');
 
 async function expectArtwork(page: Page, pageNumber: number) {
   await expectComicView(page, `Page ${pageNumber}`);
@@ -27,7 +25,7 @@ async function expectArtwork(page: Page, pageNumber: number) {
 for (const { file, expected } of manifest) {
   if (!/\.cb[rz]$/i.test(file) || expected.state !== 'done') continue;
   test(`${file} shows pages that are not blank`, async ({ page }) => {
-    await importFiles(page, [path.resolve(corpusDirectory!, 'files', file)]);
+    await importFiles(page, [resolveCorpusPath('files', file)]);
     await getItemCells(page).tap();
     await expectArtwork(page, 1);
     if (expected.pageCount === 1) return;

@@ -1,5 +1,5 @@
-import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { readCorpusManifest, resolveCorpusPath } from '../support/corpus';
 import { importFiles } from '../support/import-files';
 import { expect, querySql, test } from '../support/preview-test';
 
@@ -12,13 +12,10 @@ test('every corpus file ends in its expected state, with its page count and cove
   page,
 }) => {
   test.setTimeout(240_000);
-  const corpusDirectory = process.env.CORPUS_DIRECTORY!;
-  const manifest = JSON.parse(
-    readFileSync(path.join(corpusDirectory, 'files.json'), 'utf8'),
-  ) as CorpusRow[];
+  const manifest = readCorpusManifest('files.json') as CorpusRow[];
   await importFiles(
     page,
-    manifest.map(({ file }) => path.resolve(corpusDirectory, 'files', file)),
+    manifest.map(({ file }) => resolveCorpusPath('files', file)),
   );
 
   const jobs = await querySql(

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import { runPanelJob } from '../../dev/inspect/run-panel-job';
 import { getArea, intersectBoxes } from '../../engine/src/panels/box';
+import { readCorpusManifest, resolveCorpusPath } from '../support/corpus';
 import { PAGE_VARIANTS, type PanelBox } from '../support/page-variants';
 import { expect, test } from '../support/preview-test';
 
@@ -20,16 +20,13 @@ function isMatch(...panelBoxes: [PanelBox, PanelBox]) {
 
 for (const [variantName, variant] of Object.entries(PAGE_VARIANTS)) {
   test(`detects the panels of the ${variantName} corpus pages`, async ({ page }) => {
-    const corpusDirectory = process.env.CORPUS_DIRECTORY;
-    if (!corpusDirectory) throw new Error('CORPUS_DIRECTORY is not set');
-    const manifest: { file: string; direction: string; panels: PanelBox[] }[] = JSON.parse(
-      readFileSync(path.join(corpusDirectory, 'panels.json'), 'utf8'),
-    );
+    const manifest: { file: string; direction: string; panels: PanelBox[] }[] =
+      readCorpusManifest('panels.json');
     const inexactFiles: string[] = [];
     let matchCount = 0;
     let boxCount = 0;
     for (const { file, direction, panels } of manifest) {
-      const image = readFileSync(path.join(corpusDirectory, file));
+      const image = readFileSync(resolveCorpusPath(file));
       const expectedBoxes = (await variant.transformBoxes?.(panels, image)) ?? panels;
       const result = await runPanelJob(
         page,

@@ -1,9 +1,10 @@
 import { execFile } from 'node:child_process';
-import { readFileSync, writeFileSync } from 'node:fs';
+import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
+import { readCorpusManifest, resolveCorpusPath } from '../support/corpus';
 import { importFiles } from '../support/import-files';
 import { getItemCells } from '../support/library-actions';
 import { clickScrubber, getPdfPage } from '../support/pdf-actions';
@@ -30,16 +31,13 @@ const MAX_OUTLIER_FRACTION = 0.02;
 /** The files of one test share a start of the app. */
 const FILES_PER_TEST = 9;
 
-const corpusDirectory = process.env.CORPUS_DIRECTORY;
-const manifest: CorpusRow[] = corpusDirectory
-  ? JSON.parse(readFileSync(path.join(corpusDirectory, 'files.json'), 'utf8'))
-  : [];
+const manifest: CorpusRow[] = readCorpusManifest('files.json');
 const rows = manifest.filter(
   ({ expected }) => expected.format === 'pdf' && expected.state !== 'failed',
 );
 
 function getFilePath({ file }: CorpusRow) {
-  return path.resolve(corpusDirectory!, 'files', file);
+  return resolveCorpusPath('files', file);
 }
 
 function sampleGrid(image: Buffer) {

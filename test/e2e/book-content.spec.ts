@@ -77,7 +77,7 @@ test.describe('isolation', () => {
   });
 });
 
-test('a footnote opens in a pop-up, a picture zooms, and a link offers the way back', async ({
+test('a footnote opens in a pop-up, a picture zooms, and a link sets a return point', async ({
   page,
 }) => {
   const body = `<p>The tide turned.<a epub:type="noteref" href="chapter-3.xhtml#n1">1</a></p><p>The ferry left the quay.<sup><a href="chapter-3.xhtml#n2">2</a></sup></p>

@@ -9,14 +9,13 @@ import {
   expectComicView,
   openComic,
   performDoubleTap,
+  STAGE_CENTER,
 } from '../support/comic-actions';
 import { performSwipe } from '../support/gestures';
 import { importFiles } from '../support/import-files';
 import { getItemCells } from '../support/library-actions';
 import { expect, restartApp, test } from '../support/preview-test';
 import { getStoredPosition, goToPage } from '../support/reader-actions';
-
-const CENTER = { x: 195, y: 410 };
 
 for (const { title, fileName, buildArchive, isRightToLeft } of [
   {
@@ -50,17 +49,17 @@ for (const { title, fileName, buildArchive, isRightToLeft } of [
 
     for (const [panelIndex, cellNumber] of expectedCells.entries()) {
       await expectComicView(page, `Page 1, Panel ${panelIndex + 1} of 4`);
-      await expectCellAt(page, CENTER, `1/${cellNumber}`);
+      await expectCellAt(page, STAGE_CENTER, `1/${cellNumber}`);
       await performSwipe(page, forward);
     }
     await expectComicView(page, 'Page 2');
-    await expectCellAt(page, CENTER, '2/1');
+    await expectCellAt(page, STAGE_CENTER, '2/1');
     await performSwipe(page, forward);
-    await expectCellAt(page, CENTER, `3/${expectedCells[0]}`);
+    await expectCellAt(page, STAGE_CENTER, `3/${expectedCells[0]}`);
     await expect.poll(() => getStoredPosition(page)).toMatchObject({ locator: '3:1' });
 
     await performSwipe(page, backward);
-    await expectCellAt(page, CENTER, '2/1');
+    await expectCellAt(page, STAGE_CENTER, '2/1');
     await performSwipe(page, backward);
     await expectComicView(page, 'Page 1, Panel 4 of 4');
   });
@@ -81,14 +80,14 @@ test('a double tap picks a panel, which survives a mode change and a restart, an
   await firstIssue.tap();
   await expectComicView(page, 'Page 1');
   await changeComicSettings(page, 'Guided');
-  await expectCellAt(page, CENTER, '1/1');
+  await expectCellAt(page, STAGE_CENTER, '1/1');
   await expectCellAt(page, { x: 195, y: 790 }, 'dark');
   expect(await getStoredPosition(page)).toBeUndefined();
 
-  await performDoubleTap(page, CENTER);
+  await performDoubleTap(page, STAGE_CENTER);
   await expectCellAt(page, { x: 215, y: 560 }, '1/4');
   await performDoubleTap(page, { x: 50, y: 560 });
-  await expectCellAt(page, CENTER, '1/3');
+  await expectCellAt(page, STAGE_CENTER, '1/3');
   await expect.poll(() => getStoredPosition(page)).toMatchObject({ locator: '1:3' });
 
   await changeComicSettings(page, 'Vertical strip');
@@ -100,7 +99,7 @@ test('a double tap picks a panel, which survives a mode change and a restart, an
 
   await changeComicSettings(page, 'Right to left');
   await goToPage(page, 2);
-  await expectCellAt(page, CENTER, '2/1');
+  await expectCellAt(page, STAGE_CENTER, '2/1');
   await performSwipe(page, 'right');
   // A tap can be lost directly after a swipe, while the sheet is still sliding in.
   const readNextButton = page.getByRole('button', { name: 'Read next' });
@@ -109,5 +108,5 @@ test('a double tap picks a panel, which survives a mode change and a restart, an
     if (await readNextButton.isVisible()) await readNextButton.tap({ timeout: 5000 });
     await expect(readNextButton).toBeHidden({ timeout: 5000 });
   }).toPass();
-  await expectCellAt(page, CENTER, '1/2');
+  await expectCellAt(page, STAGE_CENTER, '1/2');
 });

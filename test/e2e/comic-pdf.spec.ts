@@ -7,14 +7,13 @@ import {
   expectCellAt,
   expectComicView,
   getComicPage,
+  STAGE_CENTER,
 } from '../support/comic-actions';
 import { performSwipe } from '../support/gestures';
 import { importFiles } from '../support/import-files';
 import { getItemCells, openItemDetails, tapButton } from '../support/library-actions';
 import { expect, test } from '../support/preview-test';
 import { getReaderProgress, showReaderBars } from '../support/reader-actions';
-
-const CENTER = { x: 195, y: 410 };
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
@@ -30,9 +29,9 @@ test('a scanned PDF can be read as a comic, and keeps its page in both modes', a
   await tapButton(page, 'Next page');
   await expect(getReaderProgress(page)).toHaveText('2 of 21');
   await changeComicSettings(page, 'Read as comic', 'Guided');
-  await expectCellAt(page, CENTER, '1/1');
+  await expectCellAt(page, STAGE_CENTER, '1/1');
   await performSwipe(page, 'left');
-  await expectCellAt(page, CENTER, '1/2');
+  await expectCellAt(page, STAGE_CENTER, '1/2');
   await expectComicView(page, 'Page 2, Panel 2 of 4');
 
   await changeComicSettings(page, 'Read as comic');

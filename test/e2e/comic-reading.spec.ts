@@ -9,6 +9,7 @@ import {
   expectComicView,
   openComic,
   performDoubleTap,
+  STAGE_CENTER,
 } from '../support/comic-actions';
 import { performDrag, performPinch, performSwipe } from '../support/gestures';
 import { getItemCells } from '../support/library-actions';
@@ -19,8 +20,6 @@ import {
   openReaderSheet,
   showReaderBars,
 } from '../support/reader-actions';
-
-const CENTER = { x: 195, y: 410 };
 
 // The specs of guided mode cover animated steps.
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
@@ -47,8 +46,8 @@ test('page mode turns by tap and swipe, zooms, pans and jumps by thumbnail', asy
   await performDoubleTap(page, topLeft);
   await expectCellAt(page, { x: 290, y: 590 }, '3/1');
   await performDrag(page, { x: 380, y: 300 }, { x: 10, y: 300 });
-  await expectCellAt(page, CENTER, '3/2');
-  await performPinch(page, CENTER, 0.05);
+  await expectCellAt(page, STAGE_CENTER, '3/2');
+  await performPinch(page, STAGE_CENTER, 0.05);
   await expectCellAt(page, { x: 100, y: 560 }, '3/3');
 
   const thumbnail = (await openReaderSheet(page, 'Pages')).getByRole('button', { name: 'Page 1' });
@@ -104,12 +103,12 @@ test('a strip taller than a texture scrolls to its end and resumes within a page
   await showReaderBars(page);
   for (let stepCount = 0; stepCount < 3; stepCount += 1)
     await page.getByRole('button', { name: 'Next page' }).tap();
-  await expectCellAt(page, CENTER, '1/4');
+  await expectCellAt(page, STAGE_CENTER, '1/4');
   await expect.poll(async () => (await getStoredPosition(page))?.locator).toMatch(/^1@0\.50/);
 
   await closeReader(page);
   await getItemCells(page).tap();
-  await expectCellAt(page, CENTER, '1/4');
+  await expectCellAt(page, STAGE_CENTER, '1/4');
   const endSheet = page.getByRole('dialog', { name: 'The end' });
   await expect(async () => {
     if (!(await endSheet.isVisible())) await performSwipe(page, 'up');
@@ -134,9 +133,9 @@ test('a ZIP64 archive shows every image format in natural order, and a message f
   async function turnToPage(pageNumber: number, expectedCell?: string) {
     await page.touchscreen.tap(370, 400);
     await expectComicView(page, `Page ${pageNumber}`);
-    if (expectedCell) await expectCellAt(page, CENTER, expectedCell);
+    if (expectedCell) await expectCellAt(page, STAGE_CENTER, expectedCell);
   }
-  await expectCellAt(page, CENTER, '1/1');
+  await expectCellAt(page, STAGE_CENTER, '1/1');
   await turnToPage(2, '2/1');
   await turnToPage(3, '3/1');
 

@@ -24,7 +24,7 @@ import {
 
 test.beforeEach(({ page }) => page.getByRole('button', { name: 'Import files' }).tap());
 
-test('a folder is confirmed, tagged, watched and rescanned', async ({ page }, testInfo) => {
+test('a directory is confirmed, tagged, watched and rescanned', async ({ page }, testInfo) => {
   const directory = writeDirectoryTree(testInfo.outputPath('Shelf'), {
     'Travel/Salt.epub': buildBookFile('Salt').buffer,
     'Travel/photo.jpg': 'photo',
@@ -94,7 +94,7 @@ test('a Calibre library uses each book’s metadata.opf and cover.jpg', async ({
   expect(await countStoredFiles(page)).toEqual({ files: 1, covers: 1, temporary: 0 });
 });
 
-test('denied folder access offers single files, which wait for a cloud drive’s connection', async ({
+test('denied directory access offers single files, which wait for a cloud drive’s connection', async ({
   page,
 }) => {
   await setProviderControls(page, { behaviour: 'revoked' });

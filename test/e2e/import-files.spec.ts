@@ -58,7 +58,7 @@ test('acceptance 02: the same file again is a duplicate that links to the item',
   await expect(page.getByText('Refresh metadata')).toBeVisible();
 });
 
-test('each kind of bad file fails with its own reason and leaves nothing behind', async ({
+test('each kind of invalid file fails with its own reason and leaves no item or file', async ({
   page,
 }) => {
   const comic = buildCbz({ pages: [await buildPlainJpeg()] });

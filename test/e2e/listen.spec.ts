@@ -6,6 +6,7 @@ import {
   importAndOpenBook,
   tapPageEdge,
 } from '../support/book-actions';
+import { tapButton } from '../support/library-actions';
 import { expect, querySql, test } from '../support/preview-test';
 import {
   dragSlider,
@@ -20,7 +21,6 @@ const numberedText = Array.from(
 ).join('\n\n');
 const textFile = { name: 'log.txt', buffer: Buffer.from(numberedText) };
 
-const tapButton = (page, name) => page.getByRole('button', { name, exact: true }).tap();
 const listUtterances = (page) => page.evaluate(() => window.endleaf.speechProbe.utterances);
 const setSpeechControls = (page, changes) =>
   page.evaluate((values) => window.endleaf.speechControls.setValues(values), changes);

@@ -57,7 +57,7 @@ test('the position that a jump replaced is offered after a restart, until it is 
   await expect(getReturnButton(page)).toHaveCount(0);
 });
 
-test('the way back from a jump expires while the user scrolls on', async ({ page }) => {
+test('the return point of a jump expires after further scrolling', async ({ page }) => {
   await importAndOpenBook(page, createEpubFile());
   await (await openReaderSheet(page, 'Appearance')).getByRole('radio', { name: 'Scroll' }).tap();
   await closeSheet(page);
@@ -74,7 +74,7 @@ test('the way back from a jump expires while the user scrolls on', async ({ page
   await expect.poll(scrollAndFlush, { intervals: [150] }).toBe(0);
 });
 
-test('the position that listening stored survives an engine restart on the way back', async ({
+test('the position that listening stored survives an engine restart when the reader regains focus', async ({
   page,
 }) => {
   await importAndOpenBook(page, createEpubFile());

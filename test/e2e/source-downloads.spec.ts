@@ -78,7 +78,7 @@ test('a whole catalogue downloads once per book, despite a cycle and a broken co
   expect(await listColumn(page, 'SELECT id FROM watchedDirectories')).toEqual([]);
 });
 
-test('a watched WebDAV folder imports new and changed files', async ({ server, page }) => {
+test('a watched WebDAV directory imports new and changed files', async ({ server, page }) => {
   server.files.push(
     createServedBook('Harbour'),
     createServedBook('Estuary'),

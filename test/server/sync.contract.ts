@@ -55,7 +55,7 @@ export function describeSyncContract({ clock, createSubscriber, dependencies }) 
     expect(await pullValues('position')).toEqual([later.value]);
   });
 
-  it('never revives a tombstone with a stale copy', async () => {
+  it('never replaces a tombstone with a stale copy', async () => {
     const item = createItemRecord('file');
     const annotation = createAnnotationRecord({ itemId: item.value.id });
     await client.pushRecords([

@@ -118,7 +118,7 @@ export async function goToText(page: Page, text: string) {
 }
 
 /** Returns the centre of the first occurrence of `text` in a text node, and optionally selects it. */
-export function locateText(page: Page, text: string, { shouldSelect = false } = {}) {
+function locateText(page: Page, text: string, { shouldSelect = false } = {}) {
   return getBookFrame(page)
     .locator('main')
     .evaluate(

@@ -5,6 +5,8 @@ import { importFiles } from './import-files';
 import { getItemCells } from './library-actions';
 import { closeSheet, hideReaderBars, openReaderSheet } from './reader-actions';
 
+export const STAGE_CENTER = { x: 195, y: 410 };
+
 const COLOR_STEP = 40;
 const PANEL_BLUE = 200;
 

@@ -121,13 +121,13 @@ it("keeps a user's edit when another device opens and organises the item later",
   const title = { value: 'Edited', provenance: 'user', updatedAt: 10 };
   const authors = { value: ['Author'], provenance: 'lookup', updatedAt: 20 };
   const edited = changeRecord(item, { metadata: { title }, addedAt: 5, updatedAt: 10 });
-  const organised = changeRecord(item, {
+  const organizedRecord = changeRecord(item, {
     metadata: { authors, title: { value: 'Embedded', provenance: 'source', updatedAt: 20 } },
     addedAt: 8,
     lastOpenedAt: 30,
     updatedAt: 30,
   });
-  expect(mergeRecords(edited, organised).value).toMatchObject({
+  expect(mergeRecords(edited, organizedRecord).value).toMatchObject({
     metadata: { title, authors },
     addedAt: 5,
     lastOpenedAt: 30,
@@ -142,13 +142,13 @@ it('deletes an item only with all of its imports', () => {
 });
 
 it('keeps a note when another device changes the colour later', () => {
-  const noted = changeRecord(annotation, { noteText: 'New', noteUpdatedAt: 10, updatedAt: 10 });
-  const recoloured = changeRecord(annotation, {
+  const noteEdit = changeRecord(annotation, { noteText: 'New', noteUpdatedAt: 10, updatedAt: 10 });
+  const colourEdit = changeRecord(annotation, {
     colour: 'blue',
     colourUpdatedAt: 20,
     updatedAt: 20,
   });
-  expect(mergeRecords(noted, recoloured).value).toMatchObject({
+  expect(mergeRecords(noteEdit, colourEdit).value).toMatchObject({
     noteText: 'New',
     colour: 'blue',
     updatedAt: 20,

@@ -11,11 +11,11 @@ import {
 
 const STATUSES_WITHOUT_BODY = [204, 205, 304];
 
-let connectivity = new AbortController();
+let offlineController = new AbortController();
 deviceControls.subscribe(() => {
   if (!deviceControls.getValues().isOffline) return;
-  connectivity.abort(new TypeError('Network connection lost: isOffline=true'));
-  connectivity = new AbortController();
+  offlineController.abort(new TypeError('Network connection lost: isOffline=true'));
+  offlineController = new AbortController();
 });
 
 /** Behaves like a phone's `fetch`: no CORS, no cookies, no credential prompt, manual redirects. */
@@ -33,7 +33,7 @@ export async function fetchThroughRelay({
       'content-type': 'application/octet-stream',
     },
     body,
-    signal: AbortSignal.any([signal, connectivity.signal]),
+    signal: AbortSignal.any([signal, offlineController.signal]),
   });
   const outcome = decodeRelayHeader<RelayResponse>(
     response.headers.get(RELAY_RESPONSE_HEADER) ?? '',

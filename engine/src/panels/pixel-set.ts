@@ -66,7 +66,7 @@ export function fillRuns(mask: Uint8Array, width: number, runs: Run[]): void {
 
 /** Groups sorted runs into connected components with a union-find structure. */
 export function findComponents(runs: Run[], connectivity: 4 | 8): PixelSet[] {
-  const reach = connectivity === 8 ? 1 : 0;
+  const diagonalOffset = connectivity === 8 ? 1 : 0;
   const parents = new Int32Array(runs.length);
   function findRoot(runIndex: number): number {
     let index = runIndex;
@@ -80,13 +80,13 @@ export function findComponents(runs: Run[], connectivity: 4 | 8): PixelSet[] {
     parents[index] = index;
     while (
       runs[firstAbove]!.y < y - 1 ||
-      (runs[firstAbove]!.y < y && runs[firstAbove]!.right + reach <= left)
+      (runs[firstAbove]!.y < y && runs[firstAbove]!.right + diagonalOffset <= left)
     ) {
       firstAbove += 1;
     }
     for (
       let above = firstAbove;
-      runs[above]!.y < y && runs[above]!.left < right + reach;
+      runs[above]!.y < y && runs[above]!.left < right + diagonalOffset;
       above += 1
     ) {
       parents[findRoot(index)] = findRoot(above);

@@ -196,7 +196,7 @@ export class PdfSource {
     this.load?.retire();
   }
 
-  /** The current load keeps serving until its replacement is ready, and for good if that fails. */
+  /** The current load keeps serving until its replacement is ready, and permanently if that fails. */
   private replaceLoad(): void {
     this.isReplacing = true;
     const replacement = new DocumentLoad(this.options);

@@ -46,7 +46,7 @@ async function verifyActiveReceipt(
     throw new ApiError('receiptRejected', `No credentials are configured: store=${store}`);
   const subscription = await verifier.verifyReceipt({ token }).catch((error: unknown) => {
     context.logError(error, 'Receipt verification failed');
-    throw new ApiError('unavailable', `The store gave no answer: store=${store}`);
+    throw new ApiError('unavailable', `Store request failed: store=${store}`);
   });
   if (!subscription || subscription.tier === 'free' || subscription.expiresAt <= context.getTime())
     throw new ApiError('receiptRejected', `token names no active subscription: store=${store}`);

@@ -52,7 +52,8 @@ const dumpRecordSchema = z.object({
  */
 export function parseDumpLine(line: string): CatalogRow | null {
   const [type = '', , , , json] = line.trimStart().split('\t');
-  if (json === undefined) throw new Error('Expected five tab-separated columns');
+  if (json === undefined)
+    throw new Error(`Expected five tab-separated columns: columnCount=${line.split('\t').length}`);
   if (!RECORD_TYPES.includes(type)) return null;
   const record = dumpRecordSchema.parse(JSON.parse(json));
   const isAuthor = type === '/type/author';

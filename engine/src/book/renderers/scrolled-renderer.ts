@@ -18,7 +18,7 @@ export class ScrolledRenderer implements Renderer {
   private readonly stage: HTMLElement;
   private readonly onScroll: (position: BookPosition) => void;
   private views: SectionView[] = [];
-  /** The scroll position that this renderer last set or reported. Any other is the user's doing. */
+  /** The scroll position that this renderer last set or reported. Any other comes from user input. */
   private knownScrollTop = 0;
   /** Changes when the run of sections is replaced, which cancels the loads for the previous run. */
   private generation = 0;

@@ -24,7 +24,7 @@ interface CollectionEditor {
 /** Without `collection`, the form creates a collection and then opens it. */
 export function useCollectionEditor(collection: EditedCollection | undefined): CollectionEditor {
   const navigation = useNavigation();
-  const write = useDatabaseWrite();
+  const writeDatabase = useDatabaseWrite();
   const { generateUuid } = useServices().adapters;
   const [id] = useState(() => collection?.key ?? generateUuid());
   const [isSaved, setIsSaved] = useState(false);
@@ -54,7 +54,9 @@ export function useCollectionEditor(collection: EditedCollection | undefined): C
     submitForm: handleSubmit(async (values) => {
       const rules = values.smart ? listFormRules(values) : [];
       setIsSaved(
-        await write((context) => saveCollection(context, { ...values, id, rules, deleted: false })),
+        await writeDatabase((context) =>
+          saveCollection(context, { ...values, id, rules, deleted: false }),
+        ),
       );
     }),
   };

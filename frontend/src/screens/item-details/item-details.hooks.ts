@@ -27,13 +27,14 @@ export function useItemDeletion(): ItemDeletion {
   const { t } = useTranslation('itemDetails');
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const write = useDatabaseWrite();
+  const writeDatabase = useDatabaseWrite();
   const [item, setItem] = useState<Item>();
   const [isVisible, setIsVisible] = useState(false);
   const { closeThenRun, runPendingAction } = useActionAfterHide(() => setIsVisible(false));
 
   async function confirmDeletion(): Promise<void> {
-    const isDeleted = item && (await write((context) => deleteItem(context, { itemId: item.id })));
+    const isDeleted =
+      item && (await writeDatabase((context) => deleteItem(context, { itemId: item.id })));
     closeThenRun(() => {
       if (!isDeleted) return setItem(undefined);
       navigation.goBack();
@@ -73,7 +74,7 @@ export function useMetadataControls({ id: itemId, metadataLocked }: Item): Metad
   const { t } = useTranslation('itemDetails');
   const services = useServices();
   const dispatch = useAppDispatch();
-  const write = useDatabaseWrite();
+  const writeDatabase = useDatabaseWrite();
   const { isOnline } = useAppSelector(selectNetworkState);
   const canLookUp =
     useAppSelector(selectIsOrganizingEnabled) && services.configuration.backendUrl !== null;
@@ -108,6 +109,7 @@ export function useMetadataControls({ id: itemId, metadataLocked }: Item): Metad
           () => t('coverFailed'),
         ),
       ),
-    setLock: (isLocked) => write((context) => setMetadataLock(context, { itemId, isLocked })),
+    setLock: (isLocked) =>
+      writeDatabase((context) => setMetadataLock(context, { itemId, isLocked })),
   };
 }

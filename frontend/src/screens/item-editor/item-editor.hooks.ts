@@ -26,7 +26,7 @@ interface ItemFormState {
 
 export function useItemForm(item: Item): ItemFormState {
   const navigation = useNavigation();
-  const write = useDatabaseWrite();
+  const writeDatabase = useDatabaseWrite();
   // A lookup or a sync during the edit must neither reset the form nor count as an edit.
   const [initialItem] = useState(item);
   const [isSaved, setIsSaved] = useState(false);
@@ -42,7 +42,9 @@ export function useItemForm(item: Item): ItemFormState {
 
   const submitForm = handleSubmit(async (output) => {
     const values = extractEdits(output, initialItem);
-    setIsSaved(await write((context) => editItemValues(context, { itemId: item.id, values })));
+    setIsSaved(
+      await writeDatabase((context) => editItemValues(context, { itemId: item.id, values })),
+    );
   });
   return {
     control,

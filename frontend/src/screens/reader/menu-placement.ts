@@ -5,7 +5,7 @@ const GAP_ABOVE = 14;
 /** Leaves room for the system's selection handles, which hang below the text. */
 const GAP_BELOW = 32;
 
-/** Places a menu above `anchor`, else below it, else over its middle, always inside `bounds`. */
+/** Positions a menu above `anchor`, else below it, else over its middle, always inside `bounds`. */
 export function computeMenuPosition({
   anchor,
   bounds,

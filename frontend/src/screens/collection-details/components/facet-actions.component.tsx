@@ -32,7 +32,7 @@ export function FacetActions({
 }): ReactElement {
   const { t } = useTranslation('collections');
   const dispatch = useAppDispatch();
-  const write = useDatabaseWrite();
+  const writeDatabase = useDatabaseWrite();
   const [isRenaming, setIsRenaming] = useState(false);
   const { control, handleSubmit } = useForm({ resolver, values: { label: name } });
   const { field, fieldState } = useController({ control, name: 'label' });
@@ -45,12 +45,15 @@ export function FacetActions({
   const submitName = handleSubmit(async (values) => {
     // A merge keeps the target's spelling.
     const label = mergeTarget ?? values.label;
-    if (label === name || (await write((context) => renameFacet(context, { facet, key, label }))))
+    if (
+      label === name ||
+      (await writeDatabase((context) => renameFacet(context, { facet, key, label })))
+    )
       setIsRenaming(false);
   });
 
   async function toggleVisibility(): Promise<void> {
-    const isCommitted = await write((context) =>
+    const isCommitted = await writeDatabase((context) =>
       setFacetHidden(context, { facet, key, isHidden: !isHidden }),
     );
     if (isCommitted)

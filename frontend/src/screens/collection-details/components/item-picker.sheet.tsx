@@ -64,12 +64,13 @@ export function ItemPickerSheet({
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation('collections');
-  const write = useDatabaseWrite();
+  const writeDatabase = useDatabaseWrite();
   const selection = useItemSelection();
   const itemIds = [...selection.selectedIds];
 
   async function addItems(): Promise<void> {
-    if (await write((context) => addCollectionItems(context, { collectionId, itemIds }))) onClose();
+    if (await writeDatabase((context) => addCollectionItems(context, { collectionId, itemIds })))
+      onClose();
   }
 
   return (

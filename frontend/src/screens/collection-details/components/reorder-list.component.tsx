@@ -18,7 +18,7 @@ export function ReorderList({
   list: ItemListModel;
 }): ReactElement | null {
   const { t } = useTranslation('collections');
-  const write = useDatabaseWrite();
+  const writeDatabase = useDatabaseWrite();
   const { page, rowHeight } = list;
   const drag = useSharedValue<DragState | null>(null);
   const [menu, setMenu] = useState({ isOpen: false, itemId: '', title: '', index: 0 });
@@ -29,7 +29,7 @@ export function ReorderList({
 
   async function moveItem(itemId: string, targetIndex: number): Promise<void> {
     if (
-      !(await write((context) =>
+      !(await writeDatabase((context) =>
         moveCollectionItem(context, { collectionId, itemId, targetIndex }),
       ))
     )

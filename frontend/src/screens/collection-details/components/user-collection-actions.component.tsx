@@ -17,13 +17,13 @@ export function UserCollectionActions({
 }): ReactElement {
   const { t } = useTranslation(['collections', 'common']);
   const navigation = useNavigation();
-  const write = useDatabaseWrite();
+  const writeDatabase = useDatabaseWrite();
   const [isConfirming, setIsConfirming] = useState(false);
   const { closeThenRun, runPendingAction } = useActionAfterHide(() => setIsConfirming(false));
 
   async function deleteCollection(): Promise<void> {
     const tombstone = { id: key, name, smart: rules !== null, rules: [], deleted: true };
-    if (await write((context) => saveCollection(context, tombstone))) navigation.goBack();
+    if (await writeDatabase((context) => saveCollection(context, tombstone))) navigation.goBack();
   }
 
   return (

@@ -14,7 +14,7 @@ export function HiddenCollections({
   collections: readonly FacetCollection[];
 }): ReactElement {
   const { t } = useTranslation('collections');
-  const write = useDatabaseWrite();
+  const writeDatabase = useDatabaseWrite();
   const [isOpen, setIsOpen] = useState(false);
   if (isOpen && collections.length === 0) setIsOpen(false);
   return (
@@ -39,7 +39,7 @@ export function HiddenCollections({
                 label={t('show')}
                 aria-label={t('unhideNamed', { name })}
                 onPress={() =>
-                  write((context) =>
+                  writeDatabase((context) =>
                     setFacetHidden(context, { facet: source, key, isHidden: false }),
                   )
                 }

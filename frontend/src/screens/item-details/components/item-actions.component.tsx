@@ -42,7 +42,7 @@ export function ItemActions({ item }: { item: Item }): ReactElement {
   const { t } = useTranslation('itemDetails');
   const navigation = useNavigation();
   const styles = useItemDetailsStyles();
-  const write = useDatabaseWrite();
+  const writeDatabase = useDatabaseWrite();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const itemId = item.id;
   const canListen = item.contentInfo.parser === 'epub' || item.contentInfo.parser === 'txt';
@@ -64,7 +64,9 @@ export function ItemActions({ item }: { item: Item }): ReactElement {
         <ActionTile
           icon={nextStatus === 'finished' ? CircleCheck : RotateCcw}
           label={t(`markAs.${nextStatus}`)}
-          onPress={() => write((context) => setReadStatus(context, { itemId, status: nextStatus }))}
+          onPress={() =>
+            writeDatabase((context) => setReadStatus(context, { itemId, status: nextStatus }))
+          }
         />
         <ActionTile
           icon={ListPlus}

@@ -59,7 +59,7 @@ export function useReadingPosition({
     persistReturnPoint,
     clearReturnPoint,
   } = useReturnPoint({ itemId, storedPosition, opensPassage: passageLocator !== undefined });
-  const tracked = useRef({
+  const mutableState = useRef({
     location,
     // A reflow changes the reported locator but not this one, so repeated reflows do not drift.
     anchorLocator: passageLocator ?? storedPosition?.locator ?? null,
@@ -71,7 +71,7 @@ export function useReadingPosition({
 
   const { scheduleSave, flushSave } = useDeferredSave((change: LocationChange) => {
     const { locator, percent } = change.location;
-    tracked.savedLocator = locator;
+    mutableState.savedLocator = locator;
     if (isReadingStep(change)) recordStep();
     persistReturnPoint(locator);
     return writeDatabase((context) =>
@@ -81,10 +81,10 @@ export function useReadingPosition({
 
   const requestLocator = useCallback(
     (locator: string) => {
-      tracked.requestedLocator = locator;
+      mutableState.requestedLocator = locator;
       goTo({ locator });
     },
-    [goTo, tracked],
+    [goTo, mutableState],
   );
   useRemotePositionOffer({ itemId, storedPosition, location, onAccept: requestLocator });
 
@@ -100,7 +100,7 @@ export function useReadingPosition({
       if (
         current?.locator &&
         current.locator !== previous?.locator &&
-        current.locator !== tracked.savedLocator
+        current.locator !== mutableState.savedLocator
       )
         requestLocator(current.locator);
     }
@@ -112,7 +112,7 @@ export function useReadingPosition({
       navigation.addListener('focus', () => void followStoredPosition()),
     ];
     return () => removeListeners.forEach((removeListener) => removeListener());
-  }, [database, itemId, navigation, requestLocator, tracked]);
+  }, [database, itemId, navigation, requestLocator, mutableState]);
 
   function markFinished(): void {
     void flushSave();
@@ -120,41 +120,41 @@ export function useReadingPosition({
   }
 
   function updateReturnPoint({ cause, location: nextLocation }: LocationChange): void {
-    const previous = tracked.location;
+    const previous = mutableState.location;
     if (cause !== 'jump' && cause !== 'link') return;
-    if (previous && !tracked.isReturning && previous.locator !== nextLocation.locator)
+    if (previous && !mutableState.isReturning && previous.locator !== nextLocation.locator)
       recordJump({
         origin: {
-          locator: tracked.anchorLocator ?? previous.locator,
+          locator: mutableState.anchorLocator ?? previous.locator,
           percent: previous.percent,
           pageIndex: previous.pageIndex,
         },
         isLink: cause === 'link',
-        isPersistent: tracked.anchorLocator !== null,
+        isPersistent: mutableState.anchorLocator !== null,
       });
-    tracked.isReturning = false;
+    mutableState.isReturning = false;
   }
 
   return {
     location,
     returnPoint,
-    getCurrentLocator: () => tracked.requestedLocator ?? tracked.anchorLocator,
+    getCurrentLocator: () => mutableState.requestedLocator ?? mutableState.anchorLocator,
     recordLocationChange(change) {
       updateReturnPoint(change);
-      tracked.location = change.location;
+      mutableState.location = change.location;
       setLocation(change.location);
       if (change.cause === 'layout') return;
-      tracked.anchorLocator = change.location.locator;
-      tracked.requestedLocator = null;
+      mutableState.anchorLocator = change.location.locator;
+      mutableState.requestedLocator = null;
       scheduleSave(change);
       // The first position starts the item, which must not rearrange the library as the reader closes.
-      if (change.cause !== 'scroll' || tracked.savedLocator === null) void flushSave();
+      if (change.cause !== 'scroll' || mutableState.savedLocator === null) void flushSave();
       // Reading a linked endnote on the last page does not finish the item.
       if (change.location.isAtEnd && isReadingStep(change) && !isFollowingLink()) markFinished();
     },
     goToReturnPoint() {
       if (!returnPoint) return;
-      tracked.isReturning = true;
+      mutableState.isReturning = true;
       clearReturnPoint();
       requestLocator(returnPoint.locator);
     },

@@ -44,10 +44,15 @@ export function useReturnPoint({
     if (values.savedLocator === locator) return values.returnPoint;
     return opensPassage ? { locator, percent } : null;
   });
-  const tracked = useRef({ returnPoint, stepCount: 0, isLink: false, isPersistent: true }).current;
+  const mutableState = useRef({
+    returnPoint,
+    stepCount: 0,
+    isLink: false,
+    isPersistent: true,
+  }).current;
 
   function clearReturnPoint(): void {
-    tracked.returnPoint = null;
+    mutableState.returnPoint = null;
     setReturnPoint(null);
     if (hasOverride) resetValues();
   }
@@ -55,19 +60,19 @@ export function useReturnPoint({
   return {
     returnPoint,
     recordJump({ origin, isLink, isPersistent }) {
-      tracked.stepCount = 0;
+      mutableState.stepCount = 0;
       // A link returns to its own page. Repeated scrubbing or searching returns to where it began.
-      if (tracked.returnPoint && !isLink) return;
-      Object.assign(tracked, { returnPoint: origin, isLink, isPersistent });
+      if (mutableState.returnPoint && !isLink) return;
+      Object.assign(mutableState, { returnPoint: origin, isLink, isPersistent });
       setReturnPoint(origin);
     },
     recordStep() {
-      if (++tracked.stepCount >= MAX_STEP_COUNT) clearReturnPoint();
+      if (++mutableState.stepCount >= MAX_STEP_COUNT) clearReturnPoint();
     },
-    isFollowingLink: () => tracked.returnPoint !== null && tracked.isLink,
+    isFollowingLink: () => mutableState.returnPoint !== null && mutableState.isLink,
     persistReturnPoint(savedLocator) {
-      if (tracked.returnPoint && tracked.isPersistent)
-        changeValues({ returnPoint: tracked.returnPoint, savedLocator });
+      if (mutableState.returnPoint && mutableState.isPersistent)
+        changeValues({ returnPoint: mutableState.returnPoint, savedLocator });
     },
     clearReturnPoint,
   };

@@ -26,7 +26,7 @@ interface NoteSheetProps {
   onHidden: () => void;
 }
 
-/** Edits a note. It saves while the user types and on every way out, so no text can be lost. */
+/** Edits a note. It saves while the user types and whenever the sheet closes, so no text can be lost. */
 export function NoteSheet({
   initialContent,
   isStored,

@@ -38,7 +38,7 @@ export async function getImportSummary(db: QueryBuilder): Promise<ImportSummary>
 }
 
 export interface ImportJobRange {
-  /** Null selects every group except `unsupported`, whose rows would bury the others. */
+  /** Null selects every group except `unsupported`, whose rows can far outnumber the others. */
   group: ImportGroup | null;
   offset: number;
   limit: number;

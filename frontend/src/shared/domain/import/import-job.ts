@@ -8,7 +8,7 @@ export interface ImportOrigin {
   uri: string;
   /** The source that the origin belongs to. It becomes the item's `sourceId`. */
   sourceId?: string;
-  /** The provider reports any refusal as `notFound`, so that a broken cover costs no book. */
+  /** The provider reports any refusal as `notFound`, so that a failed cover does not fail the job. */
   isOptional?: boolean;
 }
 

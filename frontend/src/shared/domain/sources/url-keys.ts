@@ -2,7 +2,7 @@ import { decodeUrlComponent } from '../text/decode-url-component';
 import { getOrigin } from './source-urls';
 
 const PLACEHOLDER_PATTERN = /^\(hidden-key-(\d+)\)$/;
-/** What precedes a key: Kavita's feed, a Nextcloud share, or a parameter with a telling name. */
+/** What precedes a key: Kavita's feed, a Nextcloud share, or a parameter whose name denotes a secret. */
 const KEY_PREFIX_PATTERN =
   /(?:\/api\/opds\/|\/public\.php\/dav\/files\/|[?&](?:[\w-]*(?:key|token|secret|pass|password|signature)|pwd?|auth|sig)=)$/i;
 /** A UUID, or a long run that mixes letters and digits. */

@@ -105,7 +105,7 @@ it('pushes again, after signing in, a record that the server acknowledged and th
   expect(await other.prepareItem(lostId)).toBeNull();
 });
 
-it('revives no annotated item that was deleted elsewhere while it was signed out', async () => {
+it('restores no annotated item that was deleted elsewhere while it was signed out', async () => {
   const { device, email, itemId } = await startSyncedDevice();
   await device.services.database.write((context) =>
     saveAnnotation(context, createAnnotationRecord({ itemId }).value),

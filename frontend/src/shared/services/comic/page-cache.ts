@@ -32,7 +32,7 @@ export class PageCache {
   /** In order of use, oldest first. */
   private readonly entries = new Map<number, CacheEntry>();
   private readonly mutex = new Mutex();
-  private readonly lifetime = new AbortController();
+  private readonly closeController = new AbortController();
 
   constructor(options: PageCacheOptions) {
     this.options = options;
@@ -44,7 +44,7 @@ export class PageCache {
     readFile: (file: StoredFile) => Promise<Result>,
   ): Promise<Result> {
     const entry = await this.mutex.runExclusive(() => {
-      if (signal.aborted || this.lifetime.signal.aborted) {
+      if (signal.aborted || this.closeController.signal.aborted) {
         throw new EngineError('cancelled', `Page request aborted: pageIndex=${pageIndex}`);
       }
       return this.acquireEntry(pageIndex);
@@ -58,7 +58,7 @@ export class PageCache {
 
   /** Resolves once no extraction is writing to the directory. */
   async close(): Promise<void> {
-    this.lifetime.abort();
+    this.closeController.abort();
     await this.mutex.waitForUnlock();
   }
 
@@ -85,7 +85,7 @@ export class PageCache {
     await archive.extractPages({
       pageIndices,
       outputDirectory: directory,
-      signal: this.lifetime.signal,
+      signal: this.closeController.signal,
     });
     for (const index of pageIndices) await this.registerPage(index);
   }

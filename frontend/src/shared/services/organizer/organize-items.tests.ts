@@ -14,7 +14,7 @@ beforeEach(async () => {
 });
 
 const listTable = (table) => library.database.db.selectFrom(table).selectAll().execute();
-const rename = (facet, key, label) =>
+const renameLabel = (facet, key, label) =>
   library.write((context) => renameFacet(context, { facet, key, label }));
 
 async function importAll(files) {
@@ -99,7 +99,7 @@ test('unrelated authors split a book series, but a new writer does not split a c
   expect(keys).toEqual(['legacy~adamarsh', 'legacy~benstone', 'spawn', 'spawn']);
 });
 
-test('author variants unify, and settle file names in either order', async () => {
+test('author variants unify, and disambiguate file names in either order', async () => {
   const items = await importAll([
     'Ursula Le Guin - The Dispossessed.pdf',
     'Rocannon’s World - Ursula Le Guin.txt',
@@ -140,10 +140,10 @@ test('renames apply to later imports, chain, and can be reversed', async () => {
     authors: ['B. Vaughan'],
     subjects: ['Sci-Fi'],
   });
-  await rename('series', 'saga', 'Space Saga');
-  await rename('series', 'spacesaga', 'Star Saga');
-  await rename('author', 'bvaughan', 'Brian Vaughan');
-  await rename('genre', 'sciencefiction', 'SF');
+  await renameLabel('series', 'saga', 'Space Saga');
+  await renameLabel('series', 'spacesaga', 'Star Saga');
+  await renameLabel('author', 'bvaughan', 'Brian Vaughan');
+  await renameLabel('genre', 'sciencefiction', 'SF');
   const secondId = await library.importFile('Saga 02.cbz', {
     authors: ['B. Vaughan'],
     subjects: ['Sci-Fi'],
@@ -154,7 +154,7 @@ test('renames apply to later imports, chain, and can be reversed', async () => {
     authors: ['Brian Vaughan'],
     genres: ['SF'],
   });
-  await rename('series', 'starsaga', 'Saga');
+  await renameLabel('series', 'starsaga', 'Saga');
   expect(await library.getItem(firstId)).toMatchObject({ series: 'Saga', seriesKey: 'saga' });
 });
 
@@ -192,7 +192,7 @@ test('a hidden run keeps its key after the other run is deleted', async () => {
   expect((await library.getItem(older.id)).seriesKey).toBe(older.seriesKey);
 });
 
-test('with organisation off nothing is inferred or looked up, and turning it on catches up', async () => {
+test('with organisation off nothing is inferred or looked up, and turning it on processes the deferred items', async () => {
   library.options.isOrganizingEnabled = false;
   const items = await importAll([
     'Saga Vol. 1.cbz',

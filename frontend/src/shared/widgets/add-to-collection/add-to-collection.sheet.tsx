@@ -42,7 +42,7 @@ export function AddToCollectionSheet({
   const styles = useLabelFieldStyles();
   const { generateUuid } = useServices().adapters;
   const dispatch = useAppDispatch();
-  const write = useDatabaseWrite();
+  const writeDatabase = useDatabaseWrite();
   const { closeThenRun, runPendingAction } = useActionAfterHide(onClose);
   const { data: collections = [] } = useListManualCollectionsQuery({}, { skip: !isVisible });
   const { control, handleSubmit, reset, formState } = useForm({
@@ -59,7 +59,7 @@ export function AddToCollectionSheet({
     name: string;
     isNew?: boolean;
   }): Promise<void> {
-    const isCommitted = await write(async (context) => {
+    const isCommitted = await writeDatabase(async (context) => {
       if (isNew)
         await saveCollection(context, { id: key, name, smart: false, rules: [], deleted: false });
       await addCollectionItems(context, { collectionId: key, itemIds });

@@ -18,7 +18,7 @@ export interface BulkWrite {
 }
 
 export function useBulkWrite(itemIds: readonly string[]): BulkWrite {
-  const write = useDatabaseWrite();
+  const writeDatabase = useDatabaseWrite();
   const [percent, setPercent] = useState<number | null>(null);
   return {
     percent,
@@ -26,7 +26,7 @@ export function useBulkWrite(itemIds: readonly string[]): BulkWrite {
       let isCommitted = true;
       for (let offset = 0; isCommitted && offset < itemIds.length; offset += BATCH_SIZE) {
         setPercent((100 * offset) / itemIds.length);
-        isCommitted = await write(async (context) => {
+        isCommitted = await writeDatabase(async (context) => {
           for (const [index, itemId] of itemIds.slice(offset, offset + BATCH_SIZE).entries()) {
             await operation(context, { itemId, index: offset + index });
           }

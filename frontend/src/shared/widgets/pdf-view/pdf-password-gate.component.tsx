@@ -66,10 +66,10 @@ export function PdfPasswordGate({
     // The view reports any other failure, or may be able to open what the engine cannot.
     if (errorCode === 'incorrectPassword') return false;
     enteredPasswords.set(item, entry.password);
-    const storing = entry.isRemembered
+    const pendingWrite = entry.isRemembered
       ? secureStorage.setValue({ key, value: entry.password })
       : secureStorage.removeValue({ key });
-    await storing.catch((error: unknown) => crashReporter.reportError(error));
+    await pendingWrite.catch((error: unknown) => crashReporter.reportError(error));
     setState({ status: 'unlocked', password: entry.password });
     return true;
   }

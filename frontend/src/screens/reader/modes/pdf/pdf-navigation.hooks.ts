@@ -60,7 +60,7 @@ export function usePdfNavigation(
   useEffect(() => {
     if (loadId === null || structure !== EMPTY_STRUCTURE) return;
     const file = getItemFile(item);
-    const reading =
+    const pendingStructure =
       viewRef.current?.readStructure?.() ??
       services.engine.runJob({
         name: 'readPdfStructure',
@@ -69,7 +69,7 @@ export function usePdfNavigation(
         lane: 'interactive',
       });
     // The document is still readable without its outline and page labels.
-    reading.then(setStructure, () => undefined);
+    pendingStructure.then(setStructure, () => undefined);
   }, [item, loadId, password, services, structure]);
 
   useEffect(() => {

@@ -17,7 +17,7 @@ import { usePdfAppearance } from './pdf-appearance.hooks';
 import { usePdfNavigation } from './pdf-navigation.hooks';
 import { selectPdfView } from './select-pdf-view';
 
-/** The system also ends an idle WebView. Only a second crash within this time blames the file. */
+/** The system also ends an idle WebView. Only a second crash within this time is attributed to the file. */
 const CRASH_LOOP_WINDOW_MS = 90_000;
 
 export function usePdfReader(

@@ -81,7 +81,7 @@ test('Calibre’s files become sidecars of each format, and its directories give
   expect(jobs.flatMap(getDirectoryTags)).toEqual([]);
 });
 
-test('a stray metadata.opf among different books describes none of them', async () => {
+test('a metadata.opf among different books describes none of them', async () => {
   const jobs = await scanRoot(createPicker(['Salt.epub', 'Tide.epub', 'metadata.opf']));
   expect(jobs.map(({ sidecarOrigin }) => sidecarOrigin)).toEqual([undefined, undefined, undefined]);
 });

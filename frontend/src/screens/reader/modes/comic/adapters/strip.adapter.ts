@@ -117,11 +117,11 @@ export const stripAdapter: ViewAdapter = {
     const frames = listFramesBetween(state, -camera.y / camera.scale, bottom, context);
     const last = frames.at(-1) ?? frames[0];
     const isAtEnd = last.pageIndex === pageCount - 1 && getBottom(last) < bottom + 1;
-    const fillsEnough = (frame: PageFrame): boolean => {
+    const isHalfVisible = (frame: PageFrame): boolean => {
       const { y, height } = projectRect(frame.rect, camera);
       return y + height >= Math.min(height, viewport.height) / 2;
     };
-    const { pageIndex, rect } = isAtEnd ? last : (frames.find(fillsEnough) ?? last);
+    const { pageIndex, rect } = isAtEnd ? last : (frames.find(isHalfVisible) ?? last);
     const isTall = isTallPage(pageIndex, context);
     return {
       position: {

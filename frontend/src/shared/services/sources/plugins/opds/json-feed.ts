@@ -11,7 +11,7 @@ import {
 
 const FEED_MEDIA_TYPE = 'application/opds+json';
 
-/** Accepts nothing, one value or an array. An invalid element costs only itself. */
+/** Accepts nothing, one value or an array. An invalid element is skipped. */
 function createListSchema<Value>(schema: z.ZodType<Value>): z.ZodType<Value[]> {
   return z
     .unknown()
