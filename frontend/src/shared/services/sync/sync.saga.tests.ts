@@ -71,6 +71,19 @@ it('uploads a file that an import supplies for an item from another device', asy
   expect(other.sendRequest).toHaveBeenCalledWith(expect.objectContaining({ method: 'PUT' }));
 });
 
+it('reports the remaining files while their covers upload', async () => {
+  const device = await startDevice();
+  const remainingCounts = [];
+  device.sendRequest.mockImplementation((request) => {
+    if (request.method === 'PUT') remainingCounts.push(device.getActivity().remainingUploadCount);
+    return backend.sendRequest(request);
+  });
+  const itemId = await device.importBook('Book');
+  await device.signIn(await backend.createSubscriber());
+  await device.waitForSyncState(itemId, 'synced');
+  expect(remainingCounts).toEqual([1, 1]);
+});
+
 it('keeps no download whose hash differs', async () => {
   const { device, itemId } = await startSyncedDevice();
   device.adapters.fileStorage.files.clear();

@@ -46,15 +46,17 @@ class UploadPass {
   async uploadBlobs(): Promise<UploadBlocker | null> {
     const { database } = this.context.services;
     const { canUploadFiles, rejectedHashes, onRemainingCountChange } = this.options;
+    const files = await this.measureBlobs(await listFilesToUpload(database.db));
     await runConcurrently(
       await this.measureBlobs(await listCoversToUpload(database.db)),
       UPLOAD_CONCURRENCY,
       async (cover) => {
-        if (this.reserveSpace(cover)) await this.sendBlob(cover);
+        if (!this.reserveSpace(cover)) return;
+        if (canUploadFiles) onRemainingCountChange(files.length);
+        await this.sendBlob(cover);
       },
     );
 
-    const files = await this.measureBlobs(await listFilesToUpload(database.db));
     if (!canUploadFiles) return files.length > 0 ? 'meteredNetwork' : null;
     let remainingCount = files.length;
     await runConcurrently(files, UPLOAD_CONCURRENCY, async (file) => {
