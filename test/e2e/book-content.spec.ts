@@ -118,7 +118,7 @@ test('a footnote opens in a pop-up, a picture zooms, and a link sets a return po
   await expectVisibleText(page, 'Entry1x1:');
   const returnButton = page.getByRole('button', { name: 'Back to 0%' });
   const textArea = (await getBookFrame(page).locator('main').boundingBox())!;
-  expect((await returnButton.boundingBox())!.y).toBeGreaterThanOrEqual(
+  expect((await returnButton.getByText('Back to').boundingBox())!.y).toBeGreaterThanOrEqual(
     textArea.y + textArea.height,
   );
   await returnButton.tap();

@@ -11,7 +11,7 @@ import { createFakeAdapters } from '../../../../../test/fakes/fake-adapters';
 import { insertTestItem } from '../../../../../test/support/test-database';
 import { ServicesContext } from '../../../shared/context/services.context';
 import { getReadingPosition } from '../../../shared/database/queries/progress.queries';
-import { storeReadingPosition } from '../../../shared/database/repositories/progress.repository';
+import { storeReadingPositions } from '../../../shared/database/repositories/progress.repository';
 import { i18n } from '../../../shared/i18n/i18n';
 import { createAppServices } from '../../../shared/services/app-services';
 import { selectCurrentNotice } from '../../../shared/services/notices/notices.slice';
@@ -46,7 +46,7 @@ async function renderOffer() {
   act(() => reportLocation('scroll', 'local'));
   const position = { itemId, locator: 'remote', percent: 60, deviceId: 'other', updatedAt: 2 };
   const receivePosition = (changes) =>
-    database.write((context) => storeReadingPosition(context, { ...position, ...changes }));
+    database.write((context) => storeReadingPositions(context, [{ ...position, ...changes }]));
   await receivePosition({});
   const getNotice = () => selectCurrentNotice(store.getState());
   await waitFor(() => expect(getNotice()?.message).toContain('60%'));
