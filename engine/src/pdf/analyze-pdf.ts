@@ -76,7 +76,8 @@ export async function analyzePdf(
         readEmbeddedFields(document).catch(() => ({})),
         document
           .getPage(1)
-          .then(async (page) => encodeCoverThumbnail(await renderOffscreenPage(page, coverSize)))
+          .then((page) => renderOffscreenPage(page, coverSize))
+          .then((image) => encodeCoverThumbnail(image, { isLetterboxed: true }))
           .catch(() => null),
       ]);
       const contentInfo: FileFacts['contentInfo'] = {

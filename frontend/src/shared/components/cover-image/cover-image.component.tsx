@@ -32,7 +32,7 @@ export const CoverImage = memo(function CoverImage({
       accessibilityLabel=""
       cachePolicy="memory"
       onError={() => setFailedUri(uri)}
-      style={[styles.cover, { width, height }]}
+      style={[styles.cover, styles.image, { width, height }]}
     />
   );
 });

@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { COVER_LABEL_COLORS } from '../../theme/cover-palettes';
 import { defineThemedStyles } from '../../theme/theme';
 
@@ -10,6 +10,8 @@ const LABEL_TEXT = {
 
 export const useCoverImageStyles = defineThemedStyles(({ colors, radii, typography }) => ({
   cover: { borderRadius: radii.sm, backgroundColor: colors.control, overflow: 'hidden' },
+  // Separates a white page from a light screen, and a black cover from a dark one.
+  image: { borderWidth: StyleSheet.hairlineWidth, borderColor: colors.divider },
   generated: { alignItems: 'center', justifyContent: 'center' },
   pattern: { position: 'absolute', top: 0, left: 0 },
   label: { backgroundColor: COVER_LABEL_COLORS.background },
