@@ -12,8 +12,7 @@ export interface PageLayout {
 
 export const PAGE_PADDING = { top: 24, bottom: 12 };
 const MAX_LINE_LENGTH_EM = 38;
-const MIN_LANDSCAPE_COLUMN_EM = 14;
-const MIN_PORTRAIT_COLUMN_EM = 18;
+const MIN_COLUMN_WIDTH_EM = 14;
 
 export function computePageLayout(
   appearance: BookAppearance,
@@ -22,9 +21,9 @@ export function computePageLayout(
   const { insets, fontSize, margin, flow } = appearance;
   const stageWidth = Math.floor(windowSize.width - insets.left - insets.right);
   const stageHeight = Math.floor(windowSize.height - insets.top - insets.bottom);
-  const minColumnEm = stageWidth > stageHeight ? MIN_LANDSCAPE_COLUMN_EM : MIN_PORTRAIT_COLUMN_EM;
-  const columnCount =
-    flow === 'paginated' && stageWidth / 2 - 2 * margin >= minColumnEm * fontSize ? 2 : 1;
+  const fitsTwoColumns =
+    stageWidth > stageHeight && stageWidth / 2 - 2 * margin >= MIN_COLUMN_WIDTH_EM * fontSize;
+  const columnCount = flow === 'paginated' && fitsTwoColumns ? 2 : 1;
   // A whole number of pixels per column keeps page N at exactly N frame widths.
   const columnStride = Math.floor(
     Math.min(stageWidth / columnCount, MAX_LINE_LENGTH_EM * fontSize + 2 * margin),

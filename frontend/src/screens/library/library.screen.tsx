@@ -82,7 +82,7 @@ export function LibraryScreen(): ReactElement {
       }
     >
       <MemoizedImportIndicator />
-      {isLibraryEmpty ? (
+      {isLibraryEmpty && !list.isError ? (
         <StatusView icon={LibraryBig} title={t('emptyTitle')} message={t('emptyMessage')}>
           <Button label={t('importFiles')} onPress={() => dispatch(importSheetOpened())} />
         </StatusView>

@@ -14,6 +14,7 @@ import {
 import { useQuerySnapshot } from '../../shared/context/query-snapshot.hooks';
 import { getItem } from '../../shared/database/queries/item.queries';
 import type { Item } from '../../shared/domain/item';
+import { useIsLandscape } from '../../shared/theme/window-size.hooks';
 import { HiddenEngineHost } from '../../shared/widgets/engine-host/hidden-engine-host.component';
 import { ItemFileGate } from '../../shared/widgets/item-file-gate/item-file-gate.component';
 import { AudiobookPlayer } from './components/audiobook-player.component';
@@ -30,10 +31,12 @@ function ListenSession({
 }): ReactElement {
   const { t } = useTranslation(['listen', 'common']);
   const navigation = useNavigation();
+  const isLandscape = useIsLandscape();
   const { state, speechDocument } = useAudiobook(item, locator);
 
   function renderContent(): ReactElement {
-    if (typeof state !== 'string') return <AudiobookPlayer item={item} audiobook={state} />;
+    if (typeof state !== 'string')
+      return <AudiobookPlayer item={item} audiobook={state} hasTwoPanes={isLandscape} />;
     if (state === 'loading') return <LoadingView />;
     return (
       <StatusView
@@ -57,6 +60,7 @@ function ListenSession({
       <ScreenLayout
         title={t('title')}
         onBack={navigation.goBack}
+        isFullWidth={isLandscape}
         isScrollable={typeof state !== 'string'}
       >
         {renderContent()}

@@ -1,6 +1,10 @@
 import { defineThemedStyles } from '../../shared/theme/theme';
 
 export const useListenStyles = defineThemedStyles(({ colors, radii, sizes, spacing }) => ({
+  player: { flexGrow: 1 },
+  panes: { flexDirection: 'row', gap: spacing.xxl },
+  shortPanes: { alignItems: 'flex-start' },
+  pane: { flex: 1, justifyContent: 'center' },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   titles: { flex: 1, gap: spacing.xs },
   sentenceCard: {

@@ -32,6 +32,8 @@ export const useReaderStyles = defineThemedStyles(
       borderColor: colors.divider,
     },
     footerContent: { width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
+    footerRow: { maxWidth: 2 * sizes.panelWidth, flexDirection: 'row', alignItems: 'center' },
+    footerPane: { flex: 1, paddingTop: spacing.xs },
     scrubberLabels: {
       flexDirection: 'row',
       justifyContent: 'space-between',

@@ -1,4 +1,12 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import FileText from 'lucide-react-native/icons/file-text';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import Info from 'lucide-react-native/icons/info';
+import Layers from 'lucide-react-native/icons/layers';
+import Scale from 'lucide-react-native/icons/scale';
+import Server from 'lucide-react-native/icons/server';
+import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import packageManifest from '../../../package.json';
@@ -44,15 +52,18 @@ export function SettingsScreen(): ReactElement {
 
       <SectionLabel text={t('sections.library')} />
       <ListRow
+        icon={BookOpen}
         label={t('readingDefaults')}
         onPress={() => navigation.navigate('ReadingDefaults')}
       />
       <ListRow
+        icon={Server}
         label={t('sources')}
         description={t('sourcesDescription')}
         onPress={() => navigation.navigate('Sources')}
       />
       <SwitchRow
+        icon={Layers}
         label={t('organizing')}
         description={t('organizingDescription')}
         value={values.isOrganizingEnabled}
@@ -61,6 +72,7 @@ export function SettingsScreen(): ReactElement {
 
       <SectionLabel text={t('sections.data')} />
       <ListRow
+        icon={HardDrive}
         label={t('storage')}
         value={usage && formatBytes(usage.usedBytes)}
         description={
@@ -69,6 +81,7 @@ export function SettingsScreen(): ReactElement {
         }
       />
       <ListRow
+        icon={Share}
         label={t('export')}
         description={t('exportDescription')}
         disabled={isExporting}
@@ -78,10 +91,10 @@ export function SettingsScreen(): ReactElement {
 
       <SectionLabel text={t('sections.about')} />
       {legalLinks.map((link) => (
-        <ListRow key={link.label} {...link} />
+        <ListRow key={link.label} icon={FileText} {...link} />
       ))}
-      <ListRow label={t('licences')} onPress={() => navigation.navigate('Licences')} />
-      <ListRow label={t('version')} value={packageManifest.version} />
+      <ListRow icon={Scale} label={t('licences')} onPress={() => navigation.navigate('Licences')} />
+      <ListRow icon={Info} label={t('version')} value={packageManifest.version} />
     </ScreenLayout>
   );
 }

@@ -19,6 +19,8 @@ import { settings } from './en/settings.strings';
 import { sources } from './en/sources.strings';
 
 /** One namespace per feature. */
+const MAX_QUOTED_LENGTH = 60;
+
 const en = {
   account,
   book,
@@ -53,4 +55,12 @@ void i18n.use(initReactI18next).init({
   initAsync: false,
   // React Native renders strings as text, so HTML escaping would corrupt titles.
   interpolation: { escapeValue: false },
+});
+
+// `{{title, truncated}}` keeps a long name from pushing the rest of its sentence out of view.
+i18n.services.formatter?.add('truncated', (value: string) => {
+  const characters = [...value];
+  return characters.length > MAX_QUOTED_LENGTH
+    ? `${characters.slice(0, MAX_QUOTED_LENGTH).join('').trimEnd()}…`
+    : value;
 });

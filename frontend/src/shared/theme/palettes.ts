@@ -6,6 +6,8 @@ export interface Palette {
   card: string;
   control: string;
   divider: string;
+  /** The track of a switch that is off. */
+  inactiveTrack: string;
   text: string;
   textSecondary: string;
   accent: string;
@@ -22,6 +24,7 @@ const DARK_PALETTE: Palette = {
   card: '#211E2A',
   control: '#302C3D',
   divider: '#393548',
+  inactiveTrack: '#726C85',
   text: '#F4F1EA',
   textSecondary: '#B0AABF',
   accent: '#EDB95E',
@@ -29,6 +32,22 @@ const DARK_PALETTE: Palette = {
   danger: '#FF9086',
   success: '#7FD1A0',
   scrim: 'rgba(8, 7, 11, 0.72)',
+  textOnScrim: '#FFFFFF',
+};
+
+const LIGHT_PALETTE: Palette = {
+  screen: '#F6F3ED',
+  card: '#FFFFFF',
+  control: '#E9E4DA',
+  divider: '#DAD4C7',
+  inactiveTrack: '#8B8593',
+  text: '#201C29',
+  textSecondary: '#5D5769',
+  accent: '#8A5200',
+  textOnAccent: '#FFFFFF',
+  danger: '#B3261E',
+  success: '#1B6B3F',
+  scrim: 'rgba(24, 20, 32, 0.62)',
   textOnScrim: '#FFFFFF',
 };
 
@@ -41,19 +60,17 @@ export const PALETTES = {
     control: '#24222C',
     divider: '#2C2A35',
   },
-  light: {
-    screen: '#F6F3ED',
-    card: '#FFFFFF',
-    control: '#E9E4DA',
-    divider: '#DAD4C7',
-    text: '#201C29',
-    textSecondary: '#5D5769',
-    accent: '#8A5200',
-    textOnAccent: '#FFFFFF',
-    danger: '#B3261E',
-    success: '#1B6B3F',
-    scrim: 'rgba(24, 20, 32, 0.62)',
-    textOnScrim: '#FFFFFF',
+  light: LIGHT_PALETTE,
+  /** Only for the controls over a sepia page. */
+  sepia: {
+    ...LIGHT_PALETTE,
+    screen: '#F3E8D2',
+    card: '#FBF4E4',
+    control: '#EBDDC0',
+    divider: '#DCCBA8',
+    text: '#3E2F1C',
+    textSecondary: '#67553D',
+    accent: '#8A4B12',
   },
 } satisfies Record<string, Palette>;
 

@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
-import { type Palette, type PaletteName, PALETTES } from './palettes';
+import { computeLuminance } from './contrast';
+import { type PageColors, type Palette, type PaletteName, PALETTES } from './palettes';
 import { RADII, SIZES, SPACING, TYPOGRAPHY } from './tokens';
 
 export interface AppTheme {
@@ -18,7 +19,15 @@ export const APP_THEMES: Record<PaletteName, AppTheme> = {
   dark: { ...TOKENS, isDark: true, colors: PALETTES.dark },
   black: { ...TOKENS, isDark: true, colors: PALETTES.black },
   light: { ...TOKENS, isDark: false, colors: PALETTES.light },
+  sepia: { ...TOKENS, isDark: false, colors: PALETTES.sepia },
 };
+
+/** Returns the theme of the bars and sheets over a page, so that none is bright over a dark page. */
+export function getReaderTheme({ background }: PageColors, appTheme: AppTheme): AppTheme {
+  if (background === PALETTES.sepia.screen) return APP_THEMES.sepia;
+  const isDark = computeLuminance(background) < 0.5;
+  return isDark === appTheme.isDark ? appTheme : APP_THEMES[isDark ? 'dark' : 'light'];
+}
 
 export const AppThemeContext = createContext(APP_THEMES.dark);
 

@@ -33,3 +33,5 @@ export const OPACITY = { pressed: 0.6, disabled: 0.4 } as const;
 export const COVER_ASPECT_RATIO = 2 / 3;
 
 export const FONT_SCALE_LIMIT = 2;
+/** A header's title is large already, and shares one line with its buttons. */
+export const HEADER_FONT_SCALE_LIMIT = 1.4;

@@ -49,7 +49,6 @@ export function CollectionContent({ collection }: { collection: CollectionDetail
   if (isReordering) {
     return (
       <ScreenLayout
-        isFullWidth
         title={t('reorder.start')}
         onBack={endReordering}
         actions={<Button variant="text" label={t('common:done')} onPress={endReordering} />}

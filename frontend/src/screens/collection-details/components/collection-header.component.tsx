@@ -9,12 +9,14 @@ import { Button } from '../../../shared/components/button/button.component';
 import { ProgressBar } from '../../../shared/components/progress-bar/progress-bar.component';
 import type { CollectionDetails } from '../../../shared/database/queries/collection.queries';
 import { useAppTheme } from '../../../shared/theme/theme';
+import { useIsTablet } from '../../../shared/theme/window-size.hooks';
 import { describeSeriesRun } from '../../../shared/widgets/collection-cells/collection-text';
 import { CoverMosaic } from '../../../shared/widgets/collection-cells/cover-mosaic.component';
 import { RuleChips } from '../../../shared/widgets/collection-cells/rule-chips.component';
 import { useCollectionDetailsStyles } from '../collection-details.styles';
 
-const MOSAIC_SIZE = 136;
+const PHONE_MOSAIC_SIZE = 136;
+const TABLET_MOSAIC_SIZE = 212;
 
 export const CollectionHeader = memo(function CollectionHeader({
   collection,
@@ -28,6 +30,7 @@ export const CollectionHeader = memo(function CollectionHeader({
   const { source, name, itemCount, finishedCount, nextEntry } = collection;
   const rules =
     source === 'user' ? collection.rules : [{ field: source, op: 'is' as const, value: name }];
+  const mosaicSize = useIsTablet() ? TABLET_MOSAIC_SIZE : PHONE_MOSAIC_SIZE;
   const seriesRun = describeSeriesRun(collection);
   const volumes = collection.missingVolumes
     .map(({ first, last }) => (first === last ? `#${first}` : `#${first}–${last}`))
@@ -38,7 +41,7 @@ export const CollectionHeader = memo(function CollectionHeader({
   return (
     <View style={styles.header}>
       <View style={styles.summary}>
-        <CoverMosaic covers={collection.covers} size={MOSAIC_SIZE} />
+        <CoverMosaic covers={collection.covers} size={mosaicSize} />
         <View style={styles.summaryText}>
           <AppText role="heading" variant="title" numberOfLines={4}>
             {name}

@@ -16,7 +16,7 @@ export function ReaderErrorView({
 }): ReactElement {
   const { t } = useTranslation(['reader', 'common']);
   return (
-    <ScreenLayout title="" onBack={onClose}>
+    <ScreenLayout isFullWidth title="" onBack={onClose}>
       <StatusView icon={BookX} title={t('errorTitle')} message={message}>
         {onRetry && <Button label={t('common:retry')} onPress={() => onRetry()} />}
         <Button variant="secondary" label={t('backToLibrary')} onPress={() => onClose()} />

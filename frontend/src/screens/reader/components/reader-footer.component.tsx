@@ -13,6 +13,7 @@ import { AppText } from '../../../shared/components/app-text/app-text.component'
 import { Touchable } from '../../../shared/components/touchable/touchable.component';
 import { isListenable } from '../../../shared/domain/speech/listenable';
 import { useAppTheme } from '../../../shared/theme/theme';
+import { useIsLandscape } from '../../../shared/theme/window-size.hooks';
 import type { ReaderSession } from '../hooks/reader-session.hooks';
 import type { OpenedDocument } from '../modes/reading-mode';
 import { useReaderStyles } from '../reader.styles';
@@ -67,6 +68,8 @@ export function ReaderFooter({
   const { t } = useTranslation('reader');
   const styles = useReaderStyles();
   const insets = useSafeAreaInsets();
+  const isLandscape = useIsLandscape();
+  const paneStyle = isLandscape && styles.footerPane;
   const { setActiveSheet } = session;
   const isText = isListenable(session.item);
   return (
@@ -77,13 +80,15 @@ export function ReaderFooter({
         { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      <View style={styles.footerContent}>
-        <PositionScrubber
-          location={location}
-          openedDocument={openedDocument}
-          commands={session.commands}
-        />
-        <View style={styles.actions}>
+      <View style={[styles.footerContent, isLandscape && styles.footerRow]}>
+        <View style={paneStyle}>
+          <PositionScrubber
+            location={location}
+            openedDocument={openedDocument}
+            commands={session.commands}
+          />
+        </View>
+        <View style={[styles.actions, paneStyle]}>
           <FooterAction
             icon={List}
             label={t('navigation.title')}

@@ -4,7 +4,6 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LoadingView } from '../../../shared/components/status-view/status-view.component';
-import { computeLuminance } from '../../../shared/theme/contrast';
 import type { PageColors } from '../../../shared/theme/palettes';
 import { useAppTheme } from '../../../shared/theme/theme';
 import type { ReaderSession } from '../hooks/reader-session.hooks';
@@ -45,7 +44,7 @@ export function ReaderOverlay({
   pageColors: PageColors;
 }): ReactElement {
   const styles = useReaderStyles();
-  const { sizes, spacing } = useAppTheme();
+  const { isDark, sizes, spacing } = useAppTheme();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const { areBarsVisible, openedDocument, position } = session;
@@ -62,13 +61,7 @@ export function ReaderOverlay({
 
   return (
     <View style={styles.overlay}>
-      {isFocused && !areBarsVisible && (
-        <StatusBar
-          barStyle={
-            computeLuminance(pageColors.background) < 0.5 ? 'light-content' : 'dark-content'
-          }
-        />
-      )}
+      {isFocused && <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />}
       {session.bookmarks.isBookmarked && (
         <View
           style={[

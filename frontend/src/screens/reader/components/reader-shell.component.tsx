@@ -1,6 +1,12 @@
-import { type ComponentType, memo, type ReactElement } from 'react';
+import { type ComponentType, memo, type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { usePreferences } from '../../../shared/context/preferences.hooks';
+import {
+  type AppTheme,
+  AppThemeContext,
+  getReaderTheme,
+  useAppTheme,
+} from '../../../shared/theme/theme';
 import { useReaderDisplay } from '../hooks/reader-display.hooks';
 import {
   type ReaderSession,
@@ -27,19 +33,25 @@ const MemoizedModeView = memo(function ModeView({
 function ReaderPage({
   mode,
   session,
+  onThemeChange,
 }: {
   mode: ReadingMode;
   session: ReaderSession;
+  onThemeChange: (theme: AppTheme) => void;
 }): ReactElement {
   const styles = useReaderStyles();
   const pageColors = mode.usePageColors(session.item);
+  const theme = getReaderTheme(pageColors, useAppTheme());
+  useEffect(() => onThemeChange(theme), [onThemeChange, theme]);
   const { menuTarget } = session.editing;
   return (
-    <View testID="reader" style={[styles.screen, { backgroundColor: pageColors.background }]}>
-      <MemoizedModeView component={mode.View} {...session.modeProps} />
-      <ReaderOverlay session={session} pageColors={pageColors} />
-      {menuTarget && <SelectionMenu target={menuTarget} editing={session.editing} />}
-    </View>
+    <AppThemeContext value={theme}>
+      <View testID="reader" style={[styles.screen, { backgroundColor: pageColors.background }]}>
+        <MemoizedModeView component={mode.View} {...session.modeProps} />
+        <ReaderOverlay session={session} pageColors={pageColors} />
+        {menuTarget && <SelectionMenu target={menuTarget} editing={session.editing} />}
+      </View>
+    </AppThemeContext>
   );
 }
 
@@ -50,6 +62,8 @@ export function ReaderShell(options: ReaderSessionOptions): ReactElement {
     options.item,
     usePreferences(readerPreferences, options.item.id).values,
   );
+  // The sheets are outside `ReaderPage`, because they stay open when the mode changes.
+  const [sheetTheme, setSheetTheme] = useState(useAppTheme());
   useReaderDisplay();
 
   if (session.errorMessage !== null)
@@ -62,13 +76,20 @@ export function ReaderShell(options: ReaderSessionOptions): ReactElement {
     );
   return (
     <>
-      <ReaderPage key={modeName} mode={READING_MODES[modeName]} session={session} />
+      <ReaderPage
+        key={modeName}
+        mode={READING_MODES[modeName]}
+        session={session}
+        onThemeChange={setSheetTheme}
+      />
       {session.openedDocument && (
-        <ReaderSheets
-          mode={READING_MODES[modeName]}
-          session={session}
-          openedDocument={session.openedDocument}
-        />
+        <AppThemeContext value={sheetTheme}>
+          <ReaderSheets
+            mode={READING_MODES[modeName]}
+            session={session}
+            openedDocument={session.openedDocument}
+          />
+        </AppThemeContext>
       )}
     </>
   );

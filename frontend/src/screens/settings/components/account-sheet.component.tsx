@@ -1,8 +1,8 @@
+import CircleUser from 'lucide-react-native/icons/circle-user';
 import LogOut from 'lucide-react-native/icons/log-out';
 import UserX from 'lucide-react-native/icons/user-x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../shared/components/app-text/app-text.component';
 import { ListRow } from '../../../shared/components/list-row/list-row.component';
 import { BottomSheet } from '../../../shared/components/modal/bottom-sheet.component';
 import { useActionAfterHide } from '../../../shared/components/modal/modal.hooks';
@@ -48,7 +48,7 @@ export function AccountSheet({ isVisible, email, onClose }: AccountSheetProps): 
         onClose={onClose}
         onHidden={runPendingAction}
       >
-        <AppText color="textSecondary">{email}</AppText>
+        <ListRow icon={CircleUser} label={email} />
         <ListRow
           icon={LogOut}
           label={t('signOut')}

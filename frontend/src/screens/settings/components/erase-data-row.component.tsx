@@ -1,3 +1,4 @@
+import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../shared/components/list-row/list-row.component';
@@ -42,6 +43,7 @@ export function EraseDataRow(): ReactElement {
   return (
     <>
       <ListRow
+        icon={Trash}
         label={t('erase.row')}
         isDestructive
         trailing={null}

@@ -27,7 +27,11 @@ export function Chip({
       <AppText variant="detail" color={color} numberOfLines={1} style={styles.label}>
         {label}
       </AppText>
-      {Icon && <Icon size={sizes.iconSmall} color={colors[color]} />}
+      {Icon && (
+        <View>
+          <Icon size={sizes.iconSmall} color={colors[color]} />
+        </View>
+      )}
     </View>
   );
   if (!touchableProps.onPress) return content;

@@ -21,7 +21,7 @@ const useStyles = defineThemedStyles(({ colors, sizes, spacing }) => ({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: colors.divider,
   },
-  label: { flex: 1 },
+  label: { flex: 1, minWidth: 0 },
 }));
 
 export interface ContentsEntryListProps {

@@ -28,7 +28,7 @@ export function SwitchRow({
           disabled={disabled}
           onValueChange={onValueChange}
           hitSlop={spacing.md}
-          trackColor={{ false: colors.textSecondary, true: colors.accent }}
+          trackColor={{ false: colors.inactiveTrack, true: colors.accent }}
           {...thumbColors}
         />
       }

@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useIsLandscape, useIsTablet } from '../../theme/window-size.hooks';
 import { AppText } from '../app-text/app-text.component';
 import { ToolbarButton } from '../button/toolbar-button.component';
 import { ModalFrame, type ModalFrameProps } from './modal-frame.component';
@@ -11,7 +12,7 @@ import { useSheetLayout } from './sheet-layout.hooks';
 export interface BottomSheetProps extends Omit<ModalFrameProps, 'position'> {
   /** Gives the sheet a fixed height and no scroll view, for content that renders its own list. */
   isTall?: boolean;
-  /** Buttons that stay visible below the content. */
+  /** A button that stays visible while the content scrolls. */
   footer?: ReactNode;
 }
 
@@ -27,6 +28,9 @@ export function BottomSheet({
     isTall,
     isPreview: frameProps.isBackdropTransparent ?? false,
   });
+  const isTablet = useIsTablet();
+  // On a phone in landscape, the keyboard leaves no room for both a header and a footer.
+  const isFooterInHeader = useIsLandscape() && !isTablet;
   return (
     <ModalFrame position={position} {...frameProps}>
       <View style={style}>
@@ -34,6 +38,9 @@ export function BottomSheet({
           <AppText role="heading" variant="title" numberOfLines={1} style={styles.sheetTitle}>
             {frameProps.title}
           </AppText>
+          {footer !== undefined && isFooterInHeader && (
+            <View style={styles.headerAction}>{footer}</View>
+          )}
           <ToolbarButton
             icon={X}
             label={t('close')}
@@ -52,7 +59,9 @@ export function BottomSheet({
             {children}
           </ScrollView>
         )}
-        {footer !== undefined && <View style={styles.sheetFooter}>{footer}</View>}
+        {footer !== undefined && !isFooterInHeader && (
+          <View style={styles.sheetFooter}>{footer}</View>
+        )}
       </View>
     </ModalFrame>
   );

@@ -33,7 +33,6 @@ export function useSheetLayout({
   const style = [
     styles.sheet,
     isTall && { height: Math.min(max, Math.max(min, height * TALL_HEIGHT_RATIO)) },
-    isPreview && styles.previewSheet,
   ];
   if (isPreview && width >= SIZES.maxContentWidth)
     return { position: 'bottomRight', style: [style, styles.sideSheet, { paddingBottom }] };

@@ -3,7 +3,7 @@ import type { ComponentPropsWithRef, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACING } from '../../theme/tokens';
+import { HEADER_FONT_SCALE_LIMIT, SPACING } from '../../theme/tokens';
 import { AppText } from '../app-text/app-text.component';
 import { ToolbarButton } from '../button/toolbar-button.component';
 import { useScreenLayoutStyles } from './screen-layout.styles';
@@ -52,6 +52,7 @@ export function ScreenLayout({
           role={title === '' ? undefined : 'heading'}
           variant={onBack ? 'title' : 'display'}
           numberOfLines={1}
+          maxFontSizeMultiplier={HEADER_FONT_SCALE_LIMIT}
           style={onBack ? styles.title : styles.tabTitle}
         >
           {title}

@@ -3,11 +3,14 @@ import BookX from 'lucide-react-native/icons/book-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, ScrollView, View } from 'react-native';
+import { ActivityIndicator, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useAppTheme } from '../../theme/theme';
 import { AppText } from '../app-text/app-text.component';
 import { Button } from '../button/button.component';
 import { useStatusViewStyles } from './status-view.styles';
+
+/** In a shorter window, the icon would push the next step out of view. */
+const MIN_ICON_WINDOW_HEIGHT = 480;
 
 export interface StatusViewProps {
   icon: LucideIcon;
@@ -26,15 +29,18 @@ export function StatusView({
 }: StatusViewProps): ReactElement {
   const styles = useStatusViewStyles();
   const { colors, sizes } = useAppTheme();
+  const { height, fontScale } = useWindowDimensions();
   return (
     <ScrollView
       contentContainerStyle={styles.container}
       keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
     >
-      <View style={styles.icon}>
-        <Icon size={sizes.iconLarge} color={colors.accent} strokeWidth={1.5} />
-      </View>
+      {height >= MIN_ICON_WINDOW_HEIGHT * fontScale && (
+        <View style={styles.icon}>
+          <Icon size={sizes.iconLarge} color={colors.accent} strokeWidth={1.5} />
+        </View>
+      )}
       <AppText role="heading" variant="title" style={styles.text}>
         {title}
       </AppText>

@@ -25,8 +25,8 @@ export const collections = {
   unhide: 'Show in Collections',
   unhideNamed: 'Show {{name}}',
   show: 'Show',
-  hiddenNotice: '“{{name}}” is hidden from Collections',
-  shownNotice: '“{{name}}” is back in Collections',
+  hiddenNotice: '“{{name, truncated}}” is hidden from Collections',
+  shownNotice: '“{{name, truncated}}” is back in Collections',
   sources: {
     manual: 'Collection',
     smart: 'Smart collection',
@@ -42,7 +42,7 @@ export const collections = {
   nextVolume: '{{action}} #{{index}}',
   edit: 'Edit collection',
   delete: 'Delete collection',
-  deleteTitle: 'Delete “{{name}}”?',
+  deleteTitle: 'Delete “{{name, truncated}}”?',
   deleteMessage: 'Its items stay in your library.',
   goneTitle: 'This collection is gone',
   goneMessage: 'It was deleted, or its last item has left it.',
@@ -56,7 +56,7 @@ export const collections = {
   addCount_one: 'Add {{count, number}} item',
   addCount_other: 'Add {{count, number}} items',
   addTo: 'Add to collection',
-  addedTo: 'Added to “{{name}}”',
+  addedTo: 'Added to “{{name, truncated}}”',
   createAndAdd: 'Create and add',
   removeItems: 'Remove from this collection',
   reorder: {
@@ -72,7 +72,7 @@ export const collections = {
     title: 'Rename or merge',
     hint: 'Applies to every item, and to later imports. Choose an existing name to merge the two.',
     confirm: 'Rename',
-    merge: 'Merge into “{{name}}”',
+    merge: 'Merge into “{{name, truncated}}”',
   },
   editor: {
     name: 'Name',

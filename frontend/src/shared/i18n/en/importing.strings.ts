@@ -151,7 +151,7 @@ export const importing = {
     rescan: 'Check for new files',
     remove: 'Stop watching {{name}}',
     removeTitle: 'Stop watching this folder?',
-    removeMessage: 'Everything already imported from “{{name}}” stays in your library.',
+    removeMessage: 'Everything already imported from “{{name, truncated}}” stays in your library.',
     removeConfirm: 'Stop watching',
     ok: '{{files}} · checked {{time}}',
     justNow: 'just now',

@@ -69,9 +69,9 @@ export const itemDetails = {
   deleteTitle: 'Delete this item?',
   deleteMessage: {
     local:
-      '“{{title}}” will be removed with its highlights, notes and reading position. Your original file stays where it is.',
+      '“{{title, truncated}}” will be removed with its highlights, notes and reading position. Your original file stays where it is.',
     synced:
-      '“{{title}}” will be removed from the cloud and all your devices, with its highlights, notes and reading position. Your original file stays where it is.',
+      '“{{title, truncated}}” will be removed from the cloud and all your devices, with its highlights, notes and reading position. Your original file stays where it is.',
   },
   deleted: 'Item deleted',
   editor: {

@@ -16,7 +16,7 @@ export const pdf = {
   },
   password: {
     title: 'This PDF is locked',
-    message: 'Enter the password for “{{title}}”.',
+    message: 'Enter the password for “{{title, truncated}}”.',
     field: 'Password',
     remember: 'Remember on this device',
     unlock: 'Unlock',

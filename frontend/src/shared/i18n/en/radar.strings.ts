@@ -15,6 +15,6 @@ export const radar = {
   years_other: '{{count}} years',
   snooze: 'Snooze 30 days',
   dismiss: 'Not interested',
-  snoozed: '“{{title}}” will be back in 30 days',
-  dismissed: '“{{title}}” won’t appear on Radar again',
+  snoozed: '“{{title, truncated}}” will be back in 30 days',
+  dismissed: '“{{title, truncated}}” won’t appear on Radar again',
 } as const;

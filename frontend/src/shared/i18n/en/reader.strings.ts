@@ -66,7 +66,7 @@ export const reader = {
   link: { title: 'Open this link?' },
   end: {
     title: 'The end',
-    message: 'You’ve finished “{{title}}”.',
+    message: 'You’ve finished “{{title, truncated}}”.',
     nextInSeries: 'Next in {{series}}',
     readNext: 'Read next',
   },

@@ -86,7 +86,7 @@ export const sources = {
     remove: 'Remove server',
     removeTitle: 'Remove this server?',
     removeMessage:
-      'Endleaf will forget “{{name}}” and its password, and stop watching its folders. Everything you downloaded stays in your library.',
+      'Endleaf will forget “{{name, truncated}}” and its password, and stop watching its folders. Everything you downloaded stays in your library.',
     removeConfirm: 'Remove',
   },
   browser: {

@@ -13,6 +13,7 @@ import { ValueSlider } from '../../components/value-slider/value-slider.componen
 import { defineThemedStyles } from '../../theme/theme';
 import { PreferenceScopeRow } from '../preference-scope/preference-scope-row.component';
 import { useScopedPreferences } from '../preference-scope/scoped-preferences.hooks';
+import { useBookThemeName } from './book-theme.hooks';
 import { bookPreferences, FONT_SIZE_RANGE, LINE_SPACINGS, MARGINS } from './book.preferences';
 
 const useStyles = defineThemedStyles(({ spacing }) => ({
@@ -33,10 +34,11 @@ export function BookAppearanceFields({ scope }: { scope?: string }): ReactElemen
   const { t } = useTranslation('book');
   const styles = useStyles();
   const { values, changeValues, ...scopeControls } = useScopedPreferences(bookPreferences, scope);
+  const themeName = useBookThemeName(scope);
   const { fontSize } = values;
   return (
     <>
-      <PageThemeTiles value={values.theme} onChange={(theme) => changeValues({ theme })} />
+      <PageThemeTiles value={themeName} onChange={(theme) => changeValues({ theme })} />
       <SettingRow label={t('appearance.fontSize')} value={String(fontSize)}>
         <View style={styles.sizeControls}>
           <ToolbarButton

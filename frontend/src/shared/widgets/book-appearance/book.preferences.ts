@@ -10,7 +10,8 @@ export const MARGINS = ['narrow', 'normal', 'wide'] as const;
 export const bookPreferences = definePreferenceGroup({
   name: 'book',
   schema: z.object({
-    theme: z.enum(PAGE_THEME_NAMES).catch('dark'),
+    /** Null until the user chooses one. */
+    theme: z.enum(PAGE_THEME_NAMES).nullable().catch(null),
     flow: z.enum(BOOK_FLOWS).catch('paginated'),
     font: z.enum(BOOK_FONTS).catch('publisher'),
     fontSize: z.number().min(FONT_SIZE_RANGE.min).max(FONT_SIZE_RANGE.max).catch(18),

@@ -68,7 +68,7 @@ export function BulkActionToolbar({
   }
 
   return (
-    <View>
+    <View style={styles.frame}>
       {percent !== null && <ProgressBar percent={percent} label={t('bulk.progress')} />}
       <View role="toolbar" aria-label={t('bulk.toolbar')} style={styles.toolbar}>
         {ACTIONS.map((candidate) => (
