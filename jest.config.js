@@ -1,4 +1,13 @@
-const ESM_PACKAGES = ['birpc', 'foliate-js', '@noble', '@sqlite.org', '@zip.js', 'jose', 'cookie'];
+const ESM_PACKAGES = [
+  'birpc',
+  'foliate-js',
+  '@exodus',
+  '@noble',
+  '@sqlite.org',
+  '@zip.js',
+  'jose',
+  'cookie',
+];
 const REACT_NATIVE_PACKAGES = [
   '@?react-native.*',
   '@?expo.*',

@@ -1,0 +1,4 @@
+// The published type declarations lack the `xml` option.
+declare module 'html-encoding-sniffer' {
+  export default function sniffEncoding(bytes: Uint8Array, options: { xml: boolean }): string;
+}
