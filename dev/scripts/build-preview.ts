@@ -17,7 +17,7 @@ const SOURCE_DIRECTORIES = [
   'dev/public',
   'patches',
 ];
-const SOURCE_FILES = ['package-lock.json', 'dev/index.tsx', 'dev/mount-app.tsx'];
+const SOURCE_FILES = ['package-lock.json', 'metro.base.js', 'dev/index.tsx', 'dev/mount-app.tsx'];
 
 function computeSourceFingerprint(): string {
   const filePaths = SOURCE_DIRECTORIES.flatMap((directory) =>
