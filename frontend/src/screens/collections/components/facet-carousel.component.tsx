@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { AppText } from '../../../shared/components/app-text/app-text.component';
 import { Button } from '../../../shared/components/button/button.component';
+import { useMountedCards } from '../../../shared/components/paged-list/offscreen-content.hooks';
 import { Touchable } from '../../../shared/components/touchable/touchable.component';
 import type { CollectionSummary } from '../../../shared/domain/library/collection';
 import type { ListPage } from '../../../shared/domain/library/list-page';
@@ -31,6 +32,10 @@ export function FacetCarousel({
   const navigation = useNavigation();
   const openCollection = useOpenCollection();
   const tileSize = useIsTablet() ? TABLET_TILE_SIZE : PHONE_TILE_SIZE;
+  const collections = useMountedCards(page.entries, {
+    cardWidth: tileSize,
+    getKey: ({ key }) => key,
+  });
   if (page.totalCount === 0) return null;
   const name = t(`facets.${facet}`);
   return (
@@ -50,7 +55,7 @@ export function FacetCarousel({
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.carousel}
       >
-        {page.entries.map((collection) => (
+        {collections.map((collection) => (
           <Touchable
             key={collection.key}
             testID="collection-cell"

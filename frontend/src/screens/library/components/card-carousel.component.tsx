@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { AppText } from '../../../shared/components/app-text/app-text.component';
 import { useListMetrics } from '../../../shared/components/paged-list/list-metrics.hooks';
+import { useMountedCards } from '../../../shared/components/paged-list/offscreen-content.hooks';
 import { Touchable } from '../../../shared/components/touchable/touchable.component';
 import { SPACING } from '../../../shared/theme/tokens';
 import { useLibraryStyles } from '../library.styles';
@@ -27,10 +28,11 @@ export function CardCarousel<Card extends { id: string }>({
 }: CardCarouselProps<Card>): ReactElement | null {
   const styles = useLibraryStyles();
   const { contentWidth } = useListMetrics();
-  if (cards.length === 0) return null;
   const width = Math.round(
     Math.min(MAX_CARD_WIDTH, contentWidth) * (cards.length > 1 ? CARD_WIDTH_RATIO : 1),
   );
+  const mountedCards = useMountedCards(cards, { cardWidth: width, getKey: ({ id }) => id });
+  if (cards.length === 0) return null;
   return (
     <>
       <AppText role="heading" variant="heading" style={styles.carouselTitle}>
@@ -44,7 +46,7 @@ export function CardCarousel<Card extends { id: string }>({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.carousel}
       >
-        {cards.map((card) => (
+        {mountedCards.map((card) => (
           <Touchable
             key={card.id}
             aria-label={getLabel?.(card)}

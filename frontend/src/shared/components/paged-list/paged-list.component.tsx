@@ -3,6 +3,7 @@ import { Fragment, type ReactElement, useCallback, useMemo } from 'react';
 import { Keyboard, View } from 'react-native';
 import type { IndexSection, ListPage } from '../../domain/library/list-page';
 import { useListPosition } from './list-position.hooks';
+import { useOffscreenPage } from './offscreen-content.hooks';
 import { usePagedListStyles } from './paged-list.styles';
 import { SectionIndexBar } from './section-index-bar.component';
 
@@ -51,17 +52,22 @@ export function PagedList<Entry>({
     () => Array.from({ length: rowCount }, (_, index) => index),
     [rowCount],
   );
+  const offscreenPage = useOffscreenPage(page);
   const renderRow = useCallback<ListRenderItem<number>>(
-    ({ item: rowIndex }) => (
-      <View style={[styles.row, hasIndex && styles.indexedRow, { height: rowHeight }]}>
-        {Array.from({ length: columnCount }, (_, columnIndex) => {
-          const entryIndex = rowIndex * columnCount + columnIndex;
-          const entry = page.entries[entryIndex - page.offset];
-          return entry && <Fragment key={columnIndex}>{renderEntry(entry, entryIndex)}</Fragment>;
-        })}
-      </View>
-    ),
-    [columnCount, hasIndex, page, renderEntry, rowHeight, styles],
+    ({ item: rowIndex }) => {
+      const listHeight = listRef.current?.getWindowSize().height ?? Infinity;
+      const rowPage = rowIndex * rowHeight < listHeight ? page : offscreenPage;
+      return (
+        <View style={[styles.row, hasIndex && styles.indexedRow, { height: rowHeight }]}>
+          {Array.from({ length: columnCount }, (_, columnIndex) => {
+            const entryIndex = rowIndex * columnCount + columnIndex;
+            const entry = rowPage?.entries[entryIndex - rowPage.offset];
+            return entry && <Fragment key={columnIndex}>{renderEntry(entry, entryIndex)}</Fragment>;
+          })}
+        </View>
+      );
+    },
+    [columnCount, hasIndex, listRef, offscreenPage, page, renderEntry, rowHeight, styles],
   );
 
   return (
