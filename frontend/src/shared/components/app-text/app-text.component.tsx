@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 import type { Palette } from '../../theme/palettes';
-import { useAppTheme } from '../../theme/theme';
+import { defineThemedStyles } from '../../theme/theme';
 import { FONT_SCALE_LIMIT, type TextVariant } from '../../theme/tokens';
 
 export interface AppTextProps extends TextProps {
@@ -9,18 +9,24 @@ export interface AppTextProps extends TextProps {
   color?: keyof Palette;
 }
 
+const useVariantStyles = defineThemedStyles(({ typography }) => typography);
+const useColorStyles = defineThemedStyles(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
+
 export function AppText({
   variant = 'body',
   color = 'text',
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const { colors, typography } = useAppTheme();
+  const variantStyles = useVariantStyles();
+  const colorStyles = useColorStyles();
   return (
     <Text
       maxFontSizeMultiplier={FONT_SCALE_LIMIT}
       {...textProps}
-      style={[typography[variant], { color: colors[color] }, style]}
+      style={[variantStyles[variant], colorStyles[color], style]}
     />
   );
 }

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import type { Palette } from '../../theme/palettes';
 import { useAppTheme } from '../../theme/theme';
 import { Touchable, type TouchableProps } from '../touchable/touchable.component';
@@ -24,9 +24,13 @@ export function ToolbarButton({
 }: ToolbarButtonProps): ReactElement {
   const styles = useButtonStyles();
   const { colors, sizes } = useAppTheme();
+  const icon = useMemo(
+    () => <Icon size={sizes.icon} color={colors[color]} fill={isFilled ? colors[color] : 'none'} />,
+    [Icon, color, colors, isFilled, sizes],
+  );
   return (
     <Touchable aria-label={label} {...touchableProps} style={[styles.toolbar, style]}>
-      <Icon size={sizes.icon} color={colors[color]} fill={isFilled ? colors[color] : 'none'} />
+      {icon}
     </Touchable>
   );
 }

@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppTheme } from '../../theme/theme';
 import { ToolbarButton } from '../button/toolbar-button.component';
@@ -13,9 +13,13 @@ export interface SearchFieldProps extends Omit<InputBoxProps, 'leading' | 'trail
   onChangeText: (text: string) => void;
 }
 
+const SearchIcon = memo(function SearchIcon(): ReactElement {
+  const { colors, sizes } = useAppTheme();
+  return <Search size={sizes.icon} color={colors.textSecondary} />;
+});
+
 export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { colors, sizes } = useAppTheme();
   return (
     <InputBox
       role="searchbox"
@@ -24,7 +28,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactEl
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
-      leading={<Search size={sizes.icon} color={colors.textSecondary} />}
+      leading={<SearchIcon />}
       trailing={
         inputProps.value !== '' && (
           <ToolbarButton
