@@ -19,7 +19,7 @@ import {
   StatusView,
 } from '../../shared/components/status-view/status-view.component';
 import { SearchField } from '../../shared/components/text-field/search-field.component';
-import { useFocusedQueryOptions, useRetainedData } from '../../shared/context/focused-query.hooks';
+import { useFocusedQueryOptions } from '../../shared/context/focused-query.hooks';
 import {
   type CollectionSummary,
   MIN_BROWSED_ITEM_COUNTS,
@@ -49,9 +49,8 @@ export function CollectionBrowserScreen({
   const { range, setVisibleIndex } = usePageRange(query, columnCount);
   const options = useFocusedQueryOptions();
   const result = useGetFacetPageQuery({ ...query, ...range }, options);
-  const page = useRetainedData(result);
-  const sectionsResult = useListFacetSectionsQuery(query, options);
-  const sections = useRetainedData(sectionsResult);
+  const page = result.data;
+  const { data: sections } = useListFacetSectionsQuery(query, options);
   const rowStyle = useMemo(() => ({ width: cardWidth, flexShrink: 1 }), [cardWidth]);
   const renderEntry = useCallback(
     (collection: CollectionSummary) => (

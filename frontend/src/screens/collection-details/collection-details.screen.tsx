@@ -9,7 +9,7 @@ import {
   LoadingView,
   StatusView,
 } from '../../shared/components/status-view/status-view.component';
-import { useFocusedQueryOptions, useRetainedData } from '../../shared/context/focused-query.hooks';
+import { useFocusedQueryOptions } from '../../shared/context/focused-query.hooks';
 import type { CollectionReference } from '../../shared/domain/library/collection';
 import { useGetCollectionDetailsQuery } from '../../shared/services/library/collections.api';
 import { CollectionContent } from './components/collection-content.component';
@@ -20,7 +20,7 @@ export function CollectionDetailsScreen({
   const { t } = useTranslation('collections');
   const navigation = useNavigation();
   const result = useGetCollectionDetailsQuery(route.params, useFocusedQueryOptions());
-  const collection = useRetainedData(result);
+  const collection = result.data;
   if (collection) return <CollectionContent collection={collection} />;
   const status =
     collection === null ? (

@@ -15,7 +15,7 @@ import {
   LoadErrorView,
   LoadingView,
 } from '../../shared/components/status-view/status-view.component';
-import { useFocusedQueryOptions, useRetainedData } from '../../shared/context/focused-query.hooks';
+import { useFocusedQueryOptions } from '../../shared/context/focused-query.hooks';
 import { usePreferences } from '../../shared/context/preferences.hooks';
 import type { CollectionOverview } from '../../shared/database/queries/collection.queries';
 import { AUTOMATIC_FACETS } from '../../shared/domain/library/collection';
@@ -106,7 +106,7 @@ const OverviewSections = memo(function OverviewSections({
 export function CollectionsScreen(): ReactElement {
   const { t } = useTranslation('collections');
   const result = useGetCollectionOverviewQuery({}, useFocusedQueryOptions());
-  const overview = useRetainedData(result);
+  const overview = result.data;
   const content = overview ? <OverviewSections overview={overview} /> : <LoadingView />;
   return (
     <ScreenLayout isFullWidth title={t('title')}>

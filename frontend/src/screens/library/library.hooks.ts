@@ -1,7 +1,10 @@
 import type { ItemKind } from '@endleaf/contracts/metadata';
 import type { ReadStatus } from '@endleaf/contracts/reading';
 import { useCallback, useState } from 'react';
-import { useFocusedQueryOptions, useRetainedData } from '../../shared/context/focused-query.hooks';
+import {
+  selectDisplayedState,
+  useFocusedQueryOptions,
+} from '../../shared/context/focused-query.hooks';
 import { usePreferences } from '../../shared/context/preferences.hooks';
 import type { LibraryEntry, LibraryQuery } from '../../shared/domain/library/library-query';
 import { useListLibraryEntriesQuery } from '../../shared/services/library/library.api';
@@ -50,15 +53,14 @@ export function useLibrary(): LibraryModel {
     isGroupedBySeries: isGroupedBySeries && searchText === '' && !selection.isSelecting,
   };
   // This query precedes the list's, so that the carousel does not appear late and shift the grid.
-  const startedResult = useListLibraryEntriesQuery(
+  const { data: startedEntries } = useListLibraryEntriesQuery(
     {
       filter: { kind: query.filter.kind, readStatus: 'reading' },
       sort: 'recent',
       ...STARTED_ENTRY_RANGE,
     },
-    useFocusedQueryOptions(),
+    { ...useFocusedQueryOptions(), selectFromResult: selectDisplayedState<LibraryEntry[]> },
   );
-  const startedEntries = useRetainedData(startedResult);
   const list = useItemList({ query, layout });
   const displayedFilter = (list.page?.query ?? query).filter;
   return {

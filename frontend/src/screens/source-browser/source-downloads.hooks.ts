@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useDatabaseWrite } from '../../shared/context/database-write.hooks';
-import { useRetainedData } from '../../shared/context/focused-query.hooks';
 import { useAppDispatch } from '../../shared/context/store.hooks';
 import type { DownloadState, FileReference } from '../../shared/database/queries/source.queries';
 import { enqueueImportJobs } from '../../shared/database/repositories/import-job.repository';
@@ -63,7 +62,7 @@ export function createStateRequest(source: Source, entries: SourceEntry[]): Down
 /** Returns states by origin key. A covered screen keeps its last result. */
 export function useDownloadStates(request: DownloadStateRequest): Record<string, DownloadState> {
   const skip = !useIsFocused() || request.files.length === 0;
-  return useRetainedData(useGetDownloadStatesQuery(request, { skip })) ?? {};
+  return useGetDownloadStatesQuery(request, { skip }).data ?? {};
 }
 
 export function isDownloadActive(state: DownloadState | undefined): boolean {

@@ -55,10 +55,16 @@ export function useFocusedQueryOptions(): {
   };
 }
 
-/** Returns the last data that a query had, also while it is skipped or loads another argument. */
-export function useRetainedData<Data>({ currentData }: { currentData?: Data }): Data | undefined {
-  const [retainedData, setRetainedData] = useState(currentData);
-  if (currentData === undefined) return retainedData;
-  if (currentData !== retainedData) setRetainedData(currentData);
-  return currentData;
+interface DisplayedQueryState<Data> {
+  /** The last data that the query had, also while it is skipped or loads another argument. */
+  data?: Data;
+  isError: boolean;
+}
+
+/** A `selectFromResult` that omits the request's status, which changes twice in every fetch. */
+export function selectDisplayedState<Data>({
+  data,
+  isError,
+}: DisplayedQueryState<Data>): DisplayedQueryState<Data> {
+  return { data, isError };
 }

@@ -4,7 +4,7 @@ import { useListMetrics } from '../../components/paged-list/list-metrics.hooks';
 import { usePageRange } from '../../components/paged-list/page-range.hooks';
 import { MIN_INDEXED_ENTRY_COUNT } from '../../components/paged-list/paged-list.component';
 import { INDEX_GUTTER_WIDTH } from '../../components/paged-list/paged-list.styles';
-import { useFocusedQueryOptions, useRetainedData } from '../../context/focused-query.hooks';
+import { selectDisplayedState, useFocusedQueryOptions } from '../../context/focused-query.hooks';
 import type { LibraryPage } from '../../database/queries/library.queries';
 import { isAlphabetical, type LibraryQuery } from '../../domain/library/library-query';
 import type { IndexSection } from '../../domain/library/list-page';
@@ -64,19 +64,24 @@ export function useItemList({
       : cardColumns.columnCount;
   const { range, setVisibleIndex } = usePageRange(query, columnCount);
   const options = useFocusedQueryOptions();
-  const result = useGetLibraryPageQuery({ ...query, ...range }, options);
-  const page = useRetainedData(result);
+  const {
+    data: page,
+    isError,
+    refetch,
+  } = useGetLibraryPageQuery(
+    { ...query, ...range },
+    { ...options, selectFromResult: selectDisplayedState<LibraryPage> },
+  );
   const hasIndex =
     page !== undefined && isAlphabetical(page.query) && page.totalCount >= MIN_INDEXED_ENTRY_COUNT;
-  const sectionsResult = useListLibrarySectionsQuery(query, {
+  const { data: sections } = useListLibrarySectionsQuery(query, {
     ...options,
     skip: options.skip || !hasIndex || !isAlphabetical(query),
+    selectFromResult: selectDisplayedState<IndexSection[]>,
   });
-  const sections = useRetainedData(sectionsResult);
   const cellsWidth =
     contentWidth - (hasIndex ? INDEX_GUTTER_WIDTH : 0) - (columnCount - 1) * SPACING.md;
   const cellWidth = Math.floor(cellsWidth / columnCount);
-  const { isError, refetch } = result;
   return useMemo(
     () => ({
       page,
