@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
+import { useCloseWhenFinished } from '../../shared/context/close-screen.hooks';
 import { useDatabaseWrite } from '../../shared/context/database-write.hooks';
 import { editItemValues } from '../../shared/database/repositories/item-edit.repository';
 import type { Item } from '../../shared/domain/item';
@@ -25,7 +25,6 @@ interface ItemFormState {
 }
 
 export function useItemForm(item: Item): ItemFormState {
-  const navigation = useNavigation();
   const writeDatabase = useDatabaseWrite();
   // A lookup or a sync during the edit must neither reset the form nor count as an edit.
   const [initialItem] = useState(item);
@@ -35,10 +34,7 @@ export function useItemForm(item: Item): ItemFormState {
     defaultValues: createFormInput(initialItem),
   });
 
-  // The discard guard must be off before the screen closes.
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
+  useCloseWhenFinished(isSaved);
 
   const submitForm = handleSubmit(async (output) => {
     const values = extractEdits(output, initialItem);

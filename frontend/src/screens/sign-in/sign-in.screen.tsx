@@ -1,12 +1,13 @@
 import { SIGN_IN_CODE_LIFETIME_MINUTES } from '@endleaf/contracts/api/auth';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../shared/components/app-text/app-text.component';
 import { Button } from '../../shared/components/button/button.component';
 import { ScreenLayout } from '../../shared/components/screen-layout/screen-layout.component';
 import { FormTextField } from '../../shared/components/text-field/form-text-field.component';
+import { useCloseWhenFinished } from '../../shared/context/close-screen.hooks';
 import { useAppSelector } from '../../shared/context/store.hooks';
 import { selectNetworkState } from '../../shared/store/network.slice';
 import { useCodeForm, useEmailForm } from './sign-in.hooks';
@@ -112,10 +113,7 @@ export function SignInScreen({
   const [isCodeSent, setIsCodeSent] = useState(false);
   const [isSignedIn, setIsSignedIn] = useState(false);
 
-  // An effect does not run once the user has left, where a callback would pop another screen.
-  useEffect(() => {
-    if (isSignedIn) navigation.goBack();
-  }, [isSignedIn, navigation]);
+  useCloseWhenFinished(isSignedIn);
 
   function showCodeStep(recipient: string): void {
     setEmail(recipient);

@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { type UseFormReturn, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
+import { useCloseWhenFinished } from '../../shared/context/close-screen.hooks';
 import { useSaveOperation } from '../../shared/context/database-write.hooks';
 import type { Source } from '../../shared/domain/sources/source';
 import type { ConnectionResult } from '../../shared/services/sources/connection-test';
@@ -35,7 +35,6 @@ interface SourceEditorState {
 }
 
 export function useSourceEditor(savedSource: Source | null): SourceEditorState {
-  const navigation = useNavigation();
   const runOperation = useSaveOperation();
   const form = useForm({ resolver, defaultValues: createFormInput(savedSource) });
   const [pendingAction, setPendingAction] = useState<FormAction | null>(null);
@@ -57,10 +56,7 @@ export function useSourceEditor(savedSource: Source | null): SourceEditorState {
     };
   }, [form]);
 
-  // The discard guard must be off before the screen closes.
-  useEffect(() => {
-    if (isFinished) navigation.goBack();
-  }, [isFinished, navigation]);
+  useCloseWhenFinished(isFinished);
 
   /** Takes a password that was pasted as part of the address off the screen. */
   function moveAddressCredentials({ address, username, password }: SourceFormOutput): void {

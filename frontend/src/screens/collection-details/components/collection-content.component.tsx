@@ -31,7 +31,7 @@ import { UserCollectionActions } from './user-collection-actions.component';
 export function CollectionContent({ collection }: { collection: CollectionDetails }): ReactElement {
   const { t } = useTranslation(['collections', 'library', 'common']);
   const navigation = useNavigation();
-  const write = useDatabaseWrite();
+  const writeDatabase = useDatabaseWrite();
   const { source, key, itemCount } = collection;
   const query = createCollectionQuery(collection);
   const isManual = query.sort === 'manual';
@@ -60,7 +60,11 @@ export function CollectionContent({ collection }: { collection: CollectionDetail
 
   async function removeSelectedItems(): Promise<void> {
     const itemIds = [...selection.selectedIds];
-    if (await write((context) => removeCollectionItems(context, { collectionId: key, itemIds })))
+    if (
+      await writeDatabase((context) =>
+        removeCollectionItems(context, { collectionId: key, itemIds }),
+      )
+    )
       selection.endSelection();
   }
 

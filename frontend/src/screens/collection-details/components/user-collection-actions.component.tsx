@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ToolbarButton } from '../../../shared/components/button/toolbar-button.component';
-import { useActionAfterHide } from '../../../shared/components/modal/modal.hooks';
+import { useConfirmation } from '../../../shared/components/modal/confirmation.hooks';
 import { PromptDialog } from '../../../shared/components/modal/prompt-dialog.component';
 import { useDatabaseWrite } from '../../../shared/context/database-write.hooks';
 import { saveCollection } from '../../../shared/database/repositories/collection.repository';
@@ -18,8 +18,7 @@ export function UserCollectionActions({
   const { t } = useTranslation(['collections', 'common']);
   const navigation = useNavigation();
   const writeDatabase = useDatabaseWrite();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const { closeThenRun, runPendingAction } = useActionAfterHide(() => setIsConfirming(false));
+  const { requestConfirmation, dialogProps } = useConfirmation(deleteCollection);
 
   async function deleteCollection(): Promise<void> {
     const tombstone = { id: key, name, smart: rules !== null, rules: [], deleted: true };
@@ -28,7 +27,7 @@ export function UserCollectionActions({
 
   return (
     <>
-      <ToolbarButton icon={Trash} label={t('delete')} onPress={() => setIsConfirming(true)} />
+      <ToolbarButton icon={Trash} label={t('delete')} onPress={requestConfirmation} />
       <ToolbarButton
         icon={Pencil}
         label={t('edit')}
@@ -37,14 +36,11 @@ export function UserCollectionActions({
         }
       />
       <PromptDialog
-        isVisible={isConfirming}
+        {...dialogProps}
         title={t('deleteTitle', { name })}
         message={t('deleteMessage')}
         confirmLabel={t('common:delete')}
         isDestructive
-        onConfirm={() => closeThenRun(deleteCollection)}
-        onCancel={() => setIsConfirming(false)}
-        onHidden={runPendingAction}
       />
     </>
   );

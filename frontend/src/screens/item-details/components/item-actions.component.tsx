@@ -17,6 +17,7 @@ import {
 import { useDatabaseWrite } from '../../../shared/context/database-write.hooks';
 import { setReadStatus } from '../../../shared/database/repositories/progress.repository';
 import type { Item } from '../../../shared/domain/item';
+import { isListenable } from '../../../shared/domain/speech/listenable';
 import { useAppTheme } from '../../../shared/theme/theme';
 import { AddToCollectionSheet } from '../../../shared/widgets/add-to-collection/add-to-collection.sheet';
 import { useItemDetailsStyles } from '../item-details.styles';
@@ -45,7 +46,7 @@ export function ItemActions({ item }: { item: Item }): ReactElement {
   const writeDatabase = useDatabaseWrite();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const itemId = item.id;
-  const canListen = item.contentInfo.parser === 'epub' || item.contentInfo.parser === 'txt';
+  const canListen = isListenable(item);
   const nextStatus = item.readStatus === 'finished' ? 'unread' : 'finished';
   return (
     <View style={styles.actions}>

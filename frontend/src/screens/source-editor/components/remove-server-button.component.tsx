@@ -1,7 +1,7 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/button/button.component';
-import { useActionAfterHide } from '../../../shared/components/modal/modal.hooks';
+import { useConfirmation } from '../../../shared/components/modal/confirmation.hooks';
 import { PromptDialog } from '../../../shared/components/modal/prompt-dialog.component';
 
 interface RemoveServerButtonProps {
@@ -11,20 +11,16 @@ interface RemoveServerButtonProps {
 
 export function RemoveServerButton({ name, onRemove }: RemoveServerButtonProps): ReactElement {
   const { t } = useTranslation('sources');
-  const [isConfirming, setIsConfirming] = useState(false);
-  const { closeThenRun, runPendingAction } = useActionAfterHide(() => setIsConfirming(false));
+  const { requestConfirmation, dialogProps } = useConfirmation(onRemove);
   return (
     <>
-      <Button variant="danger" label={t('editor.remove')} onPress={() => setIsConfirming(true)} />
+      <Button variant="danger" label={t('editor.remove')} onPress={requestConfirmation} />
       <PromptDialog
-        isVisible={isConfirming}
+        {...dialogProps}
         title={t('editor.removeTitle')}
         message={t('editor.removeMessage', { name })}
         confirmLabel={t('editor.removeConfirm')}
         isDestructive
-        onConfirm={() => closeThenRun(onRemove)}
-        onCancel={() => setIsConfirming(false)}
-        onHidden={runPendingAction}
       />
     </>
   );

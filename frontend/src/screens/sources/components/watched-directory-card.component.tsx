@@ -1,10 +1,10 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ToolbarButton } from '../../../shared/components/button/toolbar-button.component';
-import { useActionAfterHide } from '../../../shared/components/modal/modal.hooks';
+import { useConfirmation } from '../../../shared/components/modal/confirmation.hooks';
 import { PromptDialog } from '../../../shared/components/modal/prompt-dialog.component';
 import { useDatabaseWrite } from '../../../shared/context/database-write.hooks';
 import { useServices } from '../../../shared/context/services.context';
@@ -21,9 +21,10 @@ export function WatchedDirectoryCard({ directory }: { directory: WatchedDirector
   const dispatch = useAppDispatch();
   const writeDatabase = useDatabaseWrite();
   const now = useServices().adapters.clock.getTime();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const { closeThenRun, runPendingAction } = useActionAfterHide(() => setIsConfirming(false));
   const { id: directoryId, name, origin, status, fileCount, lastScannedAt } = directory;
+  const { requestConfirmation, dialogProps } = useConfirmation(
+    () => void writeDatabase((context) => removeWatchedDirectory(context, { directoryId })),
+  );
   const time =
     now - lastScannedAt < millisecondsInMinute
       ? t('watched.justNow')
@@ -41,21 +42,14 @@ export function WatchedDirectoryCard({ directory }: { directory: WatchedDirector
         icon={X}
         label={t('watched.remove', { name })}
         color="textSecondary"
-        onPress={() => setIsConfirming(true)}
+        onPress={requestConfirmation}
       />
       <PromptDialog
-        isVisible={isConfirming}
+        {...dialogProps}
         title={t('watched.removeTitle')}
         message={t('watched.removeMessage', { name })}
         confirmLabel={t('watched.removeConfirm')}
         isDestructive
-        onConfirm={() =>
-          closeThenRun(
-            () => void writeDatabase((context) => removeWatchedDirectory(context, { directoryId })),
-          )
-        }
-        onCancel={() => setIsConfirming(false)}
-        onHidden={runPendingAction}
       />
     </SourceCard>
   );
