@@ -44,9 +44,11 @@ export function EntryDetailsSheet({
         <View style={styles.detailsHeader}>
           <EntryThumbnail sourceId={source.id} entry={entry} width={SHEET_COVER_WIDTH} />
           <View style={styles.rowText}>
-            <AppText variant="heading">{entry.title}</AppText>
+            <AppText variant="heading" numberOfLines={5}>
+              {entry.title}
+            </AppText>
             {listBylines(t, entry).map((text, index) => (
-              <AppText key={index} variant="detail" color="textSecondary">
+              <AppText key={index} variant="detail" color="textSecondary" numberOfLines={2}>
                 {text}
               </AppText>
             ))}

@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { HEADER_FONT_SCALE_LIMIT } from '../../theme/tokens';
 import { useIsLandscape, useIsTablet } from '../../theme/window-size.hooks';
 import { AppText } from '../app-text/app-text.component';
 import { ToolbarButton } from '../button/toolbar-button.component';
@@ -35,7 +36,13 @@ export function BottomSheet({
     <ModalFrame position={position} {...frameProps}>
       <View style={style}>
         <View style={styles.sheetHeader}>
-          <AppText role="heading" variant="title" numberOfLines={1} style={styles.sheetTitle}>
+          <AppText
+            role="heading"
+            variant="title"
+            numberOfLines={1}
+            maxFontSizeMultiplier={HEADER_FONT_SCALE_LIMIT}
+            style={styles.sheetTitle}
+          >
             {frameProps.title}
           </AppText>
           {footer !== undefined && isFooterInHeader && (
