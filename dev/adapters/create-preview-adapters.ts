@@ -8,6 +8,7 @@ import { IframeEngineView } from './engine-view/iframe-engine-view.component';
 import { createFakeWebViewProvider } from './engine-view/web-view-provider';
 import { createBrowserFileTransfer } from './http/file-transfer';
 import { createBrowserHttpAdapter } from './http/http-adapter';
+import { createBrowserImageDecoder } from './image-decoder';
 import { createLocalKeyValueStorage } from './key-value-storage';
 import { createBrowserLifecycleMonitor } from './lifecycle-monitor';
 import { createBrowserNetworkMonitor } from './network-monitor';
@@ -33,6 +34,7 @@ export function createPreviewAdapters(): PlatformAdapters {
     fileTransfer: createBrowserFileTransfer(),
     generateUuid: () => crypto.randomUUID(),
     httpAdapter: createBrowserHttpAdapter(),
+    imageDecoder: createBrowserImageDecoder(),
     lifecycleMonitor: createBrowserLifecycleMonitor(),
     networkMonitor: createBrowserNetworkMonitor(),
     secureStorage: createLocalKeyValueStorage(localStorage, 'keystore/'),

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import * as Sentry from '@sentry/react-native';
+import { Skia } from '@shopify/react-native-skia';
 import { requireOptionalNativeModule } from 'expo';
 import * as Clipboard from 'expo-clipboard';
 import { randomUUID as generateUuid } from 'expo-crypto';
@@ -12,6 +13,7 @@ import { fetch } from 'expo/fetch';
 import { AppState, Linking, Platform, StatusBar } from 'react-native';
 import * as Keychain from 'react-native-keychain';
 import Share from 'react-native-share';
+import * as Worklets from 'react-native-worklets';
 import { version } from '../../package.json';
 import type { PlatformAdapters } from '../shared/bridge/platform-adapters';
 import { createNativeBillingClient } from './billing';
@@ -32,6 +34,7 @@ import {
 import { fileStorage } from './files';
 import { createNativeFileTransfer } from './http/file-transfer.adapter';
 import { createFetchHttpAdapter, type FetchFunction } from './http/http.adapter';
+import { createNativeImageDecoder } from './images/image-decoder.adapter';
 import { createAsyncSettingsStorage, createKeychainStorage } from './key-value/key-value.adapter';
 import { NativePdfView } from './pdf';
 import { createNativeSpeechSynthesizer } from './speech';
@@ -63,6 +66,7 @@ export function createNativeAdapters({
     fileTransfer: createNativeFileTransfer({ File, fetchFunction, fileStorage }),
     generateUuid,
     httpAdapter: createFetchHttpAdapter(fetchFunction),
+    imageDecoder: createNativeImageDecoder({ imageFactory: Skia.Image, worklets: Worklets }),
     lifecycleMonitor: createNativeLifecycleMonitor(AppState),
     networkMonitor: createNativeNetworkMonitor(NetInfo),
     secureStorage: createKeychainStorage(Keychain),

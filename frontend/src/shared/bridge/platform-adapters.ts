@@ -9,6 +9,7 @@ import type { EngineViewProps } from './engine-view';
 import type { FileStorage } from './file-storage';
 import type { FileTransfer } from './file-transfer';
 import type { HttpAdapter } from './http-adapter';
+import type { ImageDecoder } from './image-decoder';
 import type { KeyValueStorage } from './key-value-storage';
 import type { LifecycleMonitor } from './lifecycle-monitor';
 import type { NetworkMonitor } from './network-monitor';
@@ -31,6 +32,7 @@ export interface PlatformAdapters {
   /** Returns a random UUID from a cryptographically secure generator. */
   generateUuid: () => string;
   httpAdapter: HttpAdapter;
+  imageDecoder: ImageDecoder;
   lifecycleMonitor: LifecycleMonitor;
   networkMonitor: NetworkMonitor;
   /** The platform keystore. Entries never leave the device. */

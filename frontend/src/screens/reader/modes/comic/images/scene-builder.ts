@@ -16,8 +16,8 @@ import { TileDecoder, type TileRequest } from './tile-decoder';
 const PREFETCH_RANGE = { aheadCount: 4, behindCount: 2 };
 /** Tiles within this many viewport heights above and below the screen stay decoded. */
 const DECODE_MARGIN = 1.25;
-/** Lets the frame with the visible tiles appear before a tile above or below them is decoded. */
-const SCROLL_DECODE_DELAY_MS = 40;
+/** Lets the frame with the visible tiles appear before a tile above or below them is uploaded. */
+const SCROLL_UPLOAD_DELAY_MS = 40;
 
 /** A page that has nothing to draw: it is loading, or it has failed. */
 export interface PagePlaceholder {
@@ -50,7 +50,7 @@ export class SceneBuilder {
     onChange: () => void;
   }) {
     this.pageCount = session.pageCount;
-    this.decoder = new TileDecoder(onChange);
+    this.decoder = new TileDecoder(services.adapters.imageDecoder, onChange);
     this.pageImages = new PageWindow({
       loadValue: (request) => loadPageImage({ services, session, request }),
       disposeValue: disposePageImage,
@@ -66,11 +66,11 @@ export class SceneBuilder {
         y < viewport.height * (1 + DECODE_MARGIN) && y + height > -viewport.height * DECODE_MARGIN
       );
     };
-    const getDecodeDelay = (rect: Rect): number => {
+    const getUploadDelay = (rect: Rect): number => {
       const projected = projectRect(rect, camera);
       if (intersectsViewport(projected, viewport)) return 0;
       return intersectsViewport({ ...projected, y: 0 }, viewport)
-        ? SCROLL_DECODE_DELAY_MS
+        ? SCROLL_UPLOAD_DELAY_MS
         : CAMERA_ANIMATION_MS;
     };
 
@@ -78,12 +78,12 @@ export class SceneBuilder {
       const pageImage = this.pageImages.getValue(page.pageIndex);
       const previousTileCount = scene.tiles.length;
       let failure = pageImage?.failure;
-      let isLoading = !pageImage && getDecodeDelay(page.rect) === 0;
+      let isLoading = !pageImage && getUploadDelay(page.rect) === 0;
       for (const tile of pageImage?.tiles ?? []) {
         const rect = denormalizeRect(tile.area, page.rect);
         if (!isNearViewport(rect)) continue;
-        const image = this.decoder.getImage(tile);
-        const delayMs = getDecodeDelay(rect);
+        const delayMs = getUploadDelay(rect);
+        const image = this.decoder.getImage({ tile, delayMs });
         scene.requests.push({ tile, delayMs });
         if (image) scene.tiles.push({ image, rect });
         else if (image === null) failure = 'undecodable';

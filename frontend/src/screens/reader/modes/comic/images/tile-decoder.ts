@@ -1,11 +1,18 @@
-import { Skia, type SkImage } from '@shopify/react-native-skia';
+import type { SkImage } from '@shopify/react-native-skia';
 import { scheduleOnUI } from 'react-native-worklets';
+import type { ImageDecoder } from '../../../../../shared/bridge/image-decoder';
 import type { EncodedTile } from './load-page-image';
 
 export interface TileRequest {
   tile: EncodedTile;
-  /** The wait before decoding, which keeps the work out of a running animation. */
+  /** How long the image is withheld, which keeps its texture upload out of a running animation. */
   delayMs: number;
+}
+
+interface TileEntry {
+  image?: SkImage | null;
+  isWithheld: boolean;
+  timer: ReturnType<typeof setTimeout>;
 }
 
 function disposeImage(image: SkImage): void {
@@ -13,56 +20,56 @@ function disposeImage(image: SkImage): void {
   image.dispose();
 }
 
-function decodeTile({ data }: EncodedTile): SkImage | null {
-  const lazyImage = Skia.Image.MakeImageFromEncoded(data);
-  try {
-    // A phone would otherwise decode on the UI thread, in the first frame that draws the tile.
-    return lazyImage?.makeNonTextureImage() ?? null;
-  } catch {
-    return null;
-  } finally {
-    lazyImage?.dispose();
-  }
-}
-
-/** Keeps the pixels of the requested tiles only, and decodes one tile per task. */
+/** Keeps the pixels of the requested tiles only, and decodes one tile at a time. */
 export class TileDecoder {
-  private readonly images = new Map<EncodedTile, SkImage | null>();
-  private readonly onDecode: () => void;
-  private scheduled: (TileRequest & { timer: ReturnType<typeof setTimeout> }) | undefined;
+  private readonly entries = new Map<EncodedTile, TileEntry>();
+  private readonly imageDecoder: ImageDecoder;
+  private readonly onChange: () => void;
+  private isDecoding = false;
+  private requests: TileRequest[] = [];
 
-  /** `onDecode` must call `setRequests` again, which schedules the next tile. */
-  constructor(onDecode: () => void) {
-    this.onDecode = onDecode;
+  constructor(imageDecoder: ImageDecoder, onChange: () => void) {
+    this.imageDecoder = imageDecoder;
+    this.onChange = onChange;
   }
 
   /** Undefined until the tile is decoded, and null if it cannot be. */
-  getImage(tile: EncodedTile): SkImage | null | undefined {
-    return this.images.get(tile);
+  getImage({ tile, delayMs }: TileRequest): SkImage | null | undefined {
+    const entry = this.entries.get(tile);
+    return delayMs > 0 && entry?.isWithheld ? undefined : entry?.image;
   }
 
   /** Call after the stage update that drops the other tiles: the UI thread runs its jobs in order. */
   setRequests(requests: TileRequest[]): void {
-    for (const [tile, image] of this.images) {
-      if (requests.some((request) => request.tile === tile)) continue;
-      this.images.delete(tile);
-      if (image) scheduleOnUI(disposeImage, image);
+    this.requests = requests;
+    for (const [tile, entry] of this.entries) {
+      const request = requests.find((candidate) => candidate.tile === tile);
+      if (request?.delayMs === 0) entry.isWithheld = false;
+      if (request) continue;
+      this.entries.delete(tile);
+      clearTimeout(entry.timer);
+      if (entry.image) scheduleOnUI(disposeImage, entry.image);
     }
-    const openRequests = requests.filter(({ tile }) => !this.images.has(tile));
-    this.scheduleRequest(openRequests.find(({ delayMs }) => delayMs === 0) ?? openRequests[0]);
+    void this.decodeRequestedTiles();
   }
 
-  private scheduleRequest(request: TileRequest | undefined): void {
-    if (request?.tile === this.scheduled?.tile && request?.delayMs === this.scheduled?.delayMs)
-      return;
-    clearTimeout(this.scheduled?.timer);
-    this.scheduled = request && {
-      ...request,
+  private async decodeRequestedTiles(): Promise<void> {
+    const openRequests = this.requests.filter(({ tile }) => !this.entries.has(tile));
+    const request = openRequests.find(({ delayMs }) => delayMs === 0) ?? openRequests[0];
+    if (this.isDecoding || !request) return;
+    const entry: TileEntry = {
+      isWithheld: true,
       timer: setTimeout(() => {
-        this.scheduled = undefined;
-        this.images.set(request.tile, decodeTile(request.tile));
-        this.onDecode();
+        entry.isWithheld = false;
+        if (entry.image !== undefined) this.onChange();
       }, request.delayMs),
     };
+    this.entries.set(request.tile, entry);
+    this.isDecoding = true;
+    entry.image = await this.imageDecoder.decodeImage(request.tile.data).catch(() => null);
+    this.isDecoding = false;
+    if (this.entries.get(request.tile) === entry) this.onChange();
+    else entry.image?.dispose();
+    void this.decodeRequestedTiles();
   }
 }
