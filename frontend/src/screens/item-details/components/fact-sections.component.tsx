@@ -7,6 +7,7 @@ import { AppText } from '../../../shared/components/app-text/app-text.component'
 import { SectionLabel } from '../../../shared/components/list-row/section-label.component';
 import { Touchable } from '../../../shared/components/touchable/touchable.component';
 import type { Item } from '../../../shared/domain/item';
+import { formatLanguage } from '../../../shared/domain/text/format-language';
 import { useItemDetailsStyles } from '../item-details.styles';
 
 const DATE_FORMAT = 'd MMMM yyyy';
@@ -67,12 +68,17 @@ export function FieldSection({
 }): ReactElement {
   const { t } = useTranslation(['itemDetails', 'library']);
 
+  function formatValue(field: DisplayedField): string {
+    if (field === 'kind') return t(`library:kinds.${item.kind}`);
+    const text = [item[field] ?? []].flat().join(', ');
+    return field === 'language' ? formatLanguage(text) : text;
+  }
+
   function describeField(field: DisplayedField): FactRowProps {
     const origin = field in item.inferredValues ? 'library' : item.metadata[field]?.provenance;
     return {
       label: t(`fields.${field}`),
-      value:
-        field === 'kind' ? t(`library:kinds.${item.kind}`) : [item[field] ?? []].flat().join(', '),
+      value: formatValue(field),
       origin: origin && t(`origins.${origin}`),
       maxLineCount: field === 'description' ? 1 : undefined,
     };

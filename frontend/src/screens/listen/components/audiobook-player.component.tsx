@@ -8,6 +8,7 @@ import { BottomSheet } from '../../../shared/components/modal/bottom-sheet.compo
 import { SettingRow } from '../../../shared/components/setting-row/setting-row.component';
 import { ValueSlider } from '../../../shared/components/value-slider/value-slider.component';
 import type { Item } from '../../../shared/domain/item';
+import { formatLanguage } from '../../../shared/domain/text/format-language';
 import type { Audiobook } from '../../../shared/services/speech/audiobook.service';
 import { useIsTablet } from '../../../shared/theme/window-size.hooks';
 import { ItemCover } from '../../../shared/widgets/item-cover/item-cover.component';
@@ -69,7 +70,7 @@ export function AudiobookPlayer({
         >
           {status === 'paused' && !hasMatchingVoice(audiobook) && (
             <AppText variant="detail" color="accent">
-              {t('languageMissing', { language })}
+              {t('languageMissing', { language: formatLanguage(language ?? '') })}
             </AppText>
           )}
           {(status === 'ended' || status === 'failed') && (

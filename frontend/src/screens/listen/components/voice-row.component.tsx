@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Voice } from '../../../shared/bridge/speech-synthesizer';
 import { ListRow } from '../../../shared/components/list-row/list-row.component';
 import { BottomSheet } from '../../../shared/components/modal/bottom-sheet.component';
+import { formatLanguage } from '../../../shared/domain/text/format-language';
 import { useAppTheme } from '../../../shared/theme/theme';
 import { useListenStyles } from '../listen.styles';
 
@@ -26,7 +27,7 @@ export function VoiceRow({
     <>
       <ListRow
         label={t('voice')}
-        description={voice && `${voice.name} · ${voice.language}`}
+        description={voice && `${voice.name} · ${formatLanguage(voice.language)}`}
         onPress={() => setIsSheetVisible(true)}
       />
       <BottomSheet
@@ -43,7 +44,7 @@ export function VoiceRow({
               role="radio"
               aria-checked={id === voiceId}
               label={name}
-              description={language}
+              description={formatLanguage(language)}
               trailing={id === voiceId ? <Check size={sizes.icon} color={colors.accent} /> : null}
               onPress={() => {
                 setIsSheetVisible(false);
