@@ -3,6 +3,7 @@ import {
   contentsEntrySchema,
   highlightMarkSchema,
   locationChangeSchema,
+  readerMethods,
   searchMatchSchema,
   textSelectionSchema,
   viewRectSchema,
@@ -97,19 +98,11 @@ export const bookContract = {
     setAppearance: { parameters: bookAppearanceSchema, result: z.void() },
     setMarks: { parameters: bookMarksSchema, result: z.void() },
     goTo: { parameters: bookTargetSchema, result: z.void() },
-    turnPage: { parameters: z.object({ step: z.literal([-1, 1]) }), result: z.void() },
-    clearSelection: { parameters: emptySchema, result: z.void() },
+    ...readerMethods,
     /** Extends the selection to the next sentence end, and turns the page when that is needed. */
     extendSelection: { parameters: emptySchema, result: z.void() },
-    /** Replaces the previous search, and resolves after its last `searchMatches` event. */
-    searchText: {
-      parameters: z.object({ searchId: z.number(), query: z.string() }),
-      result: z.void(),
-    },
     endSearch: { parameters: z.object({ searchId: z.number() }), result: z.void() },
     closeImage: { parameters: emptySchema, result: z.void() },
-    /** Does nothing. A document that does not answer is hung. */
-    checkLiveness: { parameters: emptySchema, result: z.void() },
   },
   events: {
     locationChange: locationChangeSchema,

@@ -3,6 +3,7 @@ import {
   contentsEntrySchema,
   highlightMarkSchema,
   locationChangeSchema,
+  readerMethods,
   searchMatchSchema,
   textSelectionSchema,
   viewRectSchema,
@@ -69,15 +70,7 @@ export const pdfContract = {
     setAppearance: { parameters: pdfAppearanceSchema, result: z.void() },
     setHighlights: { parameters: z.array(highlightMarkSchema), result: z.void() },
     goTo: { parameters: z.object({ locator: z.string() }), result: z.void() },
-    turnPage: { parameters: z.object({ step: z.literal([1, -1]) }), result: z.void() },
-    clearSelection: { parameters: noParameters, result: z.void() },
-    /** Replaces the active search. An empty query only ends it. */
-    searchText: {
-      parameters: z.object({ searchId: z.number(), query: z.string() }),
-      result: z.void(),
-    },
-    /** Resolves after a round trip to the parser's worker. */
-    checkLiveness: { parameters: noParameters, result: z.void() },
+    ...readerMethods,
   },
   events: {
     viewportChanged: pdfViewportChangeSchema,

@@ -82,3 +82,16 @@ export const highlightMarkSchema = z.object({
   hasNote: z.boolean(),
 });
 export type HighlightMark = z.infer<typeof highlightMarkSchema>;
+
+/** The methods that the book and PDF documents both have. */
+export const readerMethods = {
+  turnPage: { parameters: z.object({ step: z.literal([-1, 1]) }), result: z.void() },
+  clearSelection: { parameters: z.object({}), result: z.void() },
+  /** Replaces the previous search, and resolves after its last matches. An empty query has none. */
+  searchText: {
+    parameters: z.object({ searchId: z.number(), query: z.string() }),
+    result: z.void(),
+  },
+  /** A document that does not answer is hung. The PDF document also waits for its worker. */
+  checkLiveness: { parameters: z.object({}), result: z.void() },
+};

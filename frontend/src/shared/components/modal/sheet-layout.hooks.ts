@@ -1,3 +1,4 @@
+import { clampValue } from '@endleaf/contracts/geometry';
 import { type StyleProp, useWindowDimensions, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZES } from '../../theme/tokens';
@@ -32,7 +33,7 @@ export function useSheetLayout({
   const { min, max } = TALL_HEIGHT_RANGE;
   const style = [
     styles.sheet,
-    isTall && { height: Math.min(max, Math.max(min, height * TALL_HEIGHT_RATIO)) },
+    isTall && { height: clampValue(height * TALL_HEIGHT_RATIO, min, max) },
   ];
   if (isPreview && width >= SIZES.maxContentWidth)
     return { position: 'bottomRight', style: [style, styles.sideSheet, { paddingBottom }] };
