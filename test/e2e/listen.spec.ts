@@ -105,7 +105,7 @@ test('a missing voice is explained, and speed, voice and interruptions apply', a
 
   await dragSlider(page, 'Speed', 1);
   await page.getByRole('button', { name: /^Voice/ }).tap();
-  await page.getByRole('radio', { name: /fr-FR/ }).tap();
+  await page.getByRole('radio', { name: /French \(FR\)/ }).tap();
   await waitForSheetToClose(page);
   expect((await listUtterances(page)).at(-1)).toMatchObject({ rate: 2, voiceId: 'silent-fr-FR' });
 
