@@ -2,6 +2,26 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { getLaunchOptions, PHONE_CONTEXT_OPTIONS } from '../dev/scripts/chromium';
 
+// The last `--disable-features` replaces Playwright's own, so this list repeats what tests need of it.
+const DISABLED_CHROMIUM_FEATURES = [
+  // Each test's window would load the address bar's pages, which takes a second of CPU time.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // These change how a page navigates.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'HttpsUpgrades',
+  'PaintHolding',
+  // These send requests in the background.
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+];
+
+const launchOptions = getLaunchOptions();
+launchOptions.args?.push(`--disable-features=${DISABLED_CHROMIUM_FEATURES.join()}`);
+
 export default defineConfig({
   globalSetup: './support/global-setup.ts',
   outputDir: '../test-results',
@@ -16,7 +36,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     ...PHONE_CONTEXT_OPTIONS,
-    launchOptions: getLaunchOptions(),
+    launchOptions,
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },
