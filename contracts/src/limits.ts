@@ -8,3 +8,6 @@ export const LIMITS = {
   directoryDepth: 64,
   feedBytes: 32_000_000,
 } as const;
+
+/** A search in the reader lists no more than this. Every match is still marked on its page. */
+export const MAX_LISTED_MATCH_COUNT = 500;

@@ -25,6 +25,15 @@ const omitZipWriter: Plugin = {
     })),
 };
 
+/** zod would add 500 KB and 100 ms to each start of a document. */
+const rejectZod: Plugin = {
+  name: 'reject-zod',
+  setup: ({ onResolve }) =>
+    onResolve({ filter: /^zod/ }, ({ importer }) => ({
+      errors: [{ text: `The engine may import only types from a schema module: path=${importer}` }],
+    })),
+};
+
 async function bundleEntries(): Promise<Record<string, string>> {
   const { outputFiles } = await build({
     entryPoints: readdirSync(ENTRY_DIRECTORY).map((name) => path.join(ENTRY_DIRECTORY, name)),
@@ -39,7 +48,7 @@ async function bundleEntries(): Promise<Record<string, string>> {
     external: ['fs', 'path', 'module', 'url', 'node:*'],
     logOverride: { 'empty-import-meta': 'silent' },
     legalComments: 'none',
-    plugins: [omitZipWriter],
+    plugins: [omitZipWriter, rejectZod],
   });
   return Object.fromEntries(
     outputFiles.map((file) => {

@@ -61,9 +61,6 @@ export const textSelectionSchema = z.object({
 });
 export type TextSelection = z.infer<typeof textSelectionSchema>;
 
-/** The result list shows no more than this. Every match is still marked on its page. */
-export const MAX_LISTED_MATCH_COUNT = 500;
-
 export const searchMatchSchema = z.object({
   locator: z.string(),
   sectionLabel: z.string(),

@@ -1,5 +1,5 @@
 import type { PdfMatch } from '@endleaf/contracts/engine/pdf';
-import { MAX_LISTED_MATCH_COUNT } from '@endleaf/contracts/engine/reader';
+import { MAX_LISTED_MATCH_COUNT } from '@endleaf/contracts/limits';
 import type { PdfSource } from '../pdf-source';
 import { type PageText, readPageText } from './text-runs';
 import { findPageMatches } from './text-search';

@@ -1,4 +1,5 @@
-import { MAX_LISTED_MATCH_COUNT, type SearchMatch } from '@endleaf/contracts/engine/reader';
+import type { SearchMatch } from '@endleaf/contracts/engine/reader';
+import { MAX_LISTED_MATCH_COUNT } from '@endleaf/contracts/limits';
 import { useEffect, useState } from 'react';
 import { useServices } from '../../../shared/context/services.context';
 import type { ReadingModeController } from '../modes/reading-mode';

@@ -1,4 +1,4 @@
-import { MAX_LISTED_MATCH_COUNT } from '@endleaf/contracts/engine/reader';
+import { MAX_LISTED_MATCH_COUNT } from '@endleaf/contracts/limits';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
