@@ -59,10 +59,20 @@ export function createStateRequest(source: Source, entries: SourceEntry[]): Down
   };
 }
 
-/** Returns states by origin key. A covered screen keeps its last result. */
-export function useDownloadStates(request: DownloadStateRequest): Record<string, DownloadState> {
+/**
+ * Returns the states of `files` by origin key. A change to another file of `request` causes no
+ * render, and a covered screen keeps its last result.
+ */
+export function useDownloadStates(
+  request: DownloadStateRequest,
+  files: readonly Pick<FileReference, 'originKey'>[] = request.files,
+): Record<string, DownloadState | undefined> {
   const skip = !useIsFocused() || request.files.length === 0;
-  return useGetDownloadStatesQuery(request, { skip }).data ?? {};
+  return useGetDownloadStatesQuery(request, {
+    skip,
+    selectFromResult: ({ data }) =>
+      Object.fromEntries(files.map(({ originKey }) => [originKey, data?.[originKey]])),
+  });
 }
 
 export function isDownloadActive(state: DownloadState | undefined): boolean {

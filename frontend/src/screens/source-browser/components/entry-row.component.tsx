@@ -47,8 +47,8 @@ export function EntryRow({
   const { t } = useTranslation('sources');
   const styles = useSourceBrowserStyles();
   const { colors, sizes } = useAppTheme();
-  const statesByKey = useDownloadStates(stateRequest);
   const files = listSupportedFiles(entry);
+  const statesByKey = useDownloadStates(stateRequest, files);
   const states = files.flatMap(({ originKey }) => statesByKey[originKey] ?? []);
   const state = states.find(isDownloadActive) ?? states.find(({ itemId }) => itemId) ?? states[0];
   const isSelected = selection.selectedEntries?.has(entry.id);
