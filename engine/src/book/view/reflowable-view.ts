@@ -11,7 +11,7 @@ import { TextGeometry } from './text-geometry';
 export class ReflowableView extends SectionView {
   private traits: PublisherTraits | undefined;
   private hasPages = true;
-  private readonly geometry = new TextGeometry(this.content, (rect) => this.denormalizeRect(rect));
+  private readonly geometry = new TextGeometry(this.content, (rect) => this.projectRect(rect));
 
   applyLayout(layout: PageLayout): void {
     const { stageWidth, stageHeight } = layout;
@@ -63,7 +63,7 @@ export class ReflowableView extends SectionView {
     };
   }
 
-  private denormalizeRect({ left, right, top, width, height }: DOMRect): number {
+  private projectRect({ left, right, top, width, height }: DOMRect): number {
     if (!this.hasPages) return top;
     // Glyphs can hang into the margin, and a box can overflow its column, so this samples just inside the leading edge.
     const inset = Math.min(8, (this.traits?.isVertical ? height : width) / 2);

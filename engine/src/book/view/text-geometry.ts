@@ -11,18 +11,18 @@ export type FlowProjection = (rect: DOMRect) => number;
 /** Relates text offsets to distances from the start of a laid-out section. */
 export class TextGeometry {
   private readonly content: SectionContent;
-  private readonly denormalizeRect: FlowProjection;
+  private readonly projectRect: FlowProjection;
   private readonly range: Range;
 
-  constructor(content: SectionContent, denormalizeRect: FlowProjection) {
+  constructor(content: SectionContent, projectRect: FlowProjection) {
     this.content = content;
-    this.denormalizeRect = denormalizeRect;
+    this.projectRect = projectRect;
     this.range = content.root.ownerDocument.createRange();
   }
 
   measureRect({ x, y, width, height }: DOMRect): number {
     const origin = this.content.root.getBoundingClientRect();
-    return this.denormalizeRect(new DOMRect(x - origin.x, y - origin.y, width, height));
+    return this.projectRect(new DOMRect(x - origin.x, y - origin.y, width, height));
   }
 
   /** Returns the first rendered character or object at or after `minOffset`, or null if none follows. */

@@ -18,9 +18,9 @@ import { reader } from './en/reader.strings';
 import { settings } from './en/settings.strings';
 import { sources } from './en/sources.strings';
 
-/** One namespace per feature. */
 const MAX_QUOTED_LENGTH = 60;
 
+/** One namespace per feature. */
 const en = {
   account,
   book,
